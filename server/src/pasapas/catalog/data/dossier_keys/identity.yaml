@@ -218,3 +218,10 @@
     en: Driving licence number
     fr: Numéro du permis de conduire
   sensitive: true
+
+- key: identity.foreign_permit_number
+  group: identity
+  label:
+    en: Residence permit number in another country
+    fr: Numéro du titre de séjour d’un autre pays
+  sensitive: true
