@@ -1,0 +1,63 @@
+"""Decides whether an aligned photo really has the template's layout. Distances are in PDF points."""
+
+from functools import cache
+
+import numpy as np
+
+from pasapas.forms.alignment import Alignment, pair_rare_tokens
+from pasapas.forms.geometry import compute_distances
+from pasapas.forms.templates import load_form_templates
+from pasapas.forms.words import Words
+
+MIN_MATCH_RATIO = 0.7
+MIN_ANCHOR_SPREAD = 12.0
+MAX_DISPLACED_WORD_COUNT = 5
+DISPLACEMENT_TOLERANCE = 3.0
+MIN_DISPLACEMENT = 8.0
+
+
+def has_template_layout(alignment: Alignment) -> bool:
+    return (
+        compute_match_ratio(alignment) >= MIN_MATCH_RATIO
+        and _compute_anchor_spread(alignment) >= MIN_ANCHOR_SPREAD
+        and _count_displaced_words(alignment) <= MAX_DISPLACED_WORD_COUNT
+    )
+
+
+def compute_match_ratio(alignment: Alignment) -> float:
+    """Return the share of printed words that are where the template has them.
+
+    A word that no known form prints is taken for an answer or a misreading, and does not lower the ratio.
+    """
+    vocabulary = _load_vocabulary()
+    mismatch_count = sum(token in vocabulary for token in _list_unmatched_words(alignment).tokens)
+    return len(alignment.matches) / max(len(alignment.matches) + mismatch_count, 1)
+
+
+def _compute_anchor_spread(alignment: Alignment) -> float:
+    """Return the standard deviation of the matched anchors along their narrowest axis: near 0 for one line of text."""
+    return float(np.sqrt(abs(np.linalg.eigvalsh(np.cov(alignment.matched_anchor_centers.T))[0])))
+
+
+def _count_displaced_words(alignment: Alignment) -> int:
+    """Return the size of the largest group of words that moved together, as when an edition inserts a row."""
+    words = _list_unmatched_words(alignment)
+    pairs = pair_rare_tokens(words, alignment.template)
+    pairs = pairs[~np.isin(pairs[:, 1], alignment.matches[:, 1])]
+    offsets = words.centers[pairs[:, 0]] - alignment.template.anchors.centers[pairs[:, 1]]
+    # Recognisers often misplace words along their line, so only a vertical offset is evidence.
+    offsets = offsets[np.abs(offsets[:, 1]) >= MIN_DISPLACEMENT]
+    return int((compute_distances(offsets, offsets) <= DISPLACEMENT_TOLERANCE).sum(axis=1).max(initial=0))
+
+
+def _list_unmatched_words(alignment: Alignment) -> Words:
+    """Leave out words beyond the page's edges, which belong to a facing page or to another sheet."""
+    words, template = alignment.words, alignment.template
+    is_on_page = ((words.centers >= 0) & (words.centers <= (template.width, template.height))).all(axis=1)
+    indices = np.setdiff1d(np.flatnonzero(is_on_page), alignment.matches[:, 0])
+    return Words([words.tokens[index] for index in indices], words.centers[indices])
+
+
+@cache
+def _load_vocabulary() -> frozenset[str]:
+    return frozenset(token for template in load_form_templates() for token in template.anchors.tokens)
