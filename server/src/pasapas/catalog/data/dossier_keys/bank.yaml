@@ -31,3 +31,37 @@
     en: Number of an account abroad
     fr: Numéro d’un compte à l’étranger
   sensitive: true
+
+- key: bank.foreign_account_kind
+  group: bank
+  label:
+    en: Kind of account abroad
+    fr: Nature du compte à l’étranger
+  value_type: choice
+  options:
+    - value: bank
+      label:
+        en: Bank account
+        fr: Compte bancaire
+    - value: crypto
+      label:
+        en: Crypto account
+        fr: Compte de cryptoactifs
+    - value: life_insurance
+      label:
+        en: Life insurance or similar policy
+        fr: Assurance-vie ou contrat similaire
+
+- key: bank.crypto_account_number
+  group: bank
+  label:
+    en: Identifier of a crypto account abroad
+    fr: Identifiant d’un compte de cryptoactifs à l’étranger
+  sensitive: true
+
+- key: bank.foreign_policy_number
+  group: bank
+  label:
+    en: Number of a life insurance policy abroad
+    fr: Numéro d’une assurance-vie à l’étranger
+  sensitive: true

@@ -866,11 +866,12 @@ fields:
     official_label: Traitements et salaires
     meaning:
       en: >-
-        Your taxable pay from French employers for the year, in whole euros. Take the yearly total of “net
-        imposable” on the last payslip of each job. Write 0 if you had none.
+        Your taxable pay for the year for work in France, even for an employer abroad, in whole euros. Take
+        the yearly total of “net imposable” on the last payslip of each job. Write 0 if you had none.
       fr: >-
-        Vos salaires imposables de l’année versés par des employeurs français, sans les centimes. Prenez le
-        cumul « net imposable » du dernier bulletin de chaque emploi. Sans salaire, écrivez 0.
+        Vos salaires imposables de l’année pour un travail en France, même pour un employeur étranger, sans
+        les centimes. Prenez le cumul « net imposable » du dernier bulletin de chaque emploi. Sans salaire,
+        écrivez 0.
     tip:
       en: >-
         Students aged 25 or under on 1 January of that year declare only the pay above €5,405 (2025 income,
@@ -888,10 +889,10 @@ fields:
     official_label: Traitements et salaires
     meaning:
       en: >-
-        Your spouse’s taxable pay from French employers: the yearly total of “net imposable”, in whole euros.
+        Your spouse’s taxable pay for work in France: the yearly total of “net imposable”, in whole euros.
       fr: >-
-        Les salaires imposables de votre conjoint versés par des employeurs français : le cumul annuel « net
-        imposable », sans les centimes.
+        Les salaires imposables de votre conjoint pour un travail en France : le cumul annuel « net imposable
+        », sans les centimes.
     page: 3
     section: 1. Traitements, salaires, pensions, rentes
     box_code: 1BJ
@@ -1029,11 +1030,12 @@ fields:
     official_label: Autres salaires imposables de source étrangère
     meaning:
       en: >-
-        Your pay from an employer abroad that France taxes, with no tax credit or with a credit equal to the
-        foreign tax. Also enter it on form 2047.
+        Your pay for work done abroad for a foreign employer, if France taxes it with no tax credit or with
+        a credit equal to the foreign tax. Also enter it on form 2047.
       fr: >-
-        Vos salaires versés par un employeur à l’étranger et imposables en France, sans crédit d’impôt ou
-        avec un crédit égal à l’impôt étranger. Portez-les aussi sur le formulaire 2047.
+        Vos salaires pour un travail à l’étranger chez un employeur étranger, s’ils sont imposables en France
+        sans crédit d’impôt ou avec un crédit égal à l’impôt étranger. Portez-les aussi sur le formulaire
+        2047.
     tip:
       en: >-
         If the treaty exempts this pay in France but counts it for your tax rate, use box 1AC of form 2042-C
@@ -1054,11 +1056,11 @@ fields:
     official_label: Autres salaires imposables de source étrangère
     meaning:
       en: >-
-        Your spouse’s pay from an employer abroad that France taxes, with no credit or with a credit equal
-        to the foreign tax.
+        Your spouse’s pay for work done abroad for a foreign employer, if France taxes it with no credit or
+        with a credit equal to the foreign tax.
       fr: >-
-        Les salaires étrangers de votre conjoint imposables en France, sans crédit d’impôt ou avec un crédit
-        égal à l’impôt étranger.
+        Les salaires de votre conjoint pour un travail à l’étranger chez un employeur étranger, s’ils sont
+        imposables en France sans crédit d’impôt ou avec un crédit égal à l’impôt étranger.
     page: 3
     section: 1. Traitements, salaires, pensions, rentes
     box_code: 1BG

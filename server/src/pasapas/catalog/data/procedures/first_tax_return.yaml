@@ -312,8 +312,11 @@ mistakes:
   - en: Copying your gross pay or the amount paid to you instead of the net imposable.
     fr: Recopier le salaire brut ou le net à payer au lieu du net imposable.
   - en: >-
-      Putting a foreign salary in box 1AJ. It goes in 1AF, 1AG or 1AC, depending on the treaty.
-    fr: Mettre un salaire étranger en case 1AJ. Il va en 1AF, 1AG ou 1AC selon la convention.
+      Putting pay earned abroad from a foreign employer in box 1AJ. It goes in 1AF, 1AG or 1AC, depending
+      on the treaty.
+    fr: >-
+      Mettre en case 1AJ un salaire gagné à l’étranger chez un employeur étranger. Il va en 1AF, 1AG ou 1AC
+      selon la convention.
   - en: Declaring what you earned abroad before you moved to France.
     fr: Déclarer ce que vous avez gagné à l’étranger avant votre installation en France.
   - en: Forgetting the bank account you kept in your home country.
