@@ -225,3 +225,19 @@
     en: Residence permit number in another country
     fr: Numéro du titre de séjour d’un autre pays
   sensitive: true
+
+- key: identity.vehicle_origin
+  group: identity
+  label:
+    en: Where your vehicle comes from
+    fr: Provenance de votre véhicule
+  value_type: choice
+  options:
+    - value: eu
+      label:
+        en: A European Union country
+        fr: Un pays de l’Union européenne
+    - value: non_eu
+      label:
+        en: Another country
+        fr: Un autre pays
