@@ -103,6 +103,8 @@ fields:
     page: 1
     section: 2. Précisez l’identification du vendeur
     term_keys: [certificat_cession]
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_vat_number
     official_label: Si professionnel N° de TVA
     meaning:
@@ -112,6 +114,8 @@ fields:
     page: 1
     section: 2. Précisez l’identification du vendeur
     required: false
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_country
     official_label: Pays
     meaning:
@@ -119,6 +123,8 @@ fields:
       fr: Le pays de l’Union européenne où se trouve le vendeur.
     page: 1
     section: 2. Précisez l’identification du vendeur
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_street_number
     official_label: N° de la voie
     meaning:
@@ -127,6 +133,8 @@ fields:
     page: 1
     section: 2. Précisez l’identification du vendeur
     required: false
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_street_type
     official_label: Type de voie
     meaning:
@@ -135,6 +143,8 @@ fields:
     page: 1
     section: 2. Précisez l’identification du vendeur
     required: false
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_street_name
     official_label: Nom de la voie
     meaning:
@@ -142,6 +152,8 @@ fields:
       fr: La rue du vendeur, comme sur la facture ou le certificat de cession.
     page: 1
     section: 2. Précisez l’identification du vendeur
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_address_complement
     official_label: Cpt d’adresse
     meaning:
@@ -150,6 +162,8 @@ fields:
     page: 1
     section: 2. Précisez l’identification du vendeur
     required: false
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_postcode
     official_label: Code postal
     meaning:
@@ -157,6 +171,8 @@ fields:
       fr: Le code postal du vendeur, au format de son pays.
     page: 1
     section: 2. Précisez l’identification du vendeur
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.seller_city
     official_label: Ville
     meaning:
@@ -164,6 +180,8 @@ fields:
       fr: La ville du vendeur.
     page: 1
     section: 2. Précisez l’identification du vendeur
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.make
     official_label: Marque ou constructeur
     meaning:
@@ -172,6 +190,8 @@ fields:
     page: 1
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3A
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.model
     official_label: Modèle
     meaning:
@@ -180,6 +200,8 @@ fields:
     page: 1
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3B
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.mileage
     official_label: Kilométrage à la date de livraison (en km)
     meaning:
@@ -193,6 +215,8 @@ fields:
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3C
     value_type: integer
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.registration_number
     official_label: Numéro d’immatriculation à l’étranger
     meaning:
@@ -204,6 +228,8 @@ fields:
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3D
     required: false
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.vin
     official_label: Numéro d’identification
     meaning:
@@ -212,6 +238,8 @@ fields:
     page: 1
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3E
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.first_registration_date
     official_label: Date de 1ère mise en circulation
     meaning:
@@ -223,6 +251,8 @@ fields:
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3F
     value_type: date
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.delivery_date
     official_label: Date de la livraison
     meaning:
@@ -232,6 +262,8 @@ fields:
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3G
     value_type: date
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.vehicle_age_days
     official_label: Âge du véhicule (en nombre de jours)
     meaning:
@@ -245,6 +277,8 @@ fields:
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3H
     value_type: integer
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.purchase_price
     official_label: Montant de l’acquisition
     meaning:
@@ -254,6 +288,8 @@ fields:
     section: 4. Précisez le prix d’achat du véhicule
     box_code: 4A
     value_type: amount
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.currency
     official_label: Monnaie
     meaning:
@@ -261,6 +297,8 @@ fields:
       fr: La monnaie du prix, par exemple EUR pour l’euro ou PLN pour le zloty.
     page: 1
     section: 4. Précisez le prix d’achat du véhicule
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.price_in_euros
     official_label: Montant converti en euros
     meaning:
@@ -271,6 +309,8 @@ fields:
     box_code: 4B
     value_type: amount
     required: false
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.vat_due
     official_label: Montant de la TVA à payer
     meaning:
@@ -288,6 +328,8 @@ fields:
     box_code: 4C
     value_type: amount
     required: false
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.sending_date
     official_label: Date d’envoi de la demande
     meaning:
@@ -301,6 +343,8 @@ fields:
     page: 1
     section: 4. Précisez le prix d’achat du véhicule
     value_type: date
+    when:
+      identity.vehicle_origin: [eu]
   - id: quitus_fiscal.signatory_name
     official_label: Nom, prénom
     meaning:

@@ -353,6 +353,20 @@
     en: You owe a charge for unpaid parking.
     fr: Vous devez payer parce que votre stationnement n’était pas réglé.
 
+- key: numero_telepaiement
+  term: numéro de télépaiement
+  aliases: [référence de télépaiement]
+  explanation:
+    en: >-
+      The number on the payment slip of a fine. With its short key (clé), it lets you pay online or by phone.
+    fr: >-
+      Le numéro inscrit sur la carte de paiement d’une amende. Avec sa clé, il permet de payer en ligne ou
+      par téléphone.
+  example: Munissez-vous de votre numéro de télépaiement et de sa clé.
+  example_meaning:
+    en: Have your payment number and its key ready.
+    fr: Préparez les deux numéros inscrits sur la carte de paiement.
+
 - key: retrait_points
   term: retrait de points
   explanation:
