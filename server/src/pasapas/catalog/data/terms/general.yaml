@@ -354,21 +354,6 @@
     en: The time limit starts when you are officially told of this decision.
     fr: Le délai commence quand cette décision vous est officiellement communiquée.
 
-- key: decision_implicite_rejet
-  term: décision implicite de rejet
-  aliases: [rejet implicite, refus implicite]
-  explanation:
-    en: >-
-      A refusal by silence: the office did not answer in time, and the law treats that as a no. You can appeal
-      it like a written refusal.
-    fr: >-
-      Un refus par le silence : l’administration n’a pas répondu à temps, et cela vaut non. Vous pouvez le
-      contester comme un refus écrit.
-  example: Le silence gardé pendant deux mois fait naître une décision implicite de rejet.
-  example_meaning:
-    en: Two months without an answer count as a refusal.
-    fr: Sans réponse après deux mois, votre demande est refusée.
-
 - key: forclusion
   term: forclusion
   aliases: [forclos]
