@@ -1,14 +1,15 @@
 """Write the anchors of a form from its blank PDF, and list candidate boxes for <code>.boxes.yaml."""
 
 import argparse
-from collections.abc import Iterator
 from pathlib import Path
 
+import numpy as np
 import pdfplumber
 import pypdfium2
+from pdfminer.pdftypes import resolve1
 from pdfplumber.page import Page
 
-from pasapas.forms.geometry import Box
+from pasapas.forms.geometry import Box, get_bounding_box
 from pasapas.forms.templates import AnchorPage, get_anchor_path
 from pasapas.forms.words import MIN_TOKEN_LENGTH, normalize_token
 from tools.pdf_text import read_pdf_words
@@ -27,14 +28,16 @@ def build_anchor_page(page: pypdfium2.PdfPage) -> AnchorPage:
     return AnchorPage(width=round(width, 1), height=round(height, 1), anchors=anchors)
 
 
-def list_candidate_boxes(page: Page) -> Iterator[tuple[Box, str]]:
-    """Yield the box and a description of each widget and drawn shape that is large enough to write in."""
-    widgets = [(annotation, f"widget {annotation['title'] or ''}") for annotation in page.annots]
-    shapes = [(shape, shape["object_type"]) for shape in page.rects + page.curves]
-    for item, description in widgets + shapes:
-        box = Box(*(round(item[key], 1) for key in ("x0", "top", "width", "height")))
-        if box.w >= MIN_BOX_SIDE and MIN_BOX_SIDE <= box.h <= MAX_BOX_HEIGHT:
-            yield box, description
+def list_widget_boxes(page: Page) -> list[Box]:
+    # Page.annots fails on field names that are neither UTF-8 nor UTF-16.
+    rectangles = [resolve1(resolve1(annotation)["Rect"]) for annotation in resolve1(page.page_obj.annots) or []]
+    return [get_bounding_box(np.reshape(rectangle, (2, 2)) * (1, -1) + (0, page.height)) for rectangle in rectangles]
+
+
+def list_drawn_boxes(page: Page) -> list[Box]:
+    """Return the drawn shapes that are large enough to write in."""
+    boxes = [Box(shape["x0"], shape["top"], shape["width"], shape["height"]) for shape in page.rects + page.curves]
+    return [box for box in boxes if box.w >= MIN_BOX_SIDE and MIN_BOX_SIDE <= box.h <= MAX_BOX_HEIGHT]
 
 
 def main() -> None:
@@ -53,9 +56,9 @@ def main() -> None:
 
     with pdfplumber.open(arguments.pdf_path) as document:
         for page in document.pages:
-            descriptions = dict(list_candidate_boxes(page))
-            for box in sorted(descriptions, key=lambda box: (box.y, box.x)):
-                print(f"page {page.page_number}\t{list(box)}\t{descriptions[box]}")
+            for kind, boxes in (("widget", list_widget_boxes(page)), ("drawn", list_drawn_boxes(page))):
+                for box in sorted(set(boxes), key=lambda box: (round(box.y), box.x)):
+                    print(f"page {page.page_number}\t{kind}\t{[round(value, 1) for value in box]}")
 
 
 if __name__ == "__main__":

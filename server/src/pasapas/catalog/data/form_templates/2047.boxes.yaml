@@ -1,0 +1,73 @@
+# Fields by page, in reading order: [x, y, w, h] in PDF points from the top left.
+
+1:
+  2047.surname: [317.4, 98.9, 244.3, 14.7]
+  2047.first_names: [317.4, 118.4, 244.3, 14.7]
+  2047.address: [317.4, 137.9, 244.3, 53.7]
+  2047.salary_country: [257.8, 356.1, 136.1, 11.1]
+  2047.salary_sector:
+    public: [404.8, 356.1, 11.1, 11.1]
+    private: [435.8, 356.1, 11.1, 11.1]
+  2047.salary: [457.8, 356.1, 68, 11.1]
+  2047.spouse_salary_country: [257.8, 369.1, 136.1, 11.1]
+  2047.spouse_salary_sector:
+    public: [404.8, 369.1, 11.1, 11.1]
+    private: [435.8, 369.1, 11.1, 11.1]
+  2047.spouse_salary: [457.8, 369.1, 68, 11.1]
+  2047.pension_country: [257.8, 583.6, 136.1, 11.1]
+  2047.pension_sector:
+    public: [404.8, 583.6, 11.1, 11.1]
+    private: [435.8, 583.6, 11.1, 11.1]
+  2047.pension: [457.8, 583.6, 68, 11.1]
+  2047.spouse_pension_country: [257.8, 596.6, 136.1, 11.1]
+  2047.spouse_pension_sector:
+    public: [404.8, 596.6, 11.1, 11.1]
+    private: [435.8, 596.6, 11.1, 11.1]
+  2047.spouse_pension: [457.8, 596.6, 68, 11.1]
+  2047.signature_place: [50, 780, 131, 15]
+  2047.signature_date: [196, 780, 104, 15]
+  2047.signature: [42, 797.5, 348, 29]
+
+2:
+  2047.dividend_country: [158.7, 181.6, 68, 11.1]
+  2047.dividend_net_amount: [158.7, 194.6, 68, 11.1]
+  2047.dividend_credit_rate: [178.6, 207.6, 48.2, 11.1]
+  2047.dividend_credit_limit: [158.7, 220.6, 68, 11.1]
+  2047.dividend_foreign_tax: [158.7, 233.6, 68, 11.1]
+  2047.dividend_tax_credit: [158.7, 246.6, 68, 11.1]
+  2047.dividend_amount_including_credit: [402.5, 285.6, 68, 11.1]
+  2047.dividend_amount_with_french_credit: [158.7, 324.6, 68, 11.1]
+  2047.dividend_amount_without_credit: [479.1, 357.1, 68, 11.1]
+  2047.dividend_total: [479.1, 383.1, 68, 11.1]
+  2047.dividend_eligible_amount: [479.1, 396.1, 68, 11.1]
+  2047.interest_country: [158.7, 493.6, 68, 11.1]
+  2047.interest_net_amount: [158.7, 506.6, 68, 11.1]
+  2047.interest_credit_rate: [178.6, 519.6, 48.2, 11.1]
+  2047.interest_credit_limit: [158.7, 532.6, 68, 11.1]
+  2047.interest_foreign_tax: [158.7, 545.6, 68, 11.1]
+  2047.interest_tax_credit: [158.7, 558.6, 68, 11.1]
+  2047.interest_amount_including_credit: [479.1, 597.6, 68, 11.1]
+  2047.interest_amount_with_french_credit: [158.7, 636.6, 68, 11.1]
+  2047.interest_amount_without_credit: [479.1, 669.1, 68, 11.1]
+  2047.interest_total: [479.1, 695.1, 68, 11.1]
+  2047.interest_fixed_income_amount: [479.1, 708.1, 68, 11.1]
+
+3:
+  2047.rental_property_address: [42.5, 446.1, 292, 11.1]
+  2047.rental_country: [341.5, 446.1, 113.4, 11.1]
+  2047.rental_income: [462.8, 446.1, 68, 11.1]
+  2047.business_profit_country: [341.5, 636.6, 113.4, 11.1]
+  2047.business_profit: [462.8, 636.6, 68, 11.1]
+  2047.professional_profit_country: [341.5, 695.1, 113.4, 11.1]
+  2047.professional_profit: [462.8, 695.1, 68, 11.1]
+
+4:
+  2047.french_credit_filer: [56.1, 140.6, 106.3, 11.1]
+  2047.french_credit_country: [170.9, 140.6, 106.3, 11.1]
+  2047.french_credit_income_type: [285.7, 140.6, 107.7, 11.1]
+  2047.french_credit_income: [401.9, 140.6, 68, 11.1]
+  2047.french_credit_total: [401.9, 166.6, 68, 11.1]
+  2047.foreign_credit_total: [401.9, 361.6, 68, 11.1]
+  2047.foreign_credit_income: [401.9, 374.6, 68, 11.1]
+  2047.exempt_income_total: [401.9, 608.6, 68, 11.1]
+  2047.salary_subject_to_social_levies: [478.4, 699.6, 68, 11.1]

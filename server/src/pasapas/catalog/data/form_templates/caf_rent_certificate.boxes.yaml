@@ -1,0 +1,70 @@
+# Fields by page, in reading order: [x, y, w, h] in PDF points from the top left.
+
+1:
+  caf_rent_certificate.landlord_name: [353.5, 116.5, 214, 11]
+  caf_rent_certificate.landlord_address: [67, 130, 500.5, 11]
+  caf_rent_certificate.landlord_phone: [102.7, 141.3, 156.3, 11]
+  caf_rent_certificate.landlord_fax: [76.8, 154.3, 156.3, 11]
+  caf_rent_certificate.landlord_email: [316.5, 156, 251, 11]
+  caf_rent_certificate.landlord_siret: [82, 169, 485.5, 11]
+  caf_rent_certificate.tenant_name: [231.5, 182, 95.5, 11]
+  caf_rent_certificate.second_tenant_name: [454.5, 182, 113, 11]
+  caf_rent_certificate.tenancy_start_date: [187.1, 193.3, 121.3, 11]
+  caf_rent_certificate.home_address: [32, 207.5, 535.5, 11.5]
+  caf_rent_certificate.is_single_room:
+    yes: [245.3, 219.8, 9.4, 9.4]
+    no: [281, 219.8, 9.4, 9.4]
+  caf_rent_certificate.surface: [232, 232.3, 42, 11]
+  caf_rent_certificate.is_shared:
+    yes: [232.8, 245.8, 9.4, 9.4]
+    no: [268.5, 245.8, 9.4, 9.4]
+  caf_rent_certificate.flatmate_count: [532.4, 245.3, 12.5, 11]
+  caf_rent_certificate.move_in_month: [258.5, 273, 110.5, 11]
+  caf_rent_certificate.rent: [138, 286, 58.5, 11]
+  caf_rent_certificate.charges: [299.5, 286, 30, 11]
+  caf_rent_certificate.furnished_rent: [498, 286, 58.5, 11]
+  caf_rent_certificate.shared_total_rent: [223.5, 299, 105.5, 11]
+  caf_rent_certificate.july_year: [201.3, 310.3, 56.8, 11]
+  caf_rent_certificate.july_rent: [138, 325, 58.5, 11]
+  caf_rent_certificate.july_charges: [299.5, 325, 30, 11]
+  caf_rent_certificate.july_furnished_rent: [498, 325, 58.5, 11]
+  caf_rent_certificate.is_rent_up_to_date:
+    yes: [352.3, 336.8, 9.4, 9.4]
+    no: [388, 336.8, 9.4, 9.4]
+  caf_rent_certificate.last_paid_month: [382, 351, 185.5, 11]
+  caf_rent_certificate.is_sublet:
+    yes: [162, 362.8, 9.4, 9.4]
+    no: [197.7, 362.8, 9.4, 9.4]
+  caf_rent_certificate.sublet_type:
+    host_family: [58, 375.8, 9.4, 9.4]
+    association: [242.3, 375.8, 9.4, 9.4]
+    other: [409.5, 375.8, 9.4, 9.4]
+  caf_rent_certificate.sublet_other: [492, 377, 75.5, 11]
+  caf_rent_certificate.is_hotel:
+    yes: [235.8, 388.8, 9.4, 9.4]
+    no: [271.5, 388.8, 9.4, 9.4]
+  caf_rent_certificate.agreement_landlord_code: [102.1, 414.3, 71.5, 11]
+  caf_rent_certificate.agreement_agency_code: [300.6, 414.3, 42, 11]
+  caf_rent_certificate.agreement_programme_code: [117.7, 427.3, 71.5, 11]
+  caf_rent_certificate.agreement_tenant_code: [307.2, 427.3, 189.6, 11]
+  caf_rent_certificate.agreement_number: [117.1, 440.3, 425.7, 11]
+  caf_rent_certificate.is_agreement_signed:
+    yes: [58, 453.8, 9.4, 9.4]
+  caf_rent_certificate.agreement_signed_on: [110.9, 453.3, 121.3, 11]
+  caf_rent_certificate.is_agreement_renewed:
+    yes: [250.8, 453.8, 9.4, 9.4]
+  caf_rent_certificate.agreement_renewed_on: [321.9, 453.3, 121.3, 11]
+  caf_rent_certificate.automatic_landlord_code: [102.1, 479.3, 71.5, 11]
+  caf_rent_certificate.automatic_agency_code: [300.6, 479.3, 42, 11]
+  caf_rent_certificate.automatic_tenant_code: [307.2, 492.3, 189.6, 11]
+  caf_rent_certificate.wants_direct_payment:
+    yes: [58, 518.8, 9.4, 9.4]
+    no: [93.7, 518.8, 9.4, 9.4]
+  caf_rent_certificate.is_decent:
+    yes: [358.1, 531.8, 9.4, 9.4]
+    no: [393.8, 531.8, 9.4, 9.4]
+  caf_rent_certificate.signed_at: [49, 647, 135.5, 11.5]
+  caf_rent_certificate.signed_on: [207.3, 646, 121.3, 11]
+  caf_rent_certificate.signature: [358, 661, 192.5, 28]
+  caf_rent_certificate.first_claim_date: [195.8, 769.7, 121.3, 11]
+  caf_rent_certificate.caf_number: [172.3, 785, 111, 16.7]

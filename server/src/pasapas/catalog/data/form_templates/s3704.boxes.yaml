@@ -1,0 +1,20 @@
+# Fields by page, in reading order: [x, y, w, h] in PDF points from the top left.
+
+1:
+  s3704.insured_surname: [157, 119, 406.9, 14.7]
+  s3704.insured_first_name: [156, 137.5, 408.8, 13.7]
+  s3704.social_security_number: [158, 166, 222, 16]
+  s3704.patient_surname: [156.9, 200, 407.6, 17.2]
+  s3704.patient_first_name: [156.5, 219.9, 406.9, 14.9]
+  s3704.patient_birth_date: [157.7, 252.9, 112.5, 15.8]
+  s3704.address: [157.4, 292.5, 410.2, 47.3]
+  s3704.practice_name_and_address: [26, 406, 269, 70]
+  s3704.practice_number: [56.6, 494.1, 196, 15.5]
+  s3704.doctor_surname: [353.1, 415.2, 213.2, 13.2]
+  s3704.doctor_first_name: [354.4, 431.9, 213.2, 13.2]
+  s3704.doctor_identifier: [368.5, 493, 154.5, 16]
+  s3704.declarant_name: [129.3, 606.8, 163.1, 13.2]
+  s3704.signature: [28, 678, 265, 56]
+  s3704.doctor_declaration_name: [393.2, 607, 164.8, 13.2]
+  s3704.doctor_signature: [300.5, 678, 265.5, 56]
+  s3704.signature_date: [127.9, 758.6, 110.9, 14.6]
