@@ -1647,3 +1647,14 @@ sources:
     title: Doit-on déclarer les comptes ouverts à l'étranger ?
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F34342
     updated_on: 2026-07-09
+  - id: F444
+    publisher: Service Public
+    title: >-
+      Impôt sur le revenu - Pension alimentaire versée à un parent ou un grand-parent (déduction)
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F444
+    updated_on: 2026-04-15
+  - id: F2
+    publisher: Service Public
+    title: Impôt sur le revenu - Pensions alimentaires versées aux enfants (déduction)
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F2
+    updated_on: 2026-04-15
