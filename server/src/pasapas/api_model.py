@@ -17,4 +17,6 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         # Keeps response fields that have a default required in the generated client.
         json_schema_serialization_defaults_required=True,
+        # A validation error may reach the log, and its input may be personal.
+        hide_input_in_errors=True,
     )

@@ -1,0 +1,72 @@
+"""Reads what the assistant may know about a conversation."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pasapas.assistant.context import AnswerState, CaseState, ConversationContext, HistoryMessage, StepState
+from pasapas.cases.models import Case, CaseStatus
+from pasapas.clock import get_paris_date
+from pasapas.dossier.values import get_non_sensitive_values
+from pasapas.messages.models import Message, MessageRole
+from pasapas.steps.queries import list_field_answers, list_steps
+from pasapas.steps.sensitivity import get_sensitive_values, is_answer_sensitive
+from pasapas.users.models import User
+
+HISTORY_MESSAGE_COUNT = 20
+
+
+async def load_conversation_context(
+    session: AsyncSession, user: User, case: Case, message_text: str, now: datetime
+) -> ConversationContext:
+    return ConversationContext(
+        language=user.language,
+        today=get_paris_date(now),
+        message=message_text,
+        case=await _load_case_state(session, case),
+        history=await _load_history(session, case),
+        dossier_values=await get_non_sensitive_values(session, user),
+        sensitive_values=await get_sensitive_values(session, user),
+        open_case_ids=await _load_open_case_ids(session, user),
+    )
+
+
+async def _load_case_state(session: AsyncSession, case: Case) -> CaseState:
+    return CaseState(
+        id=case.id,
+        procedure_code=case.procedure_code,
+        deadline=case.deadline,
+        steps=[
+            StepState(id=step.id, title=step.title, done=step.done, code=step.code, detail=step.detail)
+            for step in await list_steps(session, case)
+        ],
+        answers=[
+            AnswerState(official_label=answer.official_label, value=answer.value, box_code=answer.box_code)
+            for answer in await list_field_answers(session, case)
+            if answer.value and not is_answer_sensitive(answer)
+        ],
+    )
+
+
+async def _load_history(session: AsyncSession, case: Case) -> list[HistoryMessage]:
+    """Return the latest answered messages and their replies, oldest first."""
+    query = (
+        select(Message.role, Message.text)
+        .where(Message.case_id == case.id, Message.reply_due_at.is_(None))
+        .order_by(Message.sequence_number.desc())
+        .limit(HISTORY_MESSAGE_COUNT)
+    )
+    rows = (await session.execute(query)).all()
+    return [HistoryMessage(is_from_user=role is MessageRole.USER, text=text) for role, text in reversed(rows)]
+
+
+async def _load_open_case_ids(session: AsyncSession, user: User) -> dict[str, UUID]:
+    """Return the most recently updated unfinished case of each procedure."""
+    query = (
+        select(Case.procedure_code, Case.id)
+        .where(Case.user_id == user.id, Case.status.in_([CaseStatus.IN_PROGRESS, CaseStatus.READY]))
+        .order_by(Case.updated_at)
+    )
+    return {procedure_code: case_id for procedure_code, case_id in await session.execute(query) if procedure_code}

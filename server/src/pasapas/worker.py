@@ -1,0 +1,7 @@
+"""Production entry point of the Celery worker: `celery -A pasapas.worker worker`."""
+
+from pasapas.jobs.tasks import create_worker
+from pasapas.production import create_services
+from pasapas.settings import Settings
+
+app = create_worker(Settings(), create_services())
