@@ -4,12 +4,16 @@ from collections.abc import Callable
 
 from pydantic import BaseModel
 
+from dev.catalog_model_conversation import compose_conversation_output
 from pasapas.assistant.model import AssistantUnavailableError, ModelRequest
+from pasapas.assistant.prompt import CONVERSATION_SCHEMA_NAME
 
 Composer = Callable[[str], BaseModel]
 """Builds the output from the request's JSON input, `{"reference": ..., "userData": ...}`."""
 
-COMPOSERS_BY_SCHEMA_NAME: dict[str, Composer] = {}
+COMPOSERS_BY_SCHEMA_NAME: dict[str, Composer] = {
+    CONVERSATION_SCHEMA_NAME: compose_conversation_output,
+}
 
 
 class CatalogModel:

@@ -1,14 +1,14 @@
 """The only exit to the model."""
 
 import asyncio
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 
 from pydantic import BaseModel
 from pydantic_core import to_json
 
 from pasapas.assistant.model import AssistantModel, AssistantUnavailableError, ModelMessage, ModelRequest
-from pasapas.assistant.redaction import redact_sensitive_values
+from pasapas.assistant.redaction import redact_texts
 from pasapas.assistant.strict_schema import build_strict_schema
 
 DEFAULT_TIMEOUT_SECONDS = 30
@@ -35,8 +35,10 @@ async def call_model(
     timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
 ) -> str:
     """Redact `prompt`, send it and return the raw output. `timeout_seconds` covers the whole call."""
-    user_data = _redact_strings(prompt.user_data.model_dump(), sensitive_values)
-    content = to_json({"reference": prompt.reference, "userData": user_data}).decode()
+    # Strings are redacted before serialisation, so that property names, ids and JSON syntax stay intact.
+    user_data = prompt.user_data.model_dump()
+    redacted_texts = iter(redact_texts(_list_strings(user_data), sensitive_values))
+    content = to_json({"reference": prompt.reference, "userData": _replace_strings(user_data, redacted_texts)}).decode()
     request = ModelRequest(
         messages=[ModelMessage("system", prompt.instructions), ModelMessage("user", content)],
         schema_name=prompt.schema_name,
@@ -49,14 +51,26 @@ async def call_model(
         raise AssistantUnavailableError(f"model call exceeded timeout_seconds={timeout_seconds}") from error
 
 
-def _redact_strings(node: object, sensitive_values: Collection[str]) -> object:
-    """Redact before serialisation, so that property names, ids and JSON syntax stay intact."""
+def _list_strings(node: object) -> list[str]:
     match node:
         case str():
-            return redact_sensitive_values(node, sensitive_values)
+            return [node]
         case dict():
-            return {name: _redact_strings(child, sensitive_values) for name, child in node.items()}
+            return _list_strings(list(node.values()))
         case list() | tuple() | set() | frozenset():
-            return [_redact_strings(child, sensitive_values) for child in node]
+            return [text for child in node for text in _list_strings(child)]
+        case _:
+            return []
+
+
+def _replace_strings(node: object, replacements: Iterator[str]) -> object:
+    """Rebuild `node`, taking its strings from `replacements` in the order of `_list_strings`."""
+    match node:
+        case str():
+            return next(replacements)
+        case dict():
+            return {name: _replace_strings(child, replacements) for name, child in node.items()}
+        case list() | tuple() | set() | frozenset():
+            return [_replace_strings(child, replacements) for child in node]
         case _:
             return node

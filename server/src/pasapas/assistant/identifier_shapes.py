@@ -1,4 +1,7 @@
-"""Finds IBANs, tax numbers and social security numbers by shape. Checksums are ignored: a mistyped one is private too."""
+"""Finds IBANs, tax numbers and social security numbers by shape.
+
+Checksums are ignored: a mistyped number is private too.
+"""
 
 import re
 from collections.abc import Iterator
@@ -8,13 +11,17 @@ from stdnum import numdb
 
 Span = tuple[int, int]
 
-_SEPARATOR = r"[\s._/|\-\u00ad\u00b7\u200b-\u2015\u2060\u2212\ufeff]*+"
+TEXT_BOUNDARY = "\x00"
+"""Joins separate texts. An IBAN may cross it; a digit run may not, or unrelated numbers would add up to one."""
+
+_SEPARATOR_CHARACTERS = r"\s._/|\-\u00ad\u00b7\u200b-\u2015\u2060\u2212\ufeff"
+_SEPARATOR = rf"[{_SEPARATOR_CHARACTERS}]*+"
+_IBAN_SEPARATOR = rf"[{_SEPARATOR_CHARACTERS}{TEXT_BOUNDARY}]*+"
 _THIRTEEN_DIGITS_OR_MORE = re.compile(rf"\d(?:{_SEPARATOR}\d){{12,}}")
 _CORSICAN_SOCIAL_SECURITY_NUMBER = re.compile(rf"(?:\d{_SEPARATOR}){{5}}2{_SEPARATOR}[ab](?:{_SEPARATOR}\d){{6,8}}")
 _DATE_SEQUENCE = re.compile(rf"(?:[0-3]?\d[/.][01]?\d[/.](?:19|20)\d\d{_SEPARATOR})+")
-_IBAN_PREFIX = re.compile(rf"([a-z]){_SEPARATOR}([a-z]){_SEPARATOR}\d{_SEPARATOR}\d")
+_IBAN_PREFIX = re.compile(_IBAN_SEPARATOR.join(["([a-z])", "([a-z])", r"\d", r"\d"]))
 _IBAN_CHARACTER_CLASSES = {"n": r"\d", "a": "[a-z]", "c": "[a-z0-9]"}
-_MIN_IBAN_DIGIT_COUNT = 10
 
 
 def find_identifier_spans(folded_text: str) -> Iterator[Span]:
@@ -27,8 +34,13 @@ def find_identifier_spans(folded_text: str) -> Iterator[Span]:
     for prefix in _IBAN_PREFIX.finditer(folded_text):
         pattern = _build_account_pattern(prefix[1] + prefix[2])
         account = pattern.match(folded_text, prefix.end()) if pattern else None
-        if account and sum(map(str.isdigit, account[0])) >= _MIN_IBAN_DIGIT_COUNT:
+        if account and _is_mostly_digits(account[0]):
             yield prefix.start(), account.end()
+
+
+def _is_mostly_digits(text: str) -> bool:
+    """Some countries allow letters anywhere in an account number, so their structure alone also matches prose."""
+    return sum(map(str.isdigit, text)) > sum(map(str.isalpha, text))
 
 
 @cache
@@ -36,5 +48,5 @@ def _build_account_pattern(country_code: str) -> re.Pattern[str] | None:
     """Translate the country's structure in the IBAN registry, such as "5!n5!n11!c2!n", to a pattern."""
     _, properties = numdb.get("iban").info(country_code.upper())[0]
     groups = re.findall(r"(\d+)!([nac])", properties.get("bban", ""))
-    parts = [f"(?:{_SEPARATOR}{_IBAN_CHARACTER_CLASSES[kind]}){{{length}}}" for length, kind in groups]
+    parts = [f"(?:{_IBAN_SEPARATOR}{_IBAN_CHARACTER_CLASSES[kind]}){{{length}}}" for length, kind in groups]
     return re.compile("".join(parts)) if parts else None

@@ -1,9 +1,9 @@
 """Removes sensitive values from text that is about to leave for the model."""
 
-from collections.abc import Collection, Iterator
+from collections.abc import Collection, Iterator, Sequence
 
-from pasapas.assistant.identifier_shapes import Span, find_identifier_spans
-from pasapas.assistant.written_dates import find_dates, parse_date
+from pasapas.assistant.identifier_shapes import TEXT_BOUNDARY, Span, find_identifier_spans
+from pasapas.assistant.written_dates import find_complete_dates, parse_written_date
 from pasapas.text_folding import fold_text
 
 REDACTION_PLACEHOLDER = "[redacted]"
@@ -29,6 +29,12 @@ def redact_sensitive_values(text: str, sensitive_values: Collection[str]) -> str
     return _replace_spans(text, [(text_indexes[start], text_indexes[end - 1] + 1) for start, end in spans])
 
 
+def redact_texts(texts: Sequence[str], sensitive_values: Collection[str]) -> list[str]:
+    """Redact `texts` as one document, since text recognition can split a value over consecutive lines."""
+    document = TEXT_BOUNDARY.join(text.replace(TEXT_BOUNDARY, "") for text in texts)
+    return redact_sensitive_values(document, sensitive_values).split(TEXT_BOUNDARY)
+
+
 def _find_value_spans(folded_text: str, sensitive_values: Collection[str]) -> Iterator[Span]:
     indexes = [index for index, character in enumerate(folded_text) if character.isalnum()]
     compact_text = _remove_separators(folded_text)
@@ -43,8 +49,8 @@ def _find_value_spans(folded_text: str, sensitive_values: Collection[str]) -> It
 
 
 def _find_date_spans(folded_text: str, sensitive_values: Collection[str]) -> list[Span]:
-    matches = list(find_dates(folded_text))
-    sensitive_dates = {parse_date(value) for value in sensitive_values} if matches else set()
+    sensitive_dates = {parse_written_date(value) for value in sensitive_values} - {None}
+    matches = find_complete_dates(folded_text) if sensitive_dates else []
     return [match.span for match in matches if match.value in sensitive_dates]
 
 
@@ -65,5 +71,7 @@ def _replace_spans(text: str, spans: list[Span]) -> str:
     for start, end in sorted(spans):
         if start >= position:
             parts += [text[position:start], REDACTION_PLACEHOLDER]
+        boundary_count = text.count(TEXT_BOUNDARY, max(start, position), end)
+        parts += [TEXT_BOUNDARY, REDACTION_PLACEHOLDER] * boundary_count
         position = max(position, end)
     return "".join(parts) + text[position:]

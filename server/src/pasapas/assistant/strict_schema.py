@@ -1,11 +1,14 @@
 """Builds the JSON Schema subset that every chat-completions server accepts in strict mode."""
 
+from functools import cache
+
 from pydantic import BaseModel
 from pydantic.json_schema import JsonSchemaValue
 
 _PORTABLE_KEYWORDS = ("type", "enum", "description")
 
 
+@cache
 def build_strict_schema(output_type: type[BaseModel]) -> JsonSchemaValue:
     """Return the schema of `output_type` with references inlined, every property required and no extra property.
 

@@ -1,9 +1,9 @@
-"""Reads complete dates as people write them in English or French. Numeric dates are day first."""
+"""Reads dates as people write them in English or French. Numeric dates are day first."""
 
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 
 from pasapas.text_folding import fold_text
 
@@ -23,15 +23,21 @@ _MONTH_NAMES = (
 )
 _MONTH_NUMBERS = {name: number for number, names in enumerate(_MONTH_NAMES, 1) for name in names.split()}
 _DAY = r"(?<!\d)(?P<day>\d{1,2})(?:er|st|nd|rd|th)?"
-_MONTH = rf"(?P<month>{'|'.join(_MONTH_NUMBERS)})\.?"
-_YEAR = r"(?P<year>\d{4})(?!\d)"
-_YEAR_PATTERN = re.compile(_YEAR)
-_DATE_PATTERNS = (
+_MONTH = rf"(?P<month>{'|'.join(_MONTH_NUMBERS)})\b\.?"
+_YEAR = r"(?P<year>(?:19|20)\d\d)(?!\d)"
+_COMPLETE_DATE_PATTERNS = (
     re.compile(rf"{_DAY} ?[/. -] ?(?P<month>\d{{1,2}}) ?[/. -] ?{_YEAR}"),
     re.compile(rf"(?<!\d){_YEAR}-(?P<month>\d\d)-(?P<day>\d\d)(?!\d)"),
     re.compile(rf"{_DAY}\s+(?:of )?{_MONTH},?\s+{_YEAR}"),
     re.compile(rf"\b{_MONTH}\s+{_DAY},?\s+{_YEAR}"),
 )
+_NO_YEAR = r"(?![.,]?\s+\d{4})"
+_YEARLESS_DATE_PATTERNS = (
+    re.compile(rf"(?<!/){_DAY}/(?P<month>\d\d)(?![/\d])"),
+    re.compile(rf"{_DAY}\s+(?:of )?{_MONTH}{_NO_YEAR}"),
+    re.compile(rf"\b{_MONTH}\s+{_DAY}\b{_NO_YEAR}"),
+)
+_DURATION_PATTERN = re.compile(r"\b(?:in|dans) (?P<count>\d{1,3}) (?:days?|jours?|(?P<weeks>weeks?|semaines?))\b")
 
 
 @dataclass(frozen=True)
@@ -40,20 +46,36 @@ class DateMatch:
     span: tuple[int, int]
 
 
-def find_dates(folded_text: str) -> Iterator[DateMatch]:
-    """Yield the dates in `folded_text`, which is the output of `fold_text`."""
-    if not _YEAR_PATTERN.search(folded_text):
-        return
-    for pattern in _DATE_PATTERNS:
+def find_complete_dates(folded_text: str) -> Iterator[DateMatch]:
+    """Yield the dates with a day, a month and a year in `folded_text`, which is the output of `fold_text`."""
+    for pattern in _COMPLETE_DATE_PATTERNS:
         for match in pattern.finditer(folded_text):
-            month = _MONTH_NUMBERS.get(match["month"]) or int(match["month"])
-            try:
-                yield DateMatch(date(int(match["year"]), month, int(match["day"])), match.span())
-            except ValueError:
-                continue  # Shaped like a date but not on the calendar, such as 31/02/2027.
+            if value := _build_date(match, int(match["year"])):
+                yield DateMatch(value, match.span())
 
 
-def parse_date(text: str) -> date | None:
-    """Return the date if `text` is a date and nothing else."""
+def parse_written_date(text: str) -> date | None:
+    """Return the date if `text` is a complete date and nothing else."""
     folded_text = fold_text(text).strip()
-    return next((match.value for match in find_dates(folded_text) if match.span == (0, len(folded_text))), None)
+    matches = find_complete_dates(folded_text)
+    return next((match.value for match in matches if match.span == (0, len(folded_text))), None)
+
+
+def list_mentioned_dates(text: str, today: date) -> list[date]:
+    """Return the dates in `text`. "20 May" is its next occurrence, and "in 10 days" counts from `today`."""
+    folded_text = fold_text(text)
+    dates = [match.value for match in find_complete_dates(folded_text)]
+    for pattern in _YEARLESS_DATE_PATTERNS:
+        for match in pattern.finditer(folded_text):
+            occurrences = (_build_date(match, year) for year in (today.year, today.year + 1))
+            dates += [value for value in occurrences if value and value >= today][:1]
+    for match in _DURATION_PATTERN.finditer(folded_text):
+        dates.append(today + int(match["count"]) * timedelta(days=7 if match["weeks"] else 1))
+    return dates
+
+
+def _build_date(match: re.Match[str], year: int) -> date | None:
+    try:
+        return date(year, _MONTH_NUMBERS.get(match["month"]) or int(match["month"]), int(match["day"]))
+    except ValueError:
+        return None  # Shaped like a date but not on the calendar, such as 31/02/2027.

@@ -1,0 +1,127 @@
+"""Finds the part of a procedure, or the glossary term, that a follow-up question is about."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import cache
+
+from pasapas.catalog.catalog import Catalog
+from pasapas.catalog.loader import load_catalog
+from pasapas.catalog.records.procedure import Procedure
+from pasapas.catalog.search.phrases import split_words
+from pasapas.catalog.search.query import Query
+from pasapas.catalog.search.term_mentions import find_term_keys
+from pasapas.catalog.search.text_index import TextIndex
+from pasapas.language import Language
+
+_MAX_PASSAGE_COUNT = 6
+_MIN_SCORE = 2.5
+
+
+class PassageKind(StrEnum):
+    STEP = "step"
+    FIELD = "field"
+    DOCUMENT = "document"
+    TERM = "term"
+    SECTION = "section"
+
+
+class Section(StrEnum):
+    """What every procedure answers, most specific first. The concept `ask_<value>` asks for it."""
+
+    SILENCE = "silence"
+    DEADLINE = "deadline"
+    COST = "cost"
+    OUTCOME = "outcome"
+    OFFICE = "office"
+    DOCUMENTS = "documents"
+    ELIGIBILITY = "eligibility"
+    MISTAKES = "mistakes"
+    NEXT_STEP = "next_step"
+
+
+@dataclass(frozen=True)
+class Passage:
+    kind: PassageKind
+    id: str
+    procedure_code: str | None = None
+    """Set on steps, whose codes are unique only within a procedure."""
+
+
+@dataclass(frozen=True)
+class PassageIndex:
+    passages: list[Passage]
+    texts: TextIndex
+    field_ids_by_box_code: dict[str, list[str]]
+    field_ids_by_label: dict[str, list[str]]
+
+
+def find_named_fields(query: Query, procedure: Procedure | None, catalog: Catalog) -> list[Passage]:
+    """Return the fields that `query` names by box code or quoted label. Those of `procedure` come first."""
+    index = build_passage_index()
+    by_label = index.field_ids_by_label.get(_normalize_name(query.quotation), []) if query.quotation else []
+    by_box = [field_id for word in split_words(query.text) for field_id in index.field_ids_by_box_code.get(word, [])]
+    field_ids = [field_id for field_id in by_label if field_id in by_box] or by_label or by_box
+    own_field_ids = _list_field_ids(procedure, catalog) if procedure else []
+    field_ids = [field_id for field_id in own_field_ids if field_id in field_ids] or field_ids
+    return [Passage(PassageKind.FIELD, field_id) for field_id in dict.fromkeys(field_ids)][:_MAX_PASSAGE_COUNT]
+
+
+def rank_passages(query: Query, procedure: Procedure | None, catalog: Catalog) -> list[Passage]:
+    """Return the passages of `procedure` and the terms that answer `query`, best first."""
+    terms = [Passage(PassageKind.TERM, key) for key in find_term_keys(query.text)]
+    if procedure is None:
+        return terms[:_MAX_PASSAGE_COUNT]
+
+    sections = [Passage(PassageKind.SECTION, name) for name in Section if f"ask_{name}" in query.concept_weights]
+    defined_terms = terms if "ask_definition" in query.concept_weights else []
+    passages = [*sections, *defined_terms, *_rank_by_text(query, procedure), *terms]
+    return list(dict.fromkeys(passages))[:_MAX_PASSAGE_COUNT]
+
+
+def _rank_by_text(query: Query, procedure: Procedure) -> list[Passage]:
+    if not query.has_subject:
+        return []
+    candidates = [
+        *(Passage(PassageKind.STEP, step.code, procedure.code) for step in procedure.steps),
+        *(Passage(PassageKind.FIELD, field_id) for step in procedure.steps for field_id in step.field_ids),
+        *(Passage(PassageKind.DOCUMENT, document.code) for document in procedure.documents),
+        *(Passage(PassageKind.TERM, key) for key in procedure.term_keys),
+    ]
+    index = build_passage_index()
+    scores = dict(zip(index.passages, index.texts.score_documents(query), strict=True))
+    matches = [passage for passage in candidates if scores.get(passage, 0) >= _MIN_SCORE]
+    return sorted(matches, key=lambda passage: -scores[passage])
+
+
+def _list_field_ids(procedure: Procedure, catalog: Catalog) -> list[str]:
+    step_field_ids = [field_id for step in procedure.steps for field_id in step.field_ids]
+    return step_field_ids + [field.id for code in procedure.form_codes for field in catalog.forms[code].fields]
+
+
+def _normalize_name(name: str) -> str:
+    return " ".join(split_words(name))
+
+
+@cache
+def build_passage_index() -> PassageIndex:
+    texts: dict[Passage, list[str]] = defaultdict(list)
+    for language in Language:
+        catalog = load_catalog(language)
+        for procedure in catalog.procedures.values():
+            for step in procedure.steps:
+                texts[Passage(PassageKind.STEP, step.code, procedure.code)] += [step.title, step.detail]
+        for field in catalog.fields.values():
+            texts[Passage(PassageKind.FIELD, field.id)] += [field.official_label, field.meaning, field.tip or ""]
+        for document in catalog.document_types.values():
+            texts[Passage(PassageKind.DOCUMENT, document.code)] += [document.name, document.accepted]
+        for term in catalog.terms.values():
+            texts[Passage(PassageKind.TERM, term.key)] += [term.term, term.explanation]
+
+    by_box_code, by_label = defaultdict(list), defaultdict(list)
+    for field in load_catalog(Language.FR).fields.values():
+        by_label[_normalize_name(field.official_label)].append(field.id)
+        # A code such as "T" or "12" is also an ordinary word.
+        if field.box_code and not field.box_code.isalpha() and not field.box_code.isdigit():
+            by_box_code[_normalize_name(field.box_code)].append(field.id)
+    return PassageIndex(list(texts), TextIndex(list(texts.values())), by_box_code, by_label)
