@@ -365,20 +365,22 @@ plan_rules:
     stage: first_year
     reason:
       en: >-
-        Your licence is valid in France for only 1 year, unless it is a UK licence from before 2021.
+        Your licence is valid in France for only 1 year, unless it is a UK licence from before 2021. If France does
+        not exchange it, you must pass the French test.
       fr: >-
-        Votre permis n’est valable qu’un an en France, sauf s’il s’agit d’un permis britannique d’avant 2021.
+        Votre permis n’est valable qu’un an en France, sauf s’il s’agit d’un permis britannique d’avant 2021. S’il
+        n’est pas échangeable, il faut passer l’examen français.
     deadline:
       from_key: identity.arrival_date
       months: 12
       days: -1
       explanation:
         en: >-
-          You have less than 1 year from validating your visa or receiving your first permit. To be safe,
-          this date counts from your arrival.
+          You have less than 1 year from validating your visa or receiving your first permit. To be safe, this date
+          counts from your arrival. It does not apply to a UK licence from before 2021.
         fr: >-
-          Vous avez moins d’un an après la validation du visa ou la remise du premier titre. Par prudence,
-          cette date part de votre arrivée.
+          Vous avez moins d’un an après la validation du visa ou la remise du premier titre. Par prudence, cette date
+          part de votre arrivée. Elle ne concerne pas un permis britannique d’avant 2021.
       source_id: F1460
   - when:
       identity.driving_licence: [non_eu]
@@ -386,33 +388,12 @@ plan_rules:
     stage: first_year
     reason:
       en: >-
-        Your licence is from outside the EU or EEA, so you must exchange it, unless it is a UK licence from
-        before 2021.
+        Your licence is valid here for a limited time, unless it is a UK one from before 2021. French citizens apply
+        less than 1 year after settling. Other Europeans apply from their 6th month and before the 18th.
       fr: >-
-        Votre permis vient d’un pays hors UE ou EEE : vous devez l’échanger, sauf s’il est britannique et
-        date d’avant 2021.
-    opens:
-      from_key: identity.arrival_date
-      months: 6
-      explanation:
-        en: >-
-          European citizens apply from their 6th month in France. This date is 6 full months after your arrival.
-        fr: >-
-          Les Européens font la demande à partir du 6e mois de séjour. Cette date tombe 6 mois complets après
-          votre arrivée.
-      source_id: F1460
-    deadline:
-      from_key: identity.arrival_date
-      months: 17
-      days: -1
-      explanation:
-        en: >-
-          European citizens apply before their 18th month in France, so this is the last day of your 17th.
-          If you are French, you have less than 1 year.
-        fr: >-
-          Les Européens font la demande avant le 18e mois de séjour : cette date est le dernier jour du 17e.
-          Si vous avez la nationalité française, vous avez moins d’un an.
-      source_id: F1460
+        Votre permis n’est valable ici que pour un temps, sauf s’il est britannique et date d’avant 2021. Les Français
+        demandent l’échange moins d’un an après leur installation. Les autres Européens le font à partir du 6e mois et
+        avant le 18e.
 sources:
   - id: F1460
     publisher: Service Public

@@ -87,6 +87,13 @@ fees:
     when:
       identity.status: [self_employed]
   - label:
+      en: Spouse or parent of a French citizen, first issue
+      fr: Conjoint ou parent de Français, première délivrance
+    eur: 350
+    source_id: F2209
+    when:
+      identity.status: [family]
+  - label:
       en: Spouse or parent of a French citizen, renewal
       fr: Conjoint ou parent de Français, renouvellement
     eur: 250
@@ -129,12 +136,12 @@ steps:
     detail:
       en: >-
         The category on your permit decides where and when you apply. Since January 2026, a first multi-year card
-        needs French at level A2 and a civic exam. People over 65 and some categories are exempt, so ask your
-        préfecture early.
+        needs French at level A2 and a civic exam. Students, talent card holders, people over 65 and some others are
+        exempt.
       fr: >-
         La mention de votre titre fixe le lieu et la date de la demande. Depuis janvier 2026, une première carte
-        pluriannuelle exige le niveau A2 en français et un examen civique. Les plus de 65 ans et certaines catégories
-        en sont dispensés : renseignez-vous tôt.
+        pluriannuelle exige le niveau A2 en français et un examen civique. Les étudiants, les titulaires d’une carte
+        talent, les plus de 65 ans et quelques autres catégories en sont dispensés.
     field_ids: [residence_permit_renewal.permit_expiry, residence_permit_renewal.foreigner_number, residence_permit_renewal.passport_expiry, residence_permit_renewal.address]
     term_keys: [titre_sejour, carte_sejour_pluriannuelle, examen_civique]
 
@@ -382,9 +389,12 @@ documents:
       identity.status: [self_employed]
   - code: birth_certificate
     note:
-      en: For a first family or visitor card. Ask whether yours needs a sworn translation or an apostille.
+      en: >-
+        For a first family or visitor card. For a family card, it needs a sworn translation unless it is in French,
+        and sometimes an apostille. Visitors should ask their préfecture.
       fr: >-
-        Pour une première carte familiale ou visiteur. Demandez s’il faut une traduction assermentée ou une apostille.
+        Pour une première carte familiale ou visiteur. Pour une carte familiale, il faut une traduction assermentée
+        s’il n’est pas en français, et parfois une apostille. Pour une carte visiteur, demandez à la préfecture.
     required: false
     when:
       identity.status: [family, visitor]
@@ -457,8 +467,8 @@ without_response:
     You then have 2 months to appeal. Write to the préfecture and get free legal advice before these limits pass.
   fr: >-
     Le silence vaut refus après 90 jours pour les étudiants, et après 90 jours, prolongeables à 120, pour les
-    visiteurs et la plupart des familles. Pour une carte talent, 60 jours peuvent suffire. La page officielle des
-    salariés indique encore 4 mois, mais elle est en cours de mise à jour.
+    visiteurs et la plupart des familles. Pour une carte talent, ce délai peut n’être que de 60 jours. La page
+    officielle des salariés indique encore 4 mois, mais elle est en cours de mise à jour.
 
 
     Vous avez ensuite 2 mois pour un recours. Écrivez à la préfecture et demandez un conseil juridique gratuit avant
@@ -496,9 +506,12 @@ plan_rules:
       identity.status: [family]
     stage: first_year
     reason:
-      en: To stay after your visa or permit ends, you must apply online well before its end date.
+      en: >-
+        To stay after your visa or permit ends, apply well before its end date. Most relatives apply online, and some
+        at the préfecture.
       fr: >-
-        Pour rester après la fin de votre visa ou de votre titre, déposez une demande en ligne bien avant cette date.
+        Pour rester après la fin de votre visa ou de votre titre, déposez une demande bien avant cette date, le plus
+        souvent en ligne, parfois en préfecture.
     opens:
       from_key: identity.permit_expiry
       months: -4
@@ -544,19 +557,12 @@ plan_rules:
       identity.status: [self_employed]
     stage: first_year
     reason:
-      en: To keep running your business in France, you must renew your permit before it ends.
-      fr: Pour poursuivre votre activité en France, renouvelez votre titre avant sa date de fin.
-    deadline:
-      from_key: identity.permit_expiry
-      months: -2
-      explanation:
-        en: >-
-          Be ready 2 months before your permit ends. That is the last day for a talent card. For an entrepreneur card,
-          you can apply from that day until the card ends.
-        fr: >-
-          Préparez tout pour 2 mois avant la fin du titre. C’est le dernier jour pour une carte talent. Pour une carte
-          entrepreneur, vous pouvez déposer de ce jour jusqu’à la fin de la carte.
-      source_id: F35795
+      en: >-
+        To keep running your business, renew in time. For an entrepreneur card, apply during its last 2 months. For a
+        talent card, apply between 4 and 2 months before it ends.
+      fr: >-
+        Pour poursuivre votre activité, renouvelez votre titre à temps. Une carte entrepreneur se renouvelle pendant
+        ses 2 derniers mois, une carte talent entre 4 et 2 mois avant sa date de fin.
 
   - when:
       identity.nationality_group: [non_eu]
@@ -637,3 +643,8 @@ sources:
     title: "Demande de carte de séjour : quel justificatif de domicile ?"
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F33052
     updated_on: 2025-08-05
+  - id: F17048
+    publisher: Service Public
+    title: Qu'est-ce que le contrat d'intégration républicaine (CIR) ?
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F17048
+    updated_on: 2026-06-26

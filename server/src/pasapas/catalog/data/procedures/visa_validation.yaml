@@ -253,23 +253,11 @@ plan_rules:
     stage: first_weeks
     reason:
       en: >-
-        Read your visa now. Self-employed people either validate it online or must apply for a card soon after
-        arriving.
+        Read your visa now. If it says “carte de séjour à solliciter”, apply for a card within 2 months of arriving.
+        If it is a VLS-TS, validate it within 3 months.
       fr: >-
-        Lisez votre visa dès maintenant. Un indépendant doit soit le valider en ligne, soit demander une carte peu
-        après l’arrivée.
-    deadline:
-      from_key: identity.arrival_date
-      months: 2
-      days: -1
-      explanation:
-        en: >-
-          2 months after your arrival, less a day for safety, in case your visa says “carte de séjour à solliciter”. A
-          VLS-TS gives you 3 months.
-        fr: >-
-          2 mois après votre arrivée, moins un jour par prudence, si votre visa indique « carte de séjour à solliciter
-          ». Un VLS-TS vous laisse 3 mois.
-      source_id: F16162
+        Lisez votre visa dès maintenant. S’il indique « carte de séjour à solliciter », demandez une carte dans les 2
+        mois suivant l’arrivée. Si c’est un VLS-TS, validez-le dans les 3 mois.
 
   - when:
       identity.nationality_group: [non_eu]
@@ -286,8 +274,12 @@ plan_rules:
       months: 3
       days: -1
       explanation:
-        en: 3 months after your arrival, less a day for safety.
-        fr: 3 mois après votre arrivée, moins un jour par prudence.
+        en: >-
+          For a VLS-TS: 3 months after your arrival, less a day for safety. If your visa says “carte de séjour à
+          solliciter”, you have only 2 months.
+        fr: >-
+          Pour un VLS-TS : 3 mois après votre arrivée, moins un jour par prudence. Si votre visa indique « carte de
+          séjour à solliciter », vous n’avez que 2 mois.
       source_id: F16162
 sources:
   - id: F16162
