@@ -10,15 +10,16 @@ purpose:
     la dette.
 sending_instructions:
   en: >-
-    Read « voies et délais de recours » on the CAF’s letter. It gives your time limit and who to write to,
-    which may be the commission de recours amiable. If you cannot find it, ask the CAF today.
+    Read « voies et délais de recours » on the CAF’s letter. It gives your time limit, usually 2 months, and who to
+    write to, which may be the commission de recours amiable. If you cannot find it, ask the CAF today.
 
 
-    Send this by lettre recommandée avec avis de réception, with a copy of their letter and your proof. If
-    the answer does not settle it, you can contact the CAF’s mediator.
+    Send this by lettre recommandée avec avis de réception, with a copy of their letter and your proof. If the answer
+    does not settle it, you can contact the CAF’s mediator.
   fr: >-
-    Lisez les « voies et délais de recours » sur le courrier de la CAF. Vous y trouverez votre délai et le
-    destinataire, qui peut être la commission de recours amiable. Sinon, demandez-les à la CAF dès aujourd’hui.
+    Lisez les « voies et délais de recours » sur le courrier de la CAF. Vous y trouverez votre délai, en général de 2
+    mois, et le destinataire, qui peut être la commission de recours amiable. S’ils n’y figurent pas,
+    demandez-les à la CAF dès aujourd’hui.
 
 
     Envoyez cette lettre en recommandé avec avis de réception, avec une copie de leur courrier et vos justificatifs.
@@ -121,3 +122,13 @@ sources:
     title: Comment recourir au médiateur de la Caf ou de la MSA ?
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F20841
     updated_on: 2026-04-10
+  - id: F12006
+    publisher: Service Public
+    title: Aide personnalisée au logement (APL)
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F12006
+    updated_on: 2026-07-01
+  - id: F2500
+    publisher: Service Public
+    title: Litige administratif avec la caisse d'Assurance maladie
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F2500
+    updated_on: 2026-09-28

@@ -9,23 +9,21 @@ purpose:
     Une administration a pris une décision défavorable. Le recours gracieux lui demande de la réexaminer.
 sending_instructions:
   en: >-
-    Send it to the office that decided, by lettre recommandée avec avis de réception, with a copy of the decision
-    and your proof. In mainland France you usually have 2 months from the notification. Make sure it arrives
-    before then.
+    Send it to the office that decided, by lettre recommandée avec avis de réception, with a copy of the decision and
+    your proof. In mainland France you usually have 2 months from the notification. Make sure it arrives before then.
 
 
-    Read « voies et délais de recours » on the decision first: some refusals, such as a visa, have their own
-    appeal route and time limit. No answer in 2 months means no. You then usually have 2 months to go to the
+    Read « voies et délais de recours » on the decision first: some refusals, such as a visa or health insurance, have
+    their own appeal route and time limit. No answer in 2 months means no. You then usually have 2 months to go to the
     tribunal administratif.
   fr: >-
-    Envoyez-la à l’auteur de la décision, en recommandé avec avis de réception, avec une copie de la décision
-    et vos justificatifs. En métropole, vous avez en général 2 mois après la notification. Veillez à ce qu’elle
-    arrive avant.
+    Envoyez-la à l’auteur de la décision, en recommandé avec avis de réception, avec une copie de la décision et vos
+    justificatifs. En métropole, vous avez en général 2 mois après la notification. Veillez à ce qu’elle arrive avant.
 
 
-    Lisez d’abord les « voies et délais de recours » sur la décision : certains refus, comme celui d’un visa,
-    ont leur propre recours et leur propre délai. Un silence de 2 mois vaut rejet. Vous avez alors en général
-    2 mois pour saisir le tribunal administratif.
+    Lisez d’abord les « voies et délais de recours » sur la décision : certains refus, comme ceux d’un visa ou de
+    l’Assurance maladie, ont leur propre recours et leur propre délai. Un silence de 2 mois vaut rejet. Vous avez
+    alors en général 2 mois pour saisir le tribunal administratif.
 warning:
   en: >-
     Do not use this letter against an order to leave France (OQTF). It does not extend the time to go to court,
@@ -116,3 +114,8 @@ sources:
     title: Obligation de quitter le territoire français (OQTF)
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F18362
     updated_on: 2024-11-13
+  - id: F2500
+    publisher: Service Public
+    title: Litige administratif avec la caisse d'Assurance maladie
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F2500
+    updated_on: 2026-09-28

@@ -11,12 +11,14 @@ sending_instructions:
     Print it and sign it by hand. Send it with the rest of your file, and keep a copy.
 
 
-    If the office has its own form or wording, use that instead.
+    If the office has its own form or wording, use that instead. For a visitor permit, the promise not to work must be
+    handwritten: copy out the whole text.
   fr: >-
     Imprimez-la et signez-la à la main. Envoyez-la avec le reste de votre dossier et gardez une copie.
 
 
-    Si l’organisme a son propre formulaire ou sa propre formulation, utilisez-les.
+    Si l’organisme a son propre formulaire ou sa propre formulation, utilisez-les. Pour une carte visiteur,
+    l’engagement de ne pas travailler doit être manuscrit : recopiez tout le texte à la main.
 warning:
   en: >-
     Sign only what you understand and know to be true. A false statement to a public office is a criminal
@@ -88,3 +90,8 @@ sources:
     title: Attestation sur l'honneur
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/R31806
     updated_on: 2025-12-24
+  - id: F302
+    publisher: Service Public
+    title: Carte de séjour temporaire "visiteur" d'un étranger en France
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F302
+    updated_on: 2026-12-01

@@ -15,23 +15,31 @@ sending_instructions:
     publiques on your notice. Enclose a copy of the notice and your proof.
 
 
-    For tax assessed in 2026, claim by 31 December 2028 for income tax, or by 31 December 2027 for local taxes.
-    The office has 6 months to answer. After a refusal, you have 2 months to go to court.
+    For tax assessed in 2026, claim by 31 December 2028 for income tax, or by 31 December 2027 for local taxes. To
+    correct your own return, one official page counts a year less, so send it by 31 December 2027 to be safe.
+
+
+    The office has 6 months to answer, or up to 9 if it tells you so. After a refusal, you have 2 months to go to
+    court.
   fr: >-
-    Utilisez la messagerie de votre espace Finances publiques, ou signez à la main et écrivez au centre des
-    finances publiques indiqué sur l’avis. Joignez une copie de l’avis et vos justificatifs.
+    Utilisez la messagerie de votre espace Finances publiques, ou signez à la main et écrivez au centre des finances
+    publiques indiqué sur l’avis. Joignez une copie de l’avis et vos justificatifs.
 
 
-    Pour un impôt mis en recouvrement en 2026, réclamez au plus tard le 31 décembre 2028 (impôt sur le revenu)
-    ou le 31 décembre 2027 (impôts locaux). Le service a 6 mois pour répondre. Après un refus, vous avez 2
-    mois pour saisir le tribunal.
+    Pour un impôt mis en recouvrement en 2026, réclamez au plus tard le 31 décembre 2028 (impôt sur le revenu) ou le
+    31 décembre 2027 (impôts locaux). Pour corriger votre propre déclaration, une page officielle compte un an de
+    moins : par prudence, écrivez au plus tard le 31 décembre 2027.
+
+
+    Le service a 6 mois pour répondre, ou jusqu’à 9 s’il vous en avertit. Après un refus, vous avez 2 mois pour saisir
+    le tribunal.
 warning:
   en: >-
-    You must still pay on time, unless you ask to postpone payment. If you postpone and lose, 10% is added.
-    Above €4,500 you must also offer a guarantee (as of July 2026).
+    You must still pay on time, unless you ask to postpone payment. If you postpone and lose, 10% is added. To
+    postpone more than €4,500, you must also offer a guarantee (as of July 2026).
   fr: >-
-    Vous devez quand même payer à temps, sauf si vous demandez un sursis de paiement. Dans ce cas, un rejet
-    entraîne une majoration de 10 %. Au-delà de 4 500 €, une garantie est aussi exigée (en juillet 2026).
+    Vous devez quand même payer à temps, sauf si vous demandez un sursis de paiement. Dans ce cas, un rejet entraîne
+    une majoration de 10 %. Pour un sursis de plus de 4 500 €, une garantie est aussi exigée (en juillet 2026).
 inputs:
   - name: tax_number
     label:
@@ -142,3 +150,8 @@ sources:
     title: Quel est le délai de réclamation en matière d'impôts ?
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F1064
     updated_on: 2026-07-30
+  - id: F33885
+    publisher: Service Public
+    title: Impôt sur le revenu - Comment corriger votre déclaration ?
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F33885
+    updated_on: 2026-07-31
