@@ -150,7 +150,8 @@
     fr: Quitus fiscal
   official_name: Quitus fiscal
   description:
-    en: It shows that no VAT is owed on a vehicle bought in another EU country.
+    en: >-
+      It shows that VAT is in order on a vehicle bought in another EU country.
     fr: Il montre que la TVA est en règle pour un véhicule acheté dans un autre pays de l’UE.
   accepted:
     en: >-
@@ -162,7 +163,8 @@
   group: tax
   name:
     en: Customs certificate 846 A
-    fr: Certificat de dédouanement
+    fr: >-
+      Certificat de dédouanement 846 A
   official_name: Certificat de dédouanement 846 A
   description:
     en: It shows that a vehicle from outside the EU has cleared customs.

@@ -132,8 +132,10 @@
     fr: Photo d’identité
   official_name: Photo d’identité
   description:
-    en: A recent photo of your face, in the official French format.
-    fr: Une photo récente de votre visage, au format officiel français.
+    en: >-
+      A photo of your face, less than 6 months old, in the official French format.
+    fr: >-
+      Une photo de votre visage datant de moins de 6 mois, au format officiel français.
   accepted:
     en: >-
       A photo from an approved booth or photographer: bare head, neutral face, plain light background that is not
@@ -156,7 +158,7 @@
       An electricity, gas, water, landline or internet bill. Many offices also take a lease or a rent receipt. If
       someone hosts you, give their signed statement, their identity document and their own proof of address.
     fr: >-
-      Une facture d’électricité, de gaz, d’eau, de téléphone fixe ou d’internet. Un bail ou une quittance de loyer
+      Une facture liée au logement : eau, gaz, électricité, internet ou ligne fixe. Un bail ou une quittance de loyer
       sont souvent acceptés. Si une personne vous héberge, donnez son attestation signée, sa pièce d’identité et son
       justificatif de domicile.
 

@@ -11,14 +11,13 @@ fields:
     official_label: Nom(s)
     meaning:
       en: >-
-        Your surname, spelled exactly as in your passport. If your passport no longer shows your birth surname, follow
-        the passport on the paper and put your birth surname in box 2.
+        Your surname, spelled exactly as in your passport. If it is not your birth surname, put your birth surname in
+        box 2.
       fr: >-
-        Votre nom, écrit exactement comme sur votre passeport. Si votre passeport ne porte plus votre nom de
-        naissance, suivez le passeport sur le papier et mettez votre nom de naissance en case 2.
+        Votre nom, écrit exactement comme sur votre passeport. Si ce n’est pas votre nom de naissance, mettez celui-ci
+        en case 2.
     page: 1
     box_code: "1"
-    dossier_key: identity.birth_surname
 
   - id: long_stay_visa.former_surnames
     official_label: Nom(s) de famille antérieur(s)

@@ -79,8 +79,8 @@ fields:
         In départements 06, 44, 57, 59, 62, 67, 69 and 75, do not use this form. Ask on the ANTS website when
         you register the vehicle.
       fr: >-
-        Dans les départements 06, 44, 57, 59, 62, 67, 69 et 75, n’utilisez pas ce formulaire. Faites la demande
-        sur le site de l’ANTS, avec l’immatriculation.
+        Si vous habitez le 06, 44, 57, 59, 62, 67, 69 ou 75, n’utilisez pas ce formulaire. Faites la demande sur le
+        site de l’ANTS, avec l’immatriculation.
     page: 1
     section: 1. Précisez votre identité et votre adresse
     value_type: postcode
@@ -209,8 +209,10 @@ fields:
         The kilometres on the odometer on the day the vehicle was delivered to you, not today’s reading.
       fr: Les kilomètres au compteur le jour de la livraison, pas ceux d’aujourd’hui.
     tip:
-      en: Below 6,000 km, VAT is due in France.
-      fr: En dessous de 6 000 km, la TVA est due en France.
+      en: >-
+        Below 6,000 km, see box 4C about VAT.
+      fr: >-
+        En dessous de 6 000 km, voyez la case 4C sur la TVA.
     page: 1
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3C
@@ -271,8 +273,10 @@ fields:
       fr: >-
         Le nombre de jours entre la première mise en circulation (case F) et la livraison (case G).
     tip:
-      en: Under 6 months, VAT is due in France.
-      fr: En dessous de 6 mois, la TVA est due en France.
+      en: >-
+        Under 6 months, see box 4C about VAT.
+      fr: >-
+        En dessous de 6 mois, voyez la case 4C sur la TVA.
     page: 1
     section: 3. Précisez les caractéristiques techniques du véhicule
     box_code: 3H
@@ -321,8 +325,12 @@ fields:
         Seulement si le véhicule avait moins de 6 mois ou moins de 6 000 km à la livraison : 20 % du prix
         en euros.
     tip:
-      en: One of the two conditions is enough. You pay by bank transfer.
-      fr: Une seule des deux conditions suffit. Vous payez par virement.
+      en: >-
+        One of the two conditions is enough. You pay by bank transfer. If you paid VAT while you lived abroad, ask the
+        tax office first.
+      fr: >-
+        Une seule des deux conditions suffit. Vous payez par virement. Si vous avez payé la TVA quand vous viviez à
+        l’étranger, interrogez d’abord le service des impôts.
     page: 1
     section: 4. Précisez le prix d’achat du véhicule
     box_code: 4C
@@ -401,3 +409,8 @@ sources:
     title: "Achat d'un véhicule à l'étranger : comment obtenir un quitus fiscal ?"
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F179
     updated_on: 2026-10-01
+  - id: R60652
+    publisher: Service Public
+    title: Demande de quitus fiscal
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/R60652
+    updated_on: 2026-10-30

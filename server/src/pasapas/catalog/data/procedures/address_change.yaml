@@ -81,7 +81,7 @@ steps:
       fr: >-
         Le service officiel peut prévenir les impôts, la CPAM, la CAF, France Travail, les caisses de retraite et
         certains fournisseurs d’énergie. Préparez votre identifiant pour chacun. Il est ouvert à toutes les
-        nationalités.
+        nationalités, en français uniquement.
     url: https://demarches.service-public.gouv.fr/mademarche/JeChangeDeCoordonnees/demarche
     term_keys: [cpam, caf]
 
@@ -187,8 +187,10 @@ fields:
 documents:
   - code: proof_of_address
     note:
-      en: It must show your new address.
-      fr: Il doit porter votre nouvelle adresse.
+      en: >-
+        It must show your new address. The 3-month limit is the one that ANEF sets.
+      fr: >-
+        Il doit porter votre nouvelle adresse. La limite de 3 mois est celle de l’ANEF.
     max_age_months: 3
   - code: residence_permit
     note:
@@ -264,3 +266,8 @@ sources:
     title: Qu'est-ce que le contrat d'intégration républicaine (CIR) ?
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F17048
     updated_on: 2026-06-26
+  - id: R11193
+    publisher: Service Public
+    title: Déclaration de changement d'adresse
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/R11193
+    updated_on: 2026-06-11

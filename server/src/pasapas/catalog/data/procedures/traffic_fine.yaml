@@ -178,13 +178,14 @@ steps:
       fr: Gardez la preuve et suivez le dossier
     detail:
       en: >-
-        Keep your payment receipt or the proof that you contested. You can follow the file on the ANTAI website.
-        If you cannot afford an increased fine, write to the Trésor public to ask for time or a reduction,
-        with proof of your income and expenses.
+        Keep your payment receipt or the proof that you contested. You can follow the file on the ANTAI website. If
+        you cannot afford an increased fine, write to the Trésor public to ask for time or a reduction, with proof of
+        your income and expenses. Once you start paying, you can no longer contest it.
       fr: >-
-        Gardez le justificatif de paiement ou la preuve de votre contestation. Vous pouvez suivre le dossier
-        sur le site de l’ANTAI. Si vous ne pouvez pas payer une amende majorée, demandez un délai ou une remise
-        au Trésor public, avec les justificatifs de vos ressources et charges.
+        Gardez le justificatif de paiement ou la preuve de votre contestation. Vous pouvez suivre le dossier sur le
+        site de l’ANTAI. Si vous ne pouvez pas payer une amende majorée, demandez un délai ou une remise au Trésor
+        public, avec les justificatifs de vos ressources et charges. Dès le premier versement, vous ne pourrez plus la
+        contester.
     url: https://www.usagers.antai.gouv.fr/fr/consultation
     term_keys: [antai]
 fields:

@@ -98,12 +98,13 @@ steps:
     detail:
       en: >-
         A vehicle from another EU country needs a quitus fiscal, which shows that VAT is in order. On form
-        1993-PART-D-SD, write your own details in section 1. Then copy the seller and the price from your
-        invoice.
+        1993-PART-D-SD, write your own details in section 1. Then copy the seller and the price from your invoice. In
+        départements 06, 44, 57, 59, 62, 67, 69 and 75, you ask online and do not use this form.
       fr: >-
-        Un véhicule venant d’un autre pays de l’UE a besoin d’un quitus fiscal, qui montre que la TVA est
-        en règle. Sur le formulaire 1993-PART-D-SD, inscrivez vos coordonnées au cadre 1. Recopiez ensuite
-        le vendeur et le prix de votre facture.
+        Un véhicule venant d’un autre pays de l’UE a besoin d’un quitus fiscal, qui montre que la TVA est en règle.
+        Sur le formulaire 1993-PART-D-SD, inscrivez vos coordonnées au cadre 1. Recopiez ensuite le vendeur et le prix
+        de votre facture. Ce formulaire ne sert pas si vous habitez le 06, 44, 57, 59, 62, 67, 69 ou 75 : la demande
+        s’y fait en ligne.
     url: https://www.impots.gouv.fr/portail/formulaire/1993-part-d/demande-de-quitus-fiscal-1993-part-d-sd
     field_ids:
       - quitus_fiscal.seller_name
@@ -129,17 +130,18 @@ steps:
         the foreign certificate, your identity document and a proof of address, all as PDF files. In départements
         06, 44, 57, 59, 62, 67, 69 and 75, send no email: you ask on the ANTS website, together with the registration.
       fr: >-
-        Pour un véhicule venant de l’UE, terminez et signez le formulaire. Envoyez-le par e-mail au service
-        des impôts avec la facture, le certificat étranger, votre pièce d’identité et un justificatif de domicile,
-        en PDF. Dans les départements 06, 44, 57, 59, 62, 67, 69 et 75, pas d’e-mail : la demande se fait
-        sur le site de l’ANTS, avec l’immatriculation.
+        Pour un véhicule venant de l’UE, terminez et signez le formulaire. Envoyez-le par e-mail au service des impôts
+        avec la facture, le certificat étranger, votre pièce d’identité et un justificatif de domicile, en PDF. Si
+        vous habitez le 06, 44, 57, 59, 62, 67, 69 ou 75, pas d’e-mail : la demande se fait sur le site de l’ANTS,
+        avec l’immatriculation.
     warning:
       en: >-
-        If the vehicle was under 6 months old or had under 6,000 km when you received it, you owe 20% VAT
-        on its price.
+        The form asks for 20% VAT on a vehicle delivered when under 6 months old or with under 6,000 km. If you bought
+        it while you lived abroad and paid VAT there, ask the tax office before you pay.
       fr: >-
-        Si le véhicule avait moins de 6 mois ou moins de 6 000 km à la livraison, vous devez 20 % de TVA sur
-        son prix.
+        Le formulaire prévoit 20 % de TVA pour un véhicule livré à moins de 6 mois ou avec moins de 6 000 km. Si vous
+        l’avez acheté quand vous viviez à l’étranger et y avez payé la TVA, interrogez le service des impôts avant de
+        payer.
     url: https://www.impots.gouv.fr/contacts?4931
     field_ids:
       - quitus_fiscal.make
@@ -405,3 +407,8 @@ sources:
     title: "Carte grise : comment justifier de son domicile en France ?"
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F1028
     updated_on: 2025-08-06
+  - id: R60652
+    publisher: Service Public
+    title: Demande de quitus fiscal
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/R60652
+    updated_on: 2026-10-30

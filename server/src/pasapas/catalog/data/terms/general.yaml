@@ -286,11 +286,12 @@
   term: apostille
   explanation:
     en: >-
-      A certificate that makes an official document usable abroad. You get it in the country that issued the
-      document. Whether you need one depends on that country.
+      A certificate that makes an official document usable abroad. You get it in the country that issued the document.
+      Whether you need one depends on that country. For French documents, notaries have issued it since May 2025.
     fr: >-
-      Un certificat qui permet d’utiliser un document officiel à l’étranger. Il se demande dans le pays qui
-      a établi le document. Selon ce pays, il est nécessaire ou non.
+      Un certificat qui permet d’utiliser un document officiel à l’étranger. Il se demande dans le pays qui a établi
+      le document. Selon ce pays, il est nécessaire ou non. Pour un document français, ce sont les notaires qui la
+      délivrent depuis mai 2025.
   example: L’acte de naissance doit être revêtu de l’apostille.
   example_meaning:
     en: The birth certificate must carry an apostille.

@@ -182,8 +182,10 @@
       ou famille, par exemple.
   example: Une carte de séjour temporaire portant la mention « étudiant » vous est accordée.
   example_meaning:
-    en: You are granted a student card for up to a year.
-    fr: Vous obtenez une carte d’étudiant d’un an au plus.
+    en: >-
+      You are granted a student residence card for up to a year.
+    fr: >-
+      Vous obtenez un titre de séjour pour vos études, valable un an au plus.
 
 - key: carte_sejour_pluriannuelle
   term: Carte de séjour pluriannuelle
@@ -220,10 +222,12 @@
   explanation:
     en: >-
       A multi-year permit for people such as skilled employees, researchers and company founders. It used to be called
-      “passeport talent”.
+      “passeport talent”. As of December 2026, a skilled employee must earn €39,582 gross a year, or €59,373 for the
+      EU Blue Card.
     fr: >-
       Un titre pluriannuel destiné notamment aux salariés qualifiés, aux chercheurs et aux créateurs d’entreprise. Il
-      s’appelait « passeport talent ».
+      s’appelait « passeport talent ». En décembre 2026, un salarié qualifié doit gagner 39 582 € bruts par an, ou 59
+      373 € pour la carte bleue européenne.
   example: Le renouvellement de votre carte talent s’effectue par téléservice.
   example_meaning:
     en: You renew your talent card online.
@@ -365,7 +369,7 @@
     fr: >-
       Une décision qui vous oblige à quitter la France. Le délai de recours est très court, parfois quelques jours ou
       quelques heures, et écrire à la préfecture ne le prolonge pas. Contactez un avocat le jour même.
-  example: Ce refus est assorti d’une obligation de quitter le territoire français.
+  example: Votre demande est rejetée et il vous est fait obligation de quitter le territoire français.
   example_meaning:
     en: Your application is refused and you are ordered to leave France.
     fr: Votre demande est refusée et on vous ordonne de quitter la France.
