@@ -129,9 +129,11 @@ fields:
     official_label: Commune ou pays si né(e) à l’étranger
     meaning:
       en: >-
-        The country where you were born, in French. If you were born in France, write the town instead.
+        The country where you were born, in French. If that is France, write your town of birth on the paper
+        form instead.
       fr: >-
-        Votre pays de naissance, en français. Si vous êtes né en France, indiquez plutôt la commune.
+        Votre pays de naissance, en français. Si c’est la France, écrivez plutôt votre commune de naissance
+        sur le formulaire papier.
     page: 1
     section: État civil, déclarant 1
     dossier_key: identity.birth_country
@@ -248,9 +250,11 @@ fields:
     official_label: Commune ou pays si né(e) à l’étranger
     meaning:
       en: >-
-        The country where your spouse was born, in French. If they were born in France, write the town instead.
+        The country where your spouse was born, in French. If that is France, write their town of birth on the
+        paper form instead.
       fr: >-
-        Le pays de naissance de votre conjoint, en français. S’il est né en France, indiquez plutôt la commune.
+        Le pays de naissance de votre conjoint, en français. Si c’est la France, écrivez plutôt sa commune de
+        naissance sur le formulaire papier.
     page: 1
     section: État civil, déclarant 2
     dossier_key: family.spouse_birth_country
@@ -316,6 +320,12 @@ fields:
     meaning:
       en: "The street you lived in on 1 January, with its type: rue, avenue, boulevard."
       fr: "La voie où vous habitiez au 1er janvier, avec son type : rue, avenue, boulevard."
+    tip:
+      en: >-
+        Your dossier holds your current address. If you moved after 1 January, write the earlier one here.
+      fr: >-
+        Votre dossier contient votre adresse actuelle. Si vous avez déménagé après le 1er janvier, indiquez
+        ici l’ancienne.
     page: 1
     section: Adresse au 1er janvier
     dossier_key: address.street_name
@@ -338,6 +348,12 @@ fields:
     meaning:
       en: The town you lived in on 1 January.
       fr: La commune où vous habitiez au 1er janvier.
+    tip:
+      en: >-
+        Your dossier holds your current address. If you moved after 1 January, write the earlier one here.
+      fr: >-
+        Votre dossier contient votre adresse actuelle. Si vous avez déménagé après le 1er janvier, indiquez
+        ici l’ancienne.
     page: 1
     section: Adresse au 1er janvier
     dossier_key: address.city
@@ -937,6 +953,13 @@ fields:
       fr: >-
         Vos heures supplémentaires exonérées de l’année, indiquées à part sur vos bulletins de paie. Ne les
         ajoutez pas à la case 1AJ.
+    tip:
+      en: >-
+        The exemption stops at €7,500 a year, all employers together (as of June 2026). Anything above it is
+        taxed as pay.
+      fr: >-
+        L’exonération s’arrête à 7 500 € par an, tous employeurs confondus (plafond de juin 2026). Le surplus
+        est imposé comme un salaire.
     page: 3
     section: 1. Traitements, salaires, pensions, rentes
     box_code: 1GH
@@ -1030,12 +1053,13 @@ fields:
     official_label: Autres salaires imposables de source étrangère
     meaning:
       en: >-
-        Your pay for work done abroad for a foreign employer, if France taxes it with no tax credit or with
-        a credit equal to the foreign tax. Also enter it on form 2047.
+        Your pay for work done abroad for a foreign employer, if France taxes it with no tax credit or with a
+        credit equal to the foreign tax. Also enter it on form 2047, and claim any credit in box 8VM of form
+        2042-C.
       fr: >-
         Vos salaires pour un travail à l’étranger chez un employeur étranger, s’ils sont imposables en France
         sans crédit d’impôt ou avec un crédit égal à l’impôt étranger. Portez-les aussi sur le formulaire
-        2047.
+        2047, et demandez l’éventuel crédit en case 8VM du 2042-C.
     tip:
       en: >-
         If the treaty exempts this pay in France but counts it for your tax rate, use box 1AC of form 2042-C
@@ -1061,6 +1085,10 @@ fields:
       fr: >-
         Les salaires de votre conjoint pour un travail à l’étranger chez un employeur étranger, s’ils sont
         imposables en France sans crédit d’impôt ou avec un crédit égal à l’impôt étranger.
+    tip:
+      en: Also enter the amount on form 2047, and claim any credit in box 8WM of form 2042-C.
+      fr: >-
+        Portez aussi ce montant sur le formulaire 2047, et demandez l’éventuel crédit en case 8WM du 2042-C.
     page: 3
     section: 1. Traitements, salaires, pensions, rentes
     box_code: 1BG
@@ -1207,10 +1235,11 @@ fields:
     meaning:
       en: >-
         Your pensions from abroad that France taxes, with no tax credit or with a credit equal to the foreign
-        tax. Also enter them on form 2047.
+        tax. Also enter them on form 2047, and claim any credit in box 8VM of form 2042-C.
       fr: >-
         Vos pensions étrangères imposables en France, sans crédit d’impôt ou avec un crédit égal à l’impôt
-        étranger. Portez-les aussi sur le formulaire 2047.
+        étranger. Portez-les aussi sur le formulaire 2047, et demandez l’éventuel crédit en case 8VM du
+        2042-C.
     tip:
       en: >-
         If the treaty exempts the pension in France but counts it for your tax rate, use box 1AH of form 2042-C
@@ -1236,6 +1265,10 @@ fields:
       fr: >-
         Les pensions étrangères de votre conjoint imposables en France, sans crédit d’impôt ou avec un crédit
         égal à l’impôt étranger.
+    tip:
+      en: Also enter the amount on form 2047, and claim any credit in box 8WM of form 2042-C.
+      fr: >-
+        Portez aussi ce montant sur le formulaire 2047, et demandez l’éventuel crédit en case 8WM du 2042-C.
     page: 3
     section: 1. Traitements, salaires, pensions, rentes
     box_code: 1BM
@@ -1250,10 +1283,11 @@ fields:
     official_label: Revenus des actions et parts
     meaning:
       en: >-
-        Your household’s dividends for the year. For foreign shares, work out the amount on form 2047 first.
+        Your household’s dividends for the year. For dividends received abroad, fill in form 2047 first and
+        include only line 222.
       fr: >-
-        Les dividendes de votre foyer pour l’année. Pour des actions étrangères, calculez d’abord le montant
-        sur le formulaire 2047.
+        Les dividendes de votre foyer pour l’année. Pour des dividendes encaissés à l’étranger, remplissez
+        d’abord le formulaire 2047 et ne reprenez que la ligne 222.
     page: 3
     section: 2. Revenus de capitaux mobiliers
     box_code: 2DC
@@ -1322,6 +1356,12 @@ fields:
       fr: >-
         La part de la case 4BE qui vient de biens à l’étranger, si la convention prévoit un crédit égal à
         l’impôt français.
+    tip:
+      en: >-
+        This box alone gives no credit. The rent also goes in sections 4 and 6 of form 2047, then in box 8TK.
+      fr: >-
+        Cette case seule ne donne pas le crédit. Ces loyers vont aussi aux cadres 4 et 6 du formulaire 2047,
+        puis en case 8TK.
     page: 4
     section: 4. Revenus fonciers
     box_code: 4BK
@@ -1338,8 +1378,8 @@ fields:
         Support you paid to a parent in need, or for a child under 18 who is not on your return. Keep proof
         of each payment.
       fr: >-
-        Les pensions versées à un parent dans le besoin, ou pour un enfant mineur qui n’est pas sur votre
-        déclaration. Gardez la preuve de chaque versement.
+        Les pensions versées à votre père ou à votre mère dans le besoin, ou pour un enfant mineur qui n’est
+        pas sur votre déclaration. Gardez la preuve de chaque versement.
     page: 4
     section: 6. Charges déductibles
     box_code: 6GU

@@ -282,6 +282,11 @@ fields:
     meaning:
       en: The dividends you received from that country, in euros, after the foreign tax was taken.
       fr: Les dividendes reçus de ce pays, en euros, après déduction de l’impôt étranger.
+    tip:
+      en: For US citizens, some US dividends go on line 210 instead. See “États-Unis” in notice 2047-NOT.
+      fr: >-
+        Pour les citoyens américains, certains dividendes des États-Unis vont plutôt en ligne 210. Voyez «
+        États-Unis » dans la notice 2047-NOT.
     page: 2
     section: 2. Revenus des valeurs et capitaux mobiliers imposables en France
     box_code: "203"
@@ -364,9 +369,11 @@ fields:
     official_label: Revenus n’ouvrant pas droit à crédit d’impôt
     meaning:
       en: >-
-        Your foreign dividends with no tax credit, for example from a country that has no treaty with France.
+        Your foreign dividends with no tax credit: there is no treaty, or it lets only France tax them. Enter
+        them after any tax withheld abroad.
       fr: >-
-        Vos dividendes étrangers sans crédit d’impôt, par exemple ceux d’un pays sans convention avec la France.
+        Vos dividendes étrangers sans crédit d’impôt : il n’y a pas de convention, ou elle réserve leur
+        imposition à la France. Indiquez-les après l’éventuel impôt retenu à l’étranger.
     page: 2
     section: 2. Revenus des valeurs et capitaux mobiliers imposables en France
     box_code: "220"
@@ -420,6 +427,11 @@ fields:
     meaning:
       en: The interest you received from that country, in euros, after the foreign tax was taken.
       fr: Les intérêts reçus de ce pays, en euros, après déduction de l’impôt étranger.
+    tip:
+      en: For US citizens, some US interest goes on line 240 instead. See “États-Unis” in notice 2047-NOT.
+      fr: >-
+        Pour les citoyens américains, certains intérêts des États-Unis vont plutôt en ligne 240. Voyez «
+        États-Unis » dans la notice 2047-NOT.
     page: 2
     section: 2. Revenus des valeurs et capitaux mobiliers imposables en France
     box_code: "233"
@@ -502,9 +514,11 @@ fields:
     official_label: Intérêts n’ouvrant pas droit à crédit d’impôt
     meaning:
       en: >-
-        Your foreign interest with no tax credit, for example from a country that has no treaty with France.
+        Your foreign interest with no tax credit: there is no treaty, or it lets only France tax it. Enter it
+        after any tax withheld abroad.
       fr: >-
-        Vos intérêts étrangers sans crédit d’impôt, par exemple ceux d’un pays sans convention avec la France.
+        Vos intérêts étrangers sans crédit d’impôt : il n’y a pas de convention, ou elle réserve leur
+        imposition à la France. Indiquez-les après l’éventuel impôt retenu à l’étranger.
     page: 2
     section: 2. Revenus des valeurs et capitaux mobiliers imposables en France
     box_code: "250"

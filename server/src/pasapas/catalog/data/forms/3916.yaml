@@ -12,16 +12,19 @@ fields:
     official_label: Nom patronymique (et nom d’usage, s’il y a lieu), prénom(s)
     meaning:
       en: >-
-        The birth surname and first names of the person in your household who holds the account or has power
-        of attorney over it. Add a surname in use if there is one.
+        Your birth surname and first names, if you hold the account or have power of attorney over it. Add
+        your surname in use if you have one.
       fr: >-
-        Le nom de naissance et les prénoms du membre de votre foyer qui détient le compte ou a une procuration
-        dessus. Ajoutez le nom d’usage s’il y en a un.
+        Votre nom de naissance et vos prénoms, si vous détenez le compte ou avez une procuration dessus.
+        Ajoutez votre nom d’usage si vous en avez un.
     tip:
-      en: For a joint account with the spouse you file with, one form with both names is enough.
+      en: >-
+        For a joint account with the spouse you file with, one form with both names is enough. For an account
+        of someone else in your household, write their details by hand on a separate form.
       fr: >-
         Pour un compte joint avec le conjoint de votre déclaration commune, un seul formulaire aux deux noms
-        suffit.
+        suffit. Pour le compte d’un autre membre du foyer, écrivez ses informations à la main sur un
+        formulaire à part.
     page: 1
     section: 1. Identité du déclarant
     dossier_key: identity.full_name
@@ -29,8 +32,8 @@ fields:
   - id: 3916.holder_birth_date
     official_label: Date de naissance
     meaning:
-      en: That person’s date of birth. Write it on the line under the name.
-      fr: La date de naissance de cette personne. Écrivez-la sur la ligne sous le nom.
+      en: Your date of birth. Write it on the line under the name.
+      fr: Votre date de naissance. Écrivez-la sur la ligne sous le nom.
     page: 1
     section: 1. Identité du déclarant
     value_type: date
@@ -39,8 +42,8 @@ fields:
   - id: 3916.holder_birth_place
     official_label: Lieu de naissance
     meaning:
-      en: That person’s town of birth. Write it on the third line.
-      fr: La ville de naissance de cette personne. Écrivez-la sur la troisième ligne.
+      en: Your town of birth. Write it on the third line.
+      fr: Votre ville de naissance. Écrivez-la sur la troisième ligne.
     page: 1
     section: 1. Identité du déclarant
     dossier_key: identity.birth_city
@@ -182,6 +185,9 @@ fields:
       fr: >-
         Indiquez si le compte est le vôtre, ou celui d’une autre personne que vous pouvez utiliser. Dans ce
         cas, remplissez aussi le cadre 6.
+    tip:
+      en: A power of attorney used only for the benefit of a non-resident need not be declared.
+      fr: Une procuration qui sert uniquement les intérêts d’un non-résident n’est pas à déclarer.
     page: 2
     section: 3. Informations relatives au compte bancaire
     value_type: choice
@@ -661,8 +667,8 @@ fields:
     official_label: >-
       Nom(s) du (ou des) titulaire(s) du compte, ou bénéficiaire d’une procuration, ou souscripteur(s)
     meaning:
-      en: The name of each person who signs this form.
-      fr: Le nom de chaque personne qui signe ce formulaire.
+      en: Your name. Anyone else who signs this form adds theirs by hand.
+      fr: Votre nom. Toute autre personne qui signe ce formulaire ajoute le sien à la main.
     page: 4
     section: Signature
     dossier_key: identity.full_name

@@ -678,8 +678,10 @@ fields:
   - id: caf_rent_certificate.caf_number
     official_label: N° d’allocataire
     meaning:
-      en: "Your 7-digit CAF number. Leave it empty: this part is for the CAF or MSA."
-      fr: "Votre numéro CAF à 7 chiffres. Laissez vide : cette partie est réservée à la CAF ou à la MSA."
+      en: >-
+        Your CAF number. Leave it empty: this part is for the CAF or MSA.
+      fr: >-
+        Votre numéro CAF. Laissez vide : cette partie est réservée à la CAF ou à la MSA.
     page: 1
     section: Emplacement réservé à la Caf/MSA
     filled_by: office
@@ -693,3 +695,8 @@ sources:
     title: Aide personnalisée au logement (APL)
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F12006
     updated_on: 2026-07-01
+  - id: R51280
+    publisher: Service Public
+    title: Attestation de loyer ou résidence en foyer
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/R51280
+    updated_on: 2019-08-13

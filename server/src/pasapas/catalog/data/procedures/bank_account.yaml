@@ -31,8 +31,8 @@ exclusions:
     Not for savings accounts or loans. You cannot use the right to an account if you already have a current
     account of your own in France; a joint account does not count.
   fr: >-
-    Pas pour l’épargne ni le crédit. Vous ne pouvez pas utiliser le droit au compte si vous avez déjà un compte
-    courant individuel en France ; un compte joint ne compte pas.
+    Pas pour l’épargne ni le crédit. Vous ne pouvez pas utiliser le droit au compte si vous avez déjà un
+    compte courant individuel en France ; un compte joint n’y fait pas obstacle.
 office:
   name:
     en: A bank of your choice, or the Banque de France after a refusal
@@ -98,11 +98,12 @@ steps:
         names a bank within 1 working day of receiving them. Contact that bank, which must open the account
         within 3 working days of having all its documents.
       fr: >-
-        Seulement si la banque refuse ou se tait pendant 15 jours : demandez le droit au compte en ligne,
-        au guichet de la Banque de France ou par courrier. Joignez son formulaire, votre pièce d’identité,
-        un justificatif de domicile, la lettre de refus ou votre reçu daté, et une déclaration sur l’honneur
-        d’absence de compte en France. Elle désigne une banque en 1 jour ouvré après réception. Contactez
-        cette banque : elle doit ouvrir le compte dans les 3 jours ouvrés une fois son dossier complet.
+        Seulement si la banque refuse ou ne répond pas sous 15 jours : demandez le droit au compte en ligne,
+        au guichet de la Banque de France ou par courrier. Joignez son formulaire, votre pièce d’identité, un
+        justificatif de domicile, la lettre de refus ou votre reçu daté, et une déclaration sur l’honneur
+        indiquant que vous n’avez pas de compte courant en France. Elle désigne une banque en 1 jour ouvré
+        après réception. Contactez cette banque : elle doit ouvrir le compte dans les 3 jours ouvrés une fois
+        son dossier complet.
     url: https://accueil.banque-france.fr/uti/#/accueil
     term_keys: [droit_compte, banque_france, attestation_honneur]
 

@@ -45,12 +45,12 @@ cost:
   fr: La demande est gratuite.
 deadline_rule:
   en: >-
-    The allowance is normally due from the month after you meet the conditions. You have 2 years to claim,
-    counted from the day you met them. Some other family benefits are never backdated, so claim early.
+    The allowance is normally due from the month after you meet the conditions. Some family benefits can be
+    claimed up to 2 years after the day you met them. Others are never backdated, so claim early.
   fr: >-
-    L’allocation est en principe due à partir du mois qui suit celui où vous remplissez les conditions. Vous
-    avez 2 ans pour la demander, à compter du jour où elles sont remplies. D’autres prestations ne sont jamais
-    rétroactives : n’attendez pas.
+    L’allocation est en principe due à partir du mois qui suit celui où vous remplissez les conditions.
+    Certaines prestations familiales peuvent être demandées jusqu’à 2 ans après le jour où ces conditions sont
+    remplies. D’autres ne sont jamais rétroactives : n’attendez pas.
 
 steps:
   - code: estimate_allowance
@@ -60,12 +60,20 @@ steps:
     detail:
       en: >-
         As of December 2026, the full monthly rate is €152.25 for 2 children and €347.32 for 3. It is reduced
-        when yearly income is over €79,980 with 2 children, or €86,644 with 3. These are the 2026 limits:
-        use the official simulator for today’s figures and for your other rights.
+        when yearly income is over €79,980 with 2 children, or €86,644 with 3. These are the 2026 limits: use
+        the official simulator for today’s figures and for your other rights.
+
+
+        An age supplement starts at 18, or at 14 for a child born before 1 March 2012, but not for the elder
+        of only 2 children.
       fr: >-
         En décembre 2026, le montant mensuel à taux plein est de 152,25 € pour 2 enfants et de 347,32 € pour
-        3. Il baisse au-delà de 79 980 € de revenus annuels avec 2 enfants, ou de 86 644 € avec 3. Ce sont
-        les plafonds de 2026 : le simulateur officiel donne les chiffres du jour et vos autres droits.
+        3. Il baisse au-delà de 79 980 € de revenus annuels avec 2 enfants, ou de 86 644 € avec 3. Ce sont les
+        plafonds de 2026 : le simulateur officiel donne les chiffres du jour et vos autres droits.
+
+
+        Une majoration s’ajoute à 18 ans, ou à 14 ans pour un enfant né avant le 1er mars 2012, sauf pour
+        l’aîné d’une famille de 2 enfants.
     url: https://www.mesdroitssociaux.gouv.fr
     term_keys: [allocations_familiales, enfant_charge]
 
@@ -93,11 +101,13 @@ steps:
       en: >-
         If you are not an EU, EEA or Swiss citizen, show a valid VLS-TS or residence card, or the récépissé
         for its renewal. Refugees can use the récépissé that states their protection. Your children must live
-        in France. Ask the CAF which proof of entry it needs for a child born abroad.
+        in France. Unless your permit lets you work, you must also prove that they entered legally: ask the
+        CAF which document it needs.
       fr: >-
         Hors UE, EEE et Suisse, présentez un VLS-TS ou une carte de séjour valide, ou le récépissé de son
         renouvellement. Un réfugié peut fournir le récépissé qui mentionne sa protection. Vos enfants doivent
-        vivre en France. Demandez à la CAF quelle preuve d’entrée fournir pour un enfant né à l’étranger.
+        vivre en France. Sauf si votre titre permet de travailler, prouvez aussi leur entrée régulière :
+        demandez à la CAF quel document fournir.
     term_keys: [vls_ts, titre_sejour, recepisse]
     when:
       identity.nationality_group: [non_eu]
@@ -172,8 +182,10 @@ fields:
   - id: family_allowance.caf_number
     official_label: Numéro d’allocataire
     meaning:
-      en: "Only if you already have a CAF file: its 7-digit number, printed on the CAF’s letters."
-      fr: "Seulement si vous avez déjà un dossier CAF : son numéro à 7 chiffres, imprimé sur les courriers."
+      en: >-
+        Only if you already have a CAF file: its number, printed on the CAF’s letters.
+      fr: >-
+        Seulement si vous avez déjà un dossier CAF : son numéro, imprimé sur les courriers.
     dossier_key: housing.caf_number
     required: false
     term_keys: [numero_allocataire]
@@ -293,11 +305,11 @@ mistakes:
     fr: >-
       Vous déclarer seul parce que vous n’êtes pas marié. Pour la CAF, vivre ensemble suffit à former un couple.
   - en: >-
-      Not reporting that a child is abroad for more than 3 months. Payments are then suspended, except for
-      some stays for study or medical care.
+      Not reporting that a child is abroad for more than 3 months in a calendar year, all trips added up.
+      Payments are then suspended, except for some stays for study or medical care.
     fr: >-
-      Ne pas signaler qu’un enfant part plus de 3 mois à l’étranger. Les allocations sont alors suspendues,
-      sauf pour certains séjours d’études ou de soins.
+      Ne pas signaler qu’un enfant passe plus de 3 mois à l’étranger dans l’année civile, tous séjours
+      cumulés. Les allocations sont alors suspendues, sauf pour certains séjours d’études ou de soins.
 after_submission:
   en: >-
     The allowance is paid monthly, after the month it covers: February’s arrives in early March. The CAF can

@@ -49,14 +49,16 @@ deadline_rule:
 
 
     As a guide only, in 2026 paper returns were due on 19 May, and online returns between 21 May and 4 June
-    depending on the département. Filing late adds at least 10% to the tax due, plus interest.
+    depending on the département. Filing late adds at least 10% of your whole tax, including what was already
+    withheld, plus any interest.
   fr: >-
-    La déclaration des revenus de 2026 ouvre en avril 2027. Les dates limites n’étaient pas publiées en décembre
-    2026 : consultez impots.gouv.fr en avril.
+    La déclaration des revenus de 2026 ouvre en avril 2027. Les dates limites n’étaient pas publiées en
+    décembre 2026 : consultez impots.gouv.fr en avril.
 
 
     À titre indicatif, en 2026, la date limite était le 19 mai sur papier, et du 21 mai au 4 juin en ligne
-    selon le département. Un retard majore l’impôt d’au moins 10 %, plus des intérêts.
+    selon le département. Un retard coûte au moins 10 % de l’impôt total, y compris la part déjà prélevée,
+    plus d’éventuels intérêts.
 
 steps:
   - code: check_tax_residence
@@ -273,11 +275,13 @@ documents:
   - code: lease
     note:
       en: >-
-        If you rent: the lease of your home on 31 December. In a hotel or hostel, ask the manager for a certificate
-        instead.
+        If you rent: the lease of your home on 31 December. In a hotel or hostel, ask the manager for a
+        certificate instead. If someone hosted you for free, attach their lease or local tax notice, and have
+        them sign page 5.
       fr: >-
         Si vous louez : le bail de votre logement au 31 décembre. À l’hôtel ou en foyer, demandez plutôt une
-        attestation au gérant.
+        attestation au gérant. Si vous étiez hébergé gratuitement, joignez le bail ou l’avis d’impôt local de
+        votre hôte, et faites-lui signer la page 5.
     when:
       housing.status: [tenant, searching]
   - code: host_occupancy_proof

@@ -32,9 +32,9 @@ exclusions:
     it is linked to your French account, and it received no more than €10,000 from sales in the year (as of
     July 2026).
   fr: >-
-    Un compte est dispensé seulement si trois conditions sont réunies : il sert à payer en ligne ou à encaisser
-    des ventes de biens, il est lié à votre compte français, et il n’a pas reçu plus de 10 000 € de ventes
-    dans l’année (seuil de juillet 2026).
+    Un compte est dispensé de déclaration seulement si trois conditions sont réunies : il sert à payer en
+    ligne ou à encaisser des ventes de biens, il est lié à votre compte français, et il n’a pas reçu plus de
+    10 000 € de ventes dans l’année (seuil de juillet 2026).
 office:
   name:
     en: Your tax office (service des impôts des particuliers)
@@ -70,11 +70,13 @@ steps:
         par FR, le compte est étranger.
     warning:
       en: >-
-        As of July 2026, the fine is €1,500 per undeclared bank account, or €10,000 in a country with no anti-fraud
-        agreement with France. For a crypto account it starts at €750.
+        As of July 2026, the fine is €1,500 per undeclared bank account, or €10,000 in a country with no
+        anti-fraud agreement with France. For a crypto account it starts at €750. Tax due on money in an
+        undeclared account can be raised by 80%.
       fr: >-
         En juillet 2026, l’amende est de 1 500 € par compte bancaire non déclaré, ou de 10 000 € dans un pays
         sans accord antifraude avec la France. Pour un compte de cryptoactifs, elle est d’au moins 750 €.
+        L’impôt dû sur les sommes d’un compte non déclaré peut être majoré de 80 %.
     term_keys: [compte_etranger, actifs_numeriques, assurance_vie]
 
   - code: identify_holder

@@ -9,9 +9,9 @@ summary:
     treaty says how double tax is avoided, and most of this income goes on form 2047 and then on your main
     return.
   fr: >-
-    En tant que résident fiscal, vous déclarez vos revenus de tous les pays, même déjà imposés sur place.
-    La convention fiscale évite la double imposition, et la plupart de ces revenus vont sur le formulaire
-    2047, puis sur la déclaration principale.
+    En tant que résident fiscal, vous déclarez vos revenus de tous les pays, même déjà imposés sur place. La
+    convention fiscale dit comment éviter la double imposition, et la plupart de ces revenus vont sur le
+    formulaire 2047, puis sur la déclaration principale.
 keywords:
   en: >-
     foreign income, overseas income, income from home country, form 2047, double taxation, taxed twice, already
@@ -49,10 +49,17 @@ deadline_rule:
   en: >-
     Same deadline as your tax return, every year. Filing for 2026 income opens in April 2027. The deadlines
     were not published as of December 2026: check impots.gouv.fr in April.
+
+
+    A taxable gain on a property sold abroad cannot wait: file form 2048-IMM within a month of the sale.
   fr: >-
     Même date limite que votre déclaration de revenus, chaque année. La déclaration des revenus de 2026 ouvre
     en avril 2027. Les dates limites n’étaient pas publiées en décembre 2026 : consultez impots.gouv.fr en
     avril.
+
+
+    Une plus-value imposable sur un bien immobilier vendu à l’étranger n’attend pas : déposez le formulaire
+    2048-IMM dans le mois suivant la vente.
 
 steps:
   - code: list_income
@@ -88,10 +95,11 @@ steps:
     warning:
       en: >-
         Exempt pay, pensions and rent do not go on form 2047. Put them on form 2042-C: box 1AC for pay, 1AH
-        for pensions, 4EA or 4EB for rent.
+        for pensions, 4EA or 4EB for rent. In 1AC and 1AH, enter the net amount, after foreign tax.
       fr: >-
         Les salaires, pensions et loyers exonérés ne vont pas sur le formulaire 2047. Portez-les sur le 2042-C
-        : case 1AC pour les salaires, 1AH pour les pensions, 4EA ou 4EB pour les loyers.
+        : case 1AC pour les salaires, 1AH pour les pensions, 4EA ou 4EB pour les loyers. En 1AC et 1AH,
+        indiquez le montant net, après l’impôt étranger.
     url: https://www.impots.gouv.fr/les-conventions-internationales
     term_keys: [convention_fiscale, double_imposition, credit_impot, taux_effectif]
 
@@ -126,11 +134,19 @@ steps:
       fr: Indiquez placements et loyers
     detail:
       en: >-
-        Dividends and interest go on page 2: follow the numbered lines down to each total. Rent from unfurnished
-        property goes on page 3. Skip what you did not receive.
+        Dividends and interest go on page 2: follow the numbered lines down to each total. Rent from
+        unfurnished property goes on page 3. Skip what you did not receive.
+
+
+        Social levies come on top of income tax: 18.6% on investment income received from 1 January 2026, with
+        exceptions.
       fr: >-
         Les dividendes et intérêts vont en page 2 : suivez les lignes numérotées jusqu’à chaque total. Les
         loyers de locations non meublées vont en page 3. Passez ce qui ne vous concerne pas.
+
+
+        Des prélèvements sociaux s’ajoutent à l’impôt : 18,6 % sur les revenus de placements perçus depuis le
+        1er janvier 2026, sauf exceptions.
     field_ids:
       - 2047.dividend_tax_credit
       - 2047.dividend_total
@@ -148,12 +164,15 @@ steps:
     detail:
       en: >-
         On page 4, use section 6 for a credit equal to the French tax, section 7 for a credit equal to the
-        foreign tax, and section 8 for other exempt income. If French health insurance covers you, social
-        levies may also be due: see section 9.
+        foreign tax, and section 8 for other exempt income. The credit in section 6 normally requires that you
+        really paid tax abroad. If French health insurance covers you, social levies may also be due on
+        earnings and pensions: see section 9.
       fr: >-
         En page 4, utilisez le cadre 6 pour un crédit égal à l’impôt français, le cadre 7 pour un crédit égal
-        à l’impôt étranger, et le cadre 8 pour les autres revenus exonérés. Si vous relevez de l’assurance
-        maladie française, des contributions sociales peuvent aussi être dues : voyez le cadre 9.
+        à l’impôt étranger, et le cadre 8 pour les autres revenus exonérés. Le crédit du cadre 6 suppose en
+        principe un impôt réellement payé à l’étranger. Si vous relevez de l’assurance maladie française, des
+        contributions sociales peuvent aussi être dues sur les revenus d’activité et les pensions : voyez le
+        cadre 9.
     field_ids:
       - 2047.french_credit_filer
       - 2047.french_credit_country
@@ -171,14 +190,16 @@ steps:
       fr: Reportez les montants sur la 2042
     detail:
       en: >-
-        On form 2042, pay for work abroad goes in 1AF or 1AG, pensions in 1AL or 1AM, investments in section
-        2 and rent in section 4. Pay for work done in France normally goes in 1AJ, even from a foreign employer.
-        Copy the total of section 6 to 8TK, and those of sections 7 to 9 to form 2042-C.
+        On form 2042, pay for work abroad for a foreign employer goes in 1AF or 1AG, pensions in 1AL or 1AM,
+        investments in section 2 and rent in section 4. Pay for work done in France normally goes in 1AJ, even
+        from a foreign employer. Copy the total of section 6 to 8TK, and those of sections 7 to 9 to form
+        2042-C, where the credit for foreign tax goes in 8VL for investments and 8VM for your other income.
       fr: >-
-        Sur le formulaire 2042, les salaires d’un travail à l’étranger vont en 1AF ou 1AG, les pensions en
-        1AL ou 1AM, les placements au cadre 2 et les loyers au cadre 4. Un travail en France va en principe
-        en 1AJ, même pour un employeur étranger. Reportez le total du cadre 6 en 8TK, et ceux des cadres 7
-        à 9 sur le formulaire 2042-C.
+        Sur le formulaire 2042, les salaires d’un travail à l’étranger chez un employeur étranger vont en 1AF
+        ou 1AG, les pensions en 1AL ou 1AM, les placements au cadre 2 et les loyers au cadre 4. Le salaire
+        d’un travail en France va en principe en 1AJ, même avec un employeur étranger. Reportez le total du
+        cadre 6 en 8TK, et ceux des cadres 7 à 9 sur le formulaire 2042-C, où le crédit pour l’impôt étranger
+        va en 8VL pour les placements et en 8VM pour vos autres revenus.
     warning:
       en: >-
         These codes are from the forms for 2025 income. Check them on the forms for 2026 income, which come
@@ -305,3 +326,8 @@ sources:
     title: Quelle est la date limite pour faire sa déclaration de revenus pour les impôts ?
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F359
     updated_on: 2026-11-20
+  - id: F2613
+    publisher: Service Public
+    title: Impôt sur le revenu - Revenus d'épargne et de placement
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/F2613
+    updated_on: 2026-04-15

@@ -170,11 +170,8 @@ fields:
   - id: housing_aid.social_security_number
     official_label: Numéro de sécurité sociale
     meaning:
-      en: >-
-        The number on your carte Vitale. Skip it if you do not have one yet: you can still create the account.
-      fr: >-
-        Le numéro inscrit sur votre carte Vitale. Passez si vous n’en avez pas encore : vous pouvez quand
-        même créer le compte.
+      en: The number on your carte Vitale. Skip it if you do not have one yet.
+      fr: Le numéro inscrit sur votre carte Vitale. Passez si vous n’en avez pas encore.
     value_type: social_security_number
     dossier_key: identity.social_security_number
     required: false
@@ -247,11 +244,10 @@ fields:
     official_label: Numéro d’allocataire
     meaning:
       en: >-
-        The 7-digit number of your CAF file, shown in your account and on its letters. Skip it until you have
-        one.
+        The number of your CAF file, shown in your account and on its letters. Skip it until you have one.
       fr: >-
-        Le numéro à 7 chiffres de votre dossier CAF, indiqué dans votre compte et sur les courriers. Passez
-        si vous ne l’avez pas encore.
+        Le numéro de votre dossier CAF, indiqué dans votre compte et sur les courriers. Passez si vous ne
+        l’avez pas encore.
     dossier_key: housing.caf_number
     required: false
     term_keys: [numero_allocataire]
@@ -318,13 +314,13 @@ after_submission:
     qui la déduit du loyer. Les revenus pris en compte sont actualisés tous les 3 mois.
 without_response:
   en: >-
-    A complete APL claim takes about 5 weeks on average. After that, look in your account for a missing document,
-    then write to the CAF. If that fails, contact its mediator. If your claim is refused, you have 2 months
-    from the notification to contest it: follow the instructions on the decision.
+    A complete APL claim takes just over 5 weeks on average. After that, look in your account for a missing
+    document, then write to the CAF. If that fails, contact its mediator. If your claim is refused, you have 2
+    months from the notification to contest it: follow the instructions on the decision.
   fr: >-
-    Un dossier d’APL complet est traité en 5 semaines environ, en moyenne. Passé ce délai, vérifiez dans votre
-    compte qu’il ne manque rien, puis écrivez à la CAF. Sans résultat, saisissez son médiateur. En cas de
-    refus, vous avez 2 mois après la notification pour contester : suivez les indications de la décision.
+    Un dossier d’APL complet est traité en moyenne en un peu plus de 5 semaines. Passé ce délai, vérifiez dans
+    votre compte qu’il ne manque rien, puis écrivez à la CAF. Sans résultat, saisissez son médiateur. En cas
+    de refus, vous avez 2 mois après la notification pour contester : suivez les indications de la décision.
 form_codes: [caf_rent_certificate]
 term_keys: [caf, apl, als, alf, attestation_loyer, allocataire, logement_conventionne, logement_decent, trop_percu,
   remise_dette]

@@ -22,14 +22,16 @@ keywords:
     guichet unique, Acre, CFE
 audience:
   en: >-
-    People living in France who work alone in a trade, craft or profession. EU, EEA and Swiss citizens need
-    no permit. As of October 2026, yearly turnover is limited to €203,100 for selling goods and €83,600 for
-    services; you leave the scheme after 2 years in a row above it.
+    People living in France who work alone in a trade, craft or profession. EU, EEA and Swiss citizens need no
+    permit. As of October 2026, yearly turnover is limited to €203,100 for selling goods and €83,600 for
+    services; you leave the scheme after 2 years in a row above it. In your first year, the limit shrinks in
+    proportion to your days in business.
   fr: >-
     Les personnes qui vivent en France et exercent seules une activité commerciale, artisanale ou libérale.
     Les citoyens de l’UE, de l’EEE et de la Suisse n’ont pas besoin de titre. En octobre 2026, le chiffre
-    d’affaires annuel est plafonné à 203 100 € pour la vente et à 83 600 € pour les services ; vous quittez
-    le régime après 2 années de dépassement de suite.
+    d’affaires annuel est plafonné à 203 100 € pour la vente et à 83 600 € pour les services ; vous quittez le
+    régime après 2 années de dépassement de suite. La première année, le plafond est réduit au prorata de vos
+    jours d’activité.
 exclusions:
   en: >-
     Not for holders of a student or visitor permit. Some work is excluded, including farming, estate agency,
@@ -77,12 +79,12 @@ steps:
         If you are not an EU, EEA or Swiss citizen, you need a permit that allows self-employed work. Examples
         are the “entrepreneur/profession libérale” card and the “recherche d’emploi ou création d’entreprise”
         card. Algerians have their own certificates. With any other permit, ask your préfecture before you
-        start.
+        start: you may need a change of status.
       fr: >-
-        Hors UE, EEE et Suisse, il vous faut un titre qui autorise une activité non salariée. C’est le cas
-        par exemple des cartes « entrepreneur/profession libérale » et « recherche d’emploi ou création d’entreprise
-        ». Les Algériens ont leurs propres certificats. Avec un autre titre, interrogez la préfecture avant
-        de commencer.
+        Hors UE, EEE et Suisse, il vous faut un titre qui autorise une activité non salariée. C’est le cas par
+        exemple des cartes « entrepreneur/profession libérale » et « recherche d’emploi ou création
+        d’entreprise ». Les Algériens ont leurs propres certificats. Avec un autre titre, interrogez la
+        préfecture avant de commencer : un changement de statut peut être nécessaire.
     warning:
       en: A student or visitor permit does not allow this work, even for a few hours.
       fr: Un titre étudiant ou visiteur n’autorise pas cette activité, même pour quelques heures.
@@ -338,11 +340,12 @@ mistakes:
       Oublier la TVA, dont les seuils sont plus bas que ceux du régime. En janvier 2026, les seuils de base
       sont de 37 500 € par an pour les services et de 85 000 € pour la vente.
   - en: >-
-      Keeping one bank account as you grow. A separate one is required once turnover tops €10,000 for 2 years
-      in a row (as of May 2026).
+      Using your personal bank account. A commercial activity needs a separate one from the start, and any
+      other once turnover tops €10,000 for 2 years in a row (as of May 2026).
     fr: >-
-      Garder un seul compte bancaire quand l’activité grandit. Un compte dédié est obligatoire au-delà de
-      10 000 € de chiffre d’affaires 2 années de suite (en mai 2026).
+      Utiliser votre compte bancaire personnel. Il faut un compte dédié dès le début pour une activité
+      commerciale, et pour les autres au-delà de 10 000 € de chiffre d’affaires 2 années de suite (en mai
+      2026).
 after_submission:
   en: >-
     You get a receipt marked “En attente d’immatriculation”. It is valid for up to 1 month and lets you start

@@ -30,8 +30,9 @@ exclusions:
     There is nothing to do if nothing has changed since your last declaration. Tenants do not make this declaration;
     if you rent a second home all year, mention it on your income tax return.
   fr: >-
-    Rien à faire si rien n’a changé depuis votre dernière déclaration. Les locataires ne sont pas concernés
-    ; si vous louez une résidence secondaire à l’année, indiquez-la dans votre déclaration de revenus.
+    Rien à faire si rien n’a changé depuis votre dernière déclaration. Les locataires ne sont pas concernés ;
+    si vous êtes locataire à l’année d’une résidence secondaire, indiquez-la dans votre déclaration de
+    revenus.
 office:
   name:
     en: Your tax office (service des impôts des particuliers)
@@ -204,7 +205,7 @@ documents:
   - code: lease
     note:
       en: Only if you let the home, for your tenant’s details.
-      fr: Seulement si vous louez le logement, pour les informations sur le locataire.
+      fr: Seulement si vous mettez le logement en location, pour les informations sur le locataire.
     required: false
   - code: tax_notice
     note:

@@ -56,9 +56,9 @@ deadline_rule:
     There is no deadline to apply. Visale must be arranged before you sign the lease. You have 10 days after
     the move-in inspection to ask for a correction, and 2 months after moving in to ask for a Loca-Pass loan.
   fr: >-
-    Il n’y a pas de date limite pour candidater. Visale doit être obtenu avant la signature du bail. Vous
-    avez 10 jours après l’état des lieux pour demander une correction, et 2 mois après l’entrée pour demander
-    l’avance Loca-Pass.
+    Il n’y a pas de date limite pour candidater. La garantie Visale doit être obtenue avant la signature du
+    bail. Vous avez 10 jours après l’état des lieux pour demander une correction, et 2 mois après l’entrée
+    pour demander l’avance Loca-Pass.
 
 steps:
   - code: gather_documents
@@ -84,25 +84,34 @@ steps:
       fr: Trouvez un garant ou demandez Visale
     detail:
       en: >-
-        Many landlords want a guarantor. Visale does this free for most adults under 30, and for older private-sector
-        employees who are about to start, were hired or transferred in the last 6 months, or earn at most
-        €1,710 net a month. Rent with charges is capped at €1,940 in Île-de-France and €1,575 or €1,365 elsewhere
-        (all as of January 2026), and your income can lower the cap. Take the online test, apply, and give
-        the Visale “visa” to the landlord.
+        Many landlords want a guarantor. Visale does this free for most adults under 30, and for older
+        private-sector employees who are about to start, were hired or transferred in the last 6 months, or
+        earn at most €1,710 net a month. Take the online test, apply, and give the Visale “visa” to the
+        landlord.
+
+
+        Rent with charges is capped at €1,940 in Île-de-France and €1,575 or €1,365 elsewhere, and normally at
+        half your income. For a student under 30 with no proof of income, the caps are €1,000, €840 and €680
+        (all as of January 2026).
       fr: >-
         Beaucoup de propriétaires veulent un garant. Visale joue ce rôle gratuitement pour la plupart des
         adultes de moins de 30 ans, et pour les salariés du privé plus âgés sur le point d’être embauchés,
-        embauchés ou mutés depuis moins de 6 mois, ou payés au plus 1 710 € net par mois. Le loyer avec charges
-        est plafonné à 1 940 € en Île-de-France et à 1 575 € ou 1 365 € ailleurs (montants de janvier 2026),
-        parfois moins selon vos revenus. Faites le test en ligne, puis la demande, et remettez le « visa »
-        Visale au propriétaire.
+        embauchés ou mutés depuis moins de 6 mois, ou payés au plus 1 710 € net par mois. Faites le test en
+        ligne, puis la demande, et remettez le « visa » Visale au propriétaire.
+
+
+        Le loyer avec charges est plafonné à 1 940 € en Île-de-France et à 1 575 € ou 1 365 € ailleurs, et en
+        principe à la moitié de vos ressources. Pour un étudiant de moins de 30 ans sans justificatif de
+        ressources, ces plafonds sont de 1 000 €, 840 € et 680 € (montants de janvier 2026).
     warning:
       en: >-
         Do not sign the lease until Visale has approved you and the landlord has accepted the guarantee on
-        visale.fr. Afterwards it is too late.
+        visale.fr. Afterwards it is too late. Visale covers the first 3 years of the lease, and you repay
+        whatever it pays for you.
       fr: >-
-        Ne signez pas le bail avant l’accord de Visale et la validation de la garantie par le propriétaire
-        sur visale.fr. Après, il est trop tard.
+        Ne signez pas le bail avant l’accord de Visale et la validation de la garantie par le propriétaire sur
+        visale.fr. Après, il est trop tard. Visale couvre les 3 premières années du bail, et vous remboursez
+        tout ce qui est payé à votre place.
     url: https://site.actionlogement.fr/eligibilite-visale/
     term_keys: [visale, caution_locative]
 
@@ -441,3 +450,8 @@ sources:
     title: "Quittance de loyer : comment l'obtenir ?"
     url: https://www.service-public.gouv.fr/particuliers/vosdroits/F35247
     updated_on: 2025-08-25
+  - id: R51424
+    publisher: Service Public
+    title: '"DossierFacile" (locataire) : pour signaler la qualité de son dossier au propriétaire'
+    url: https://www.service-public.gouv.fr/particuliers/vosdroits/R51424
+    updated_on: 2024-04-29

@@ -44,11 +44,11 @@ cost:
   fr: Gratuit.
 deadline_rule:
   en: >-
-    You can ask at any time. Report a marriage, Pacs, birth, adoption, divorce or a spouse’s death within
-    60 days.
+    You can ask at any time. Report a marriage, Pacs, birth, adoption, divorce, end of a Pacs or a spouse’s
+    death within 60 days.
   fr: >-
-    Vous pouvez faire la demande à tout moment. Signalez un mariage, un Pacs, une naissance, une adoption,
-    un divorce ou le décès du conjoint dans les 60 jours.
+    Vous pouvez faire la demande à tout moment. Signalez un mariage, un Pacs, une naissance, une adoption, un
+    divorce, une rupture de Pacs ou le décès du conjoint dans les 60 jours.
 
 steps:
   - code: find_current_rate
@@ -258,12 +258,11 @@ after_submission:
     est remboursé après cette déclaration. Un complément est prélevé à partir de septembre.
 without_response:
   en: >-
-    If the old rate is still on your payslip after three months, call 0809 401 401. Ask payroll to check your
-    social security number and birth details too: an error there can stop the rate from reaching them.
+    If the old rate is still on your payslip after three months, check the rate shown in your account on
+    impots.gouv.fr, then contact your tax office or call 0809 401 401.
   fr: >-
-    Si l’ancien taux figure encore sur votre fiche de paie après trois mois, appelez le 0809 401 401. Faites
-    aussi vérifier votre numéro de sécurité sociale et votre état civil par le service de paie : une erreur
-    peut bloquer la transmission du taux.
+    Si l’ancien taux figure encore sur votre fiche de paie après trois mois, vérifiez le taux affiché dans
+    votre espace sur impots.gouv.fr, puis contactez votre service des impôts ou appelez le 0809 401 401.
 term_keys:
   - prelevement_source
   - taux_neutre

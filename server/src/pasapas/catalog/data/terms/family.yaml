@@ -16,10 +16,10 @@
   term: numéro d’allocataire
   aliases: [numéro allocataire, n° d’allocataire, n° allocataire]
   explanation:
-    en: The 7-digit number of your CAF file, printed on its letters. It is not your social security number.
+    en: The number of your CAF file, printed on its letters. It is not your social security number.
     fr: >-
-      Le numéro à 7 chiffres de votre dossier CAF, imprimé sur ses courriers. Ce n’est pas votre numéro de
-      sécurité sociale.
+      Le numéro de votre dossier CAF, imprimé sur ses courriers. Ce n’est pas votre numéro de sécurité
+      sociale.
   example: Rappelez votre numéro d’allocataire dans toute correspondance.
   example_meaning:
     en: Quote your CAF number whenever you write.

@@ -164,7 +164,7 @@
       People also say “caution” for the deposit, which is a different thing.
     fr: >-
       Le garant : une personne ou un organisme qui s’engage par écrit à payer vos dettes de loyer à votre
-      place. À ne pas confondre avec le dépôt de garantie.
+      place. On dit aussi « caution » pour le dépôt de garantie, qui est autre chose.
   example: Le bailleur demande une caution locative.
   example_meaning:
     en: The landlord asks for a guarantor.
@@ -261,11 +261,11 @@
   term: zone tendue
   explanation:
     en: >-
-      An area officially listed as short of homes. There, a tenant can leave an unfurnished home with 1 month’s
-      notice, by giving that reason in the notice letter.
+      An area officially listed as short of homes. There, a tenant can leave an unfurnished home with 1
+      month’s notice, by giving that reason in the notice letter and attaching proof.
     fr: >-
       Une zone officiellement classée en manque de logements. Un locataire peut y quitter un logement vide
-      avec 1 mois de préavis, en donnant ce motif dans sa lettre de congé.
+      avec 1 mois de préavis, en donnant ce motif dans sa lettre de congé, avec un justificatif.
   example: Le logement étant situé en zone tendue, le préavis est d’un mois.
   example_meaning:
     en: As the home is in a high-demand area, the notice period is one month.
