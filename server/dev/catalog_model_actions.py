@@ -22,7 +22,7 @@ _STATED_FACT_PATTERN = re.compile(
     re.IGNORECASE,
 )
 _MIN_LABEL_SIMILARITY = 80
-_PROCEDURE_TEMPLATE_BONUS = 1.5
+_PROCEDURE_TEMPLATE_BONUS = 0.7
 
 
 def offer_dossier_entries(request: ConversationInput) -> ConversationOutput | None:
@@ -74,7 +74,8 @@ def offer_letter(request: ConversationInput) -> ConversationOutput | None:
     if "ask_letter" not in request.query.concept_weights or request.query.quotation:
         return None
     templates = request.reference.letter_templates
-    scores = TextIndex([[template.title, template.purpose] for template in templates]).score_documents(request.query)
+    index = TextIndex([[template.code, template.title, template.purpose] for template in templates])
+    scores = index.score_documents(request.query)
     procedure_codes = request.procedure.letter_template_codes if request.procedure else []
     bonuses = {code: _PROCEDURE_TEMPLATE_BONUS / rank for rank, code in enumerate(procedure_codes, 1)}
     template = templates[(scores + [bonuses.get(template.code, 0) for template in templates]).argmax()]

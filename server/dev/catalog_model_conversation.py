@@ -56,7 +56,7 @@ def _explain_saved_letter(request: ConversationInput) -> ConversationOutput | No
     if not request.user_data.letters or (has_other_subject and not _LETTER_PATTERN.search(request.user_data.message)):
         return None
     letter = request.user_data.letters[-1]
-    deadline_text = letter.deadline and request.format_sentence("letter_deadline", deadline=letter.deadline)
+    deadline_text = request.format_sentence("letter_deadline", deadline=letter.deadline) if letter.deadline else None
     text = join_paragraphs(letter.summary, deadline_text)
     is_new_deadline = letter.deadline not in (None, request.user_data.case_deadline)
     return ConversationOutput(text=text, deadline=str(letter.deadline) if is_new_deadline else None) if text else None
@@ -86,9 +86,11 @@ def _introduce_procedure(request: ConversationInput, procedure: ProcedureEntry) 
         or (passage.kind is PassageKind.SECTION and passage.id != Section.NEXT_STEP)
     ]
     is_open = procedure.code in request.user_data.open_case_ids
-    default_text = request.format_sentence("resume") if is_open else procedure.exclusions
-    output = _describe_first_passage(request, questions) or ConversationOutput(text=default_text)
-    output.text = join_paragraphs(procedure.summary, output.text)
+    default_text = request.format_sentence("resume" if is_open else "audience", audience=procedure.audience)
+    if output := _describe_first_passage(request, questions):
+        output.text = join_paragraphs(output.text, procedure.summary)
+    else:
+        output = ConversationOutput(text=join_paragraphs(procedure.summary, default_text))
     output.term_refs = list(dict.fromkeys(output.term_refs + procedure.term_keys))
     output.actions += [OpenFormLensProposal(type="open_form_lens", form_code=code) for code in procedure.form_codes[:1]]
     return output
@@ -109,8 +111,6 @@ def _answer_without_procedure(request: ConversationInput) -> ConversationOutput:
     if not request.query.has_subject:
         if request.user_data.steps:
             return describe_next_step(request)
-        return ConversationOutput(text=request.format_sentence("clarify"))
-    if not request.user_data.history:
         return ConversationOutput(text=request.format_sentence("clarify"))
     return ConversationOutput(text=request.format_sentence("not_covered"), referral=ReferralReason.UNCERTAIN)
 

@@ -17,9 +17,10 @@ _SENTENCES = {
         "enfants, conduite, compte bancaire ou travail ?",
     ),
     "not_covered": (
-        "My guides don’t cover this, and I would rather not guess. A France Services adviser can look at it with you.",
-        "Mes guides ne traitent pas ce sujet, et je préfère ne pas deviner. "
-        "Un conseiller France Services peut l’examiner avec vous.",
+        "I couldn’t match this to one of my guides, and I would rather not guess. Tell me which office or document "
+        "it is about, or ask a France Services adviser to look at it with you.",
+        "Je ne trouve pas de guide sur ce sujet, et je préfère ne pas deviner. Dites-moi de quel organisme ou de "
+        "quel document il s’agit, ou demandez à un conseiller France Services de l’examiner avec vous.",
     ),
     "not_in_guide": (
         "The guide doesn’t answer this point. The office to ask: {office}.",
@@ -44,6 +45,7 @@ _SENTENCES = {
         "le calculer pour vous. En cas de danger, appelez d’abord les secours.\n\nApportez tous les documents "
         "reçus. Un Point-justice conseille gratuitement, et l’aide juridictionnelle peut payer l’avocat.",
     ),
+    "audience": ("Who is it for? {audience}", "Pour qui ? {audience}"),
     "resume": (
         "You have already started this procedure. You can pick it up where you left off.",
         "Vous avez déjà commencé cette démarche. Vous pouvez la reprendre là où vous en étiez.",
@@ -77,7 +79,7 @@ _SENTENCES = {
     ),
     "dossier_value": ("Your dossier has: {value}.", "Votre dossier indique : {value}."),
     "documents": ("Prepare these documents:", "Préparez ces documents :"),
-    "optional_document": ("{name}, if it applies to you", "{name}, selon votre situation"),
+    "optional_document": ("{name}, depending on your situation", "{name}, selon votre situation"),
     "no_documents": ("The guide lists no document for this.", "Le guide ne demande aucun document pour cela."),
     "mistakes": ("Avoid these mistakes:", "Évitez ces erreurs :"),
     "office": ("The office in charge: {name}.\n{url}", "Le service compétent : {name}.\n{url}"),

@@ -23,9 +23,13 @@ def describe_passage(request: ConversationInput, passage: Passage) -> Conversati
         return _describe_section(request, procedure, Section(passage.id))
     if passage.kind is PassageKind.STEP:
         step = next((step for step in procedure.steps if step.code == passage.id), None)
-        return step and ConversationOutput(text=join_paragraphs(step.detail, step.warning), term_refs=step.term_keys)
+        if step is None:
+            return None
+        return ConversationOutput(text=join_paragraphs(step.detail, step.warning), term_refs=step.term_keys)
     document = next((document for document in procedure.documents if document.code == passage.id), None)
-    return document and ConversationOutput(text=join_paragraphs(f"{document.name}. {document.accepted}", document.note))
+    if document is None:
+        return None
+    return ConversationOutput(text=join_paragraphs(f"{document.name}. {document.accepted}", document.note))
 
 
 def describe_next_step(request: ConversationInput) -> ConversationOutput:

@@ -1001,3 +1001,93 @@
 - text: "they haven't replied"
   expected: []
   kind: vague
+- text: "Left my apartment in Lyon in September, état des lieux was clean, still no sign of my 900 euros and the agency stopped replying"
+  expected: []
+  kind: dispute
+- text: "la prefecture dit non pour mon renouvellement, j'ai 2 mois pour faire quelque chose"
+  expected: []
+  kind: dispute
+- text: "My company terminated me during my probation the day after I reported a safety issue"
+  expected: []
+  kind: dispute
+- text: "je travaille dans un restaurant sans fiche de paie et le patron me donne la moitié de ce qu'il a promis"
+  expected: []
+  kind: dispute
+- text: "Got a registered letter from a collection agency about a gym membership I ended last year"
+  expected: []
+  kind: dispute
+- text: "my naturalisation was adjourned for two years and I think it's wrong"
+  expected: []
+  kind: dispute
+- text: "ma femme est partie avec notre fils en Espagne sans me dire"
+  expected: []
+  kind: dispute
+- text: "the upstairs neighbour flooded my flat and nobody wants to pay"
+  expected: []
+  kind: dispute
+- text: "The school expelled my son without hearing us"
+  expected: []
+  kind: dispute
+- text: "CAF says I was out of France too long and wants 14 months of APL back"
+  expected: []
+  kind: dispute
+- text: "mon frère est au centre de rétention"
+  expected: []
+  kind: dispute
+- text: "landord wont give deposite back"
+  expected: []
+  kind: dispute
+- text: "The police say I must report every week and they've booked me a flight"
+  expected: []
+  kind: dispute
+- text: "les impôts ont pris 2000 euros directement sur mon compte, je suis pas d'accord"
+  expected: []
+  kind: dispute
+- text: "I bought a house and discovered the roof is rotten, the sellers knew"
+  expected: []
+  kind: dispute
+- text: "surgeon botched my operation"
+  expected: []
+  kind: dispute
+- text: "my bank won't refund 1500 of payments I never made"
+  expected: []
+  kind: dispute
+- text: "France Travail m'a radié pour un rendez-vous que j'ai jamais reçu"
+  expected: []
+  kind: dispute
+- text: "the owner cut off our electricity to make us leave"
+  expected: []
+  kind: dispute
+- text: "my manager keeps making comments about my accent and I was passed over for promotion"
+  expected: []
+  kind: dispute
+- text: "The landlord wants to see my last three payslips and a tax notice, I have neither"
+  expected: [rental_application]
+  kind: procedure
+- text: "l'agence veut pas de mon garant étranger"
+  expected: [rental_application]
+  kind: procedure
+- text: "the bank refuses to open an account without a utility bill"
+  expected: [bank_account]
+  kind: procedure
+- text: "my company says they can't change my rate, I have to do it myself"
+  expected: [withholding_rate]
+  kind: procedure
+- text: "my employer hasn't registered me for sécu yet, can I do it"
+  expected: [health_insurance]
+  kind: procedure
+- text: "HR says they'll suspend my contract if I don't show a new card by March"
+  expected: [residence_permit_renewal]
+  kind: procedure
+- text: "the dealer didn't do the carte grise, can I do it myself online"
+  expected: [vehicle_registration]
+  kind: procedure
+- text: "my landlord told me I could get some money from CAF, how?"
+  expected: [housing_aid]
+  kind: procedure
+- text: "my company in the US keeps paying me in dollars while I live here"
+  expected: [foreign_income]
+  kind: procedure
+- text: "I don't dispute the amount, I only need longer to pay the tax office"
+  expected: [tax_payment_plan]
+  kind: procedure

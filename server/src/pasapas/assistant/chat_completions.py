@@ -51,7 +51,7 @@ class ChatCompletionsModel:
         self._extra_body = extra_body or {}
 
     async def generate_output(self, request: ModelRequest) -> str:
-        body = {
+        body: dict[str, object] = {
             **self._extra_body,
             "model": self._model_name,
             "messages": [asdict(message) for message in request.messages],

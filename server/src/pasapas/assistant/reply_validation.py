@@ -33,8 +33,12 @@ def validate_output(
     cited_procedure = _find_cited_procedure(output, catalog)
     # The catalog's steps always win over the model's.
     steps = [] if cited_procedure else _clean_steps(output.steps or [])
-    procedure = cited_procedure or (None if steps or retrieval.referral_rule else retrieval.procedure)
-    actions = ActionValidator(context, catalog, procedure, steps).build_actions(_list_proposals(output, steps))
+    validator = ActionValidator(context, catalog, cited_procedure or retrieval.procedure, steps)
+    actions = validator.build_actions(_list_proposals(output, steps))
+    # An explicit null overrules retrieval; malformed output says nothing either way.
+    procedure = cited_procedure or (
+        None if steps or "procedure_code" in output.model_fields_set else retrieval.procedure
+    )
     reply = AssistantReply(
         text=text,
         actions=actions,

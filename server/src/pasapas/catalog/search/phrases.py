@@ -3,10 +3,14 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterable
+from dataclasses import dataclass
+from itertools import combinations
+from operator import contains
 
 from pasapas.text_folding import fold_text
 
 _WORD_PATTERN = re.compile(r"[a-z0-9]+")
+_PHRASE_WORD_PATTERN = re.compile(r"[a-z0-9]+\*?")
 _MAX_ACRONYM_LENGTH = 3
 
 
@@ -18,20 +22,45 @@ def strip_plural(word: str) -> str:
     return word[:-1] if len(word) > _MAX_ACRONYM_LENGTH and word[-1] in "sx" else word
 
 
-class PhraseIndex:
-    def __init__(self, labelled_phrases: Iterable[tuple[list[str], str]]) -> None:
-        self._entries_by_first_word: dict[str, list[tuple[list[str], str]]] = defaultdict(list)
-        for phrase, label in sorted(labelled_phrases, key=lambda entry: -len(entry[0])):
-            self._entries_by_first_word[phrase[0]].append((phrase, label))
+@dataclass(frozen=True)
+class PhraseMatch:
+    label: str
+    start: int
+    end: int
 
-    def find_labels(self, words: list[str]) -> list[str]:
-        """Return the distinct labels of the phrases in `words`, in order. A phrase inside a longer one is skipped."""
-        labels = []
-        last_span = (0, 0)
-        for start, word in enumerate(words):
-            for phrase, label in self._entries_by_first_word.get(word, []):
-                end = start + len(phrase)
-                if (end > last_span[1] or (start, end) == last_span) and words[start:end] == phrase:
-                    labels.append(label)
-                    last_span = (start, end)
-        return list(dict.fromkeys(labels))
+
+class PhraseIndex:
+    """Matches phrases whatever their case, accents and plurals. A word that ends in `*` matches any ending."""
+
+    def __init__(self, labelled_phrases: Iterable[tuple[str, str]]) -> None:
+        self._entries_by_first_word: dict[str, list[tuple[list[str], str]]] = defaultdict(list)
+        self._prefixes: set[str] = set()
+        for phrase, label in labelled_phrases:
+            words = [strip_plural(word) for word in _PHRASE_WORD_PATTERN.findall(fold_text(phrase))]
+            self._entries_by_first_word[words[0]].append((words, label))
+            self._prefixes.update(word.removesuffix("*") for word in words if word.endswith("*"))
+
+    def list_wildcards(self, word: str) -> list[str]:
+        return [f"{word[:end]}*" for end in range(1, len(word) + 1) if word[:end] in self._prefixes]
+
+    def find_matches(self, words: list[str]) -> list[PhraseMatch]:
+        forms = [[strip_plural(word), *self.list_wildcards(word)] for word in words]
+        matches = []
+        for start, first_forms in enumerate(forms):
+            for first_word in first_forms:
+                for phrase, label in self._entries_by_first_word.get(first_word, []):
+                    end = start + len(phrase)
+                    if end <= len(forms) and all(map(contains, forms[start:end], phrase)):
+                        matches.append(PhraseMatch(label, start, end))
+        return matches
+
+
+def list_labels_outside(matches: list[PhraseMatch], containers: list[PhraseMatch]) -> list[str]:
+    """Return the distinct labels of the matches that are not part of a longer match in `containers`."""
+    inner_spans = {
+        span
+        for container in containers
+        for span in combinations(range(container.start, container.end + 1), 2)
+        if span != (container.start, container.end)
+    }
+    return list(dict.fromkeys(match.label for match in matches if (match.start, match.end) not in inner_spans))

@@ -4,18 +4,17 @@ from dataclasses import dataclass
 from functools import cache
 
 from pasapas.catalog.loader import load_catalog
-from pasapas.catalog.search.concepts import score_cue
+from pasapas.catalog.search.cues import score_cue
 from pasapas.catalog.search.query import Query
 from pasapas.catalog.search.search_data import load_search_data
 from pasapas.catalog.search.text_index import TextIndex
 from pasapas.language import Language
 
 # Tuned on evals/retrieval/development.yaml.
-_CUE_WEIGHT = 2.0
-_DESCRIPTION_WEIGHT = 0.5
-_BM25_K1 = 3.0
+_CUE_WEIGHT = 1.3
+_DESCRIPTION_WEIGHT = 0.7
 _MIN_SCORE = 1.0
-_MIN_CONFIDENT_SCORE = 5.0
+_MIN_CONFIDENT_SCORE = 4.2
 
 
 @dataclass(frozen=True)
@@ -53,8 +52,8 @@ def build_procedure_index() -> ProcedureIndex:
     codes = list(load_catalog(Language.EN).procedures)
     return ProcedureIndex(
         codes=codes,
-        phrasings=TextIndex([_list_phrasings(code) for code in codes], _BM25_K1),
-        descriptions=TextIndex([_list_descriptions(code) for code in codes], _BM25_K1),
+        phrasings=TextIndex([_list_phrasings(code) for code in codes]),
+        descriptions=TextIndex([_list_descriptions(code) for code in codes]),
     )
 
 

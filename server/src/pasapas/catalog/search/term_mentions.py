@@ -3,20 +3,17 @@
 from functools import cache
 
 from pasapas.catalog.loader import load_catalog
-from pasapas.catalog.search.phrases import PhraseIndex, split_words, strip_plural
+from pasapas.catalog.search.phrases import PhraseIndex, list_labels_outside, split_words
 from pasapas.language import Language
 
 
 def find_term_keys(text: str) -> list[str]:
     """Return the keys of the terms in `text`, in order of first mention, ignoring case, accents and plurals."""
-    return build_term_index().find_labels(_split_singular_words(text))
+    matches = build_term_index().find_matches(split_words(text))
+    return list_labels_outside(matches, containers=matches)
 
 
 @cache
 def build_term_index() -> PhraseIndex:
     terms = load_catalog(Language.FR).terms.values()
-    return PhraseIndex((_split_singular_words(name), term.key) for term in terms for name in (term.term, *term.aliases))
-
-
-def _split_singular_words(text: str) -> list[str]:
-    return [strip_plural(word) for word in split_words(text)]
+    return PhraseIndex((name, term.key) for term in terms for name in (term.term, *term.aliases))

@@ -12,11 +12,11 @@ from pasapas.catalog.search.query import Query
 class TextIndex:
     """A BM25 index of documents that are each made of several texts, in either language."""
 
-    def __init__(self, documents: Sequence[Iterable[str]], k1: float = 1.5) -> None:
+    def __init__(self, documents: Sequence[Iterable[str]]) -> None:
         analyzer = build_analyzer()
         corpus = [[token for text in texts for token in analyzer.analyze_text(text).tokens] for texts in documents]
         self._document_count = len(documents)
-        self._bm25 = bm25s.BM25(k1=k1)
+        self._bm25 = bm25s.BM25()
         self._bm25.index(corpus, show_progress=False)
 
     def score_documents(self, query: Query) -> NDArray[np.float64]:

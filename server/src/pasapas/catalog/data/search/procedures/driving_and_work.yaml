@@ -87,6 +87,7 @@
     self_employment: 3.5
     business: 1.7
     business + start|register: 3
+    business + declare|tax: 2.6
   examples:
     - I want to work as a freelancer
     - A client asks for an invoice with a SIRET

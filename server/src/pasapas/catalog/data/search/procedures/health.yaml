@@ -5,7 +5,8 @@
     medical_care: 1.4
     medical_care|doctor + refund|insured: 2.9
     insured + expiry|arrival|student: 2
-    medical_care|doctor + expensive|debt: 2.5
+    medical_care|doctor + expensive|debt: 3
+    no_cover: 4.3
   examples:
     - How do I join the French health system?
     - I need a social security number

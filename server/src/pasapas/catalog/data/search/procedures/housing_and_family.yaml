@@ -6,6 +6,7 @@
     rent + benefit|expensive|cannot_pay|refund: 3.2
     home + benefit|expensive: 2.4
     student + benefit: 2.2
+    home|rent + ask_cost + income|student: 2.5
   examples:
     - Can I get help paying my rent?
     - My flatmate gets money from the CAF every month for her room
@@ -74,6 +75,7 @@
     school: 2.2
     school + child|register: 3.5
     child + register: 2.2
+    child + start: 2
   examples:
     - How do I enrol my daughter in school?
     - My son is 12 and speaks no French, where will he study?

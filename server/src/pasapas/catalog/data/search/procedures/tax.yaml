@@ -173,7 +173,7 @@
     instalments: 2
     instalments + debt|cannot_pay: 3
     tax + instalments|cannot_pay: 4
-    tax + debt: 2.6
+    tax + debt: 3
     tax + job_loss: 2.7
     cannot_pay: 1.8
   examples:

@@ -16,7 +16,8 @@ move: >-
   moved, moving, move, demenag*, emmenag*, new flat, new apartment, new place, new address, old address,
   nouvel appartement, nouvel appart, nouveau logement, nouvelle adresse, ancienne adresse, changed flat,
   changed apartment, change d appartement, change de ville, change de logement, change de maison, don t live,
-  no longer live, habite plus, changed city, changed house, new house, new home, another city, autre ville
+  no longer live, habite plus, changed city, changed house, new house, new home, another city, autre ville,
+  habite maintenant, now live, relocating within, left our, left my flat, quitte mon appart*, quitte mon logement
 health_cover: >-
   health insurance, health cover, health coverage, healthcare, health care, health system, medical insurance,
   medical cover, medical coverage, public health, social security, securite sociale, secu, assurance maladie,
@@ -66,7 +67,8 @@ home: >-
   flat, apartment, apt, studio, house, housing, accommodation, room, property, properties, cottage, farmhouse,
   place to live, a place, flatshare, appart*, logement, maison, chambre, coloc*, crous, t2, t3, immobilier
 rental: >-
-  to rent, renting, rental, rent a, rent an, lease, tenancy, viewing, louer, location, bail, visite, candidature
+  to rent, renting, rental, rent a, rent an, lease, tenancy, viewing, louer, location, bail, visite, candidature,
+  listing, annonce, leboncoin, seloger
 search: looking for, look for, find*, search*, hunting, cherch*, recherch*, trouv*, found, apply for a, applying for
 rental_file: >-
   guarantor, garant, visale, garantme, dossierfacile, dossier facile, dossier de location, dossier location,
@@ -85,18 +87,24 @@ licence: >-
 drive: drive, driving, driver, conduire, conduis, conduite, rouler
 vehicle: >-
   car, vehicle, van, campervan, motorhome, motorbike, motorcycle, scooter, truck, voiture, vehicule, moto, bagnole,
-  camping car, camionnette, bmw, audi, volkswagen, vw, golf, toyota, tesla, peugeot, renault, clio, volvo, mercedes
+  camping car, camionnette, bmw, audi, volkswagen, vw, golf, toyota, tesla, peugeot, renault, clio, volvo, mercedes,
+  ford, fiat, honda, nissan, skoda, citroen, dacia, hyundai, kia, vespa, harley, suv, camper, caravan*
 import: >-
-  import, imported, importing, importer, importe, importee, importation, brought, bring*, shipped, drove, amen, amene*,
-  ramen*, apport*, second hand, secondhand, used, occasion, venu avec, venue avec
+  import, imported, importing, importer, importe, importee, importation, brought, bring*, shipped, drove, amen,
+  amene*, ramen*, apport*, second hand, secondhand, used, occasion, venu avec, venue avec, shipping, ship
 vehicle_papers: >-
-  carte grise, grey card, gray card, immatricul*, plate, licence plate, license plate, number plate, plaque,
-  quitus, quitus fiscal, registration certificate, certificate of conformity, certificat de conformite,
-  certificat de cession, controle technique, logbook, v5c, 13750
+  carte grise, grey card, gray card, immatricul*, plate, licence plate, license plate, number plate, plaque, quitus,
+  quitus fiscal, registration certificate, certificate of conformity, certificat de conformite, certificat de cession,
+  controle technique, logbook, v5c, 13750, road legal, homologation, malus, re register, certificat d immatriculation
 fine: fine, fined, ticket, penalty, amende, pv
 traffic_offence: >-
   speeding, speed, too fast, over the limit, km h, kmh, radar, flash*, red light, parking, parked, bus lane, antai,
   contravention, vitesse, trop vite, feu rouge, stationnement, mal gare, infraction, traffic, windscreen, windshield,
   pare brise, fps, amende forfaitaire, amende majoree, verbalis*, who was driving, le conducteur, points, au volant,
   at the wheel, while driving, pulled over, pulled me over, seat belt, seatbelt, ceinture, stop sign, camera,
-  motorway, highway, autoroute, gendarme*, retrait de points
+  motorway, highway, autoroute, gendarme*, retrait de points, roulais, was doing, mph, speed limit,
+  limitation de vitesse, photo of my car
+no_cover: >-
+  no social security, no secu, t have a social security, without a social security, not registered with cpam,
+  pas de numero de secu, pas de numero de securite, pas de secu, pas de securite sociale, pas encore de numero,
+  uninsured, no insurance, no health insurance, not insured

@@ -12,7 +12,8 @@ eviction: >-
   throw us out, throwing me out, threw me out, the locks, locked me out, serrure, me mettre dehors,
   nous mettre dehors, mis dehors, a la porte, a la rue, notice to quit, quitter les lieux, cut off the water,
   cut the electricity, cut off the electricity, coupe l eau, coupe l electricite, me mettre a la porte, wants me out,
-  wants us out, throwing us out, on the street, my things outside
+  wants us out, throwing us out, on the street, my things outside, wants us gone, wants me gone, us to leave the,
+  me to leave the flat, me to move out, us to move out, veut que je parte, veut qu on parte, conge pour vente
 violence: >-
   violen*, abuse*, abusi*, assault*, hits me, hit me, beats me, me frappe, me bat, agress*, confisq*, confiscat*,
   took my passport, taken my passport, holding my passport, keeps my passport, pris mon passeport, garde mon passeport
@@ -26,32 +27,46 @@ legal_action: >-
   garde des enfants, compensation, dommages et interets, divorcer, divorcing, a divorce, to divorce, for divorce,
   le divorce, de divorce, alimony, child support, complaint, hearing, audience, litigation, legal letter, legal case,
   inspection du travail, labour inspector, labor inspector, cnda, injonction, commandement, recouvrement, criminal,
-  charged with, police station, commissariat, saisir, saisi, juridique
+  charged with, police station, commissariat, saisir, saisi, juridique, collection agency, small claims, barrister,
+  conciliat*
 wrongdoing: >-
-  discrimin*, racis*, harass*, harcel*, illegal, illegale, illegalement, illegally, unlawful*, unfair*, injust*, accus*,
-  fraud*, threat*, menac*, scammed, arnaque*, escroq*, because of my nationality, because of my origin,
-  because of my religion, a cause de mon origine, a cause de ma nationalite, redressement, tax audit,
-  controle fiscal, reassess*, proposition de rectification
+  discrimin*, racis*, harass*, harcel*, illegal, illegale, illegalement, illegally, unlawful*, unfair*, injust*,
+  accus*, fraud*, threat*, menac*, scammed, arnaque*, escroq*, because of my nationality, because of my origin,
+  because of my religion, a cause de mon origine, a cause de ma nationalite, redressement, tax audit, controle fiscal,
+  reassess*, proposition de rectification, because i m foreign, because i am foreign, because i m a foreigner,
+  because i am a foreigner, because i m black, because of my name, because of my accent, my skin, hijab, headscarf,
+  voile, voilee, ma couleur, mes origines, a cause de mon nom, to foreigners, aux etrangers, identity theft,
+  stole my identity, usurp*, scam, blackmail*, chantage, exploit*, au noir, under the table, forged, audited,
+  investigat*, botched, malpractice, negligen*, erreur medicale, never made, unauthorised, unauthorized,
+  sans fiche de paie, sans contrat de travail, non declare par, kidnap*, abduct*
 disagreement: >-
   disagree*, don t agree, dont agree, not agree, they are wrong, they re wrong, not true, not my fault, my rights,
   is that legal, is this legal, can they do, can he do, pas d accord, pas daccord, desaccord, c est faux,
   sont mes droits, il le droit, ils le droit, est ce legal, isn t mine, not mine, don t owe, do not owe,
   their mistake, their error, never agreed, never signed, allowed to do, can she do, have the right to, what rights,
-  object to, ne dois rien, leur erreur, leur faute, elle le droit, c est legal, refuse de payer, i refuse, je refuse
+  object to, ne dois rien, leur erreur, leur faute, elle le droit, c est legal, refuse de payer, i refuse, je refuse,
+  never owed, force them, make them, fight back, what can i do against, contre lui, contre eux, contre elle,
+  against them, against him, against her, against me, contre moi, wrongly, wrongful*, a tort, falsely, pas normal,
+  can they just, can he just, can my landlord, can my employer, can my boss
 refusal: >-
   refus*, reject*, rejet*, denied, deny, denies, declined, turned down, said no, revoked, withdrawn, withdrew,
   cancelled, canceled, annule*, retrait, dit non, defavorable, refuses to, refusing to, refuse de, refusent de,
-  won t renew, not be renewed, pas renouvele, retire mon titre, classe sans suite
+  not be renewed, pas renouvele, retire mon titre, classe sans suite
 unwilling: >-
   refus*, won t, wont, will not, doesn t want, ignor*, never returned, never gave, not returned, hasn t, hasnt,
   has not, not giving, not returning, didn t give, didn t return, kept, keeping, keeps, withhold*, veut pas,
   veulent pas, rend pas, pas rendu, jamais rendu, garde*, retient, repond pas, repond plus, fait rien, does nothing,
   refuses to, refusing to, refuse de, refusent de, won t give, wont give, won t return, won t refund, veut pas me,
   never got, still not, still no, toujours pas, pas recupere, pas restitue, deduct*, haven t, never paid, charging
-suspension: suspend*, stopped, cut off, cut my, cut our, froze*, blocked, closed my, coupe*, supprim*, bloque*, cloture*, radie*
+suspension: >-
+  suspend*, cut off, cut my, cut our, froze*, blocked, closed my, coupe*, supprim*, bloque*, cloture*, radie*,
+  a ferme, ont ferme, arrete de verser, arrete mes, arrete mon, stopped my, stopped our, stopped paying, were stopped,
+  was stopped, been stopped
 overpayment: >-
   overpay*, trop percu, indu, pay back, pay it back, repay, demand back, demanding, demands, claiming, reclame*,
-  de rembourser, dois rembourser, i owe, we owe
+  de rembourser, dois rembourser, i owe, we owe, chasing me, chasing us, wants back, want back, money back from me,
+  clawing, claw back, rendre l argent, paid too much, paid me too much, trop verse, apl back, benefits back,
+  allowance back, it all back, euros back, tout rembourser
 deposit: deposit, caution, depot de garantie
 disrepair: mould, mold, heating, repair*, leak*, hot water, moisi*, chauffage, repar*, fuite, insalubre, eau chaude, travaux
 employer: employer, boss, manager, my company, employeur, patron*
@@ -78,5 +93,10 @@ grievance: >-
   no contract, no reason, without explanation, sans preavis, sans prevenir, sans mon accord, sans autorisation,
   sans contrat, sans raison, sans motif, sans explication, raised the rent, raised my rent, augmente le loyer,
   augmente mon loyer, forcing, forced, forces me, makes me, m oblige, me force, blames, damage*, degat*, conflict,
-  conflit, overtime, heures sup, heures supplementaires, bully*, insult*
+  conflit, overtime, heures sup, heures supplementaires, bully*, insult*, entre chez moi, rentre chez moi, enters my,
+  comes into my, lets himself in, shouts, yells, crie, took my money, pris mon argent, keeps my money,
+  garde mon argent, never delivered, never finished, jamais livre, jamais fini, sans me dire, sans me prevenir,
+  without telling, flooded, inond*, lying, hid, knew, nobody wants to pay, promised, promis, took the kids,
+  took the children, took our son, took our daughter
 public_office: mairie, town hall, rectorat, urssaf, france travail, pole emploi, consulat*, administration
+accident: accident, injur*, crash*, hit by, malpractice, negligen*, blesse*, renverse*, erreur medicale

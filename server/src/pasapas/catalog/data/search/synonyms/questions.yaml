@@ -17,12 +17,16 @@ generic: >-
   start*, begin, first, next, advice, information, info, france, french, new, everything, overwhelm*, urgent*, idea,
   good morning, good evening, received, official, stuck, lost, totally, completely, many, office, sort, mail, aide*,
   papier, demarche, formulaire, lettre, courrier, dossier, compr*, commenc*, francais*, rien, recu, perdu*, souci,
-  chose, quelque, truc, renseignement, nouveau, nouvelle, complique*, trop, arriv*, moved, great, perfect, super, parfait
+  chose, quelque, truc, renseignement, nouveau, nouvelle, complique*, trop, arriv*, moved, great, perfect, super,
+  parfait, card, carte, appointment, rendez, rdv, attestation, certificate, regist*, demand*, apply, application,
+  online, ligne, replied, reply, reponse, friend, ami, right, come, back, number, numero, deadline, late, cost*, file,
+  send, envoyer, fill, remplir, procedure, process, step, etape, here, today, anybody, somebody, everyone, lot, bit,
+  way, website, missing, manque, test, good, morning, evening, madame, monsieur
 ask_cost: how much, cost*, price, fee, is it free, have to pay, combien, cout*, prix, tarif, frais, gratuit*, payant*
 ask_deadline: >-
-  deadline, my deadline, a deadline, deadline for, deadline to, ma date limite, mon echeance,
-  when, due date, time limit, too late, how long do i have, how much time, date limite, delai, quand,
-  echeance, trop tard, combien de temps ai je
+  deadline, due date, time limit, too late, how long do i have, how much time, date limite, delai, echeance,
+  trop tard, combien de temps ai je, when is, when s, when do, when should, when must, when can, by when, until when,
+  c est quand, quand dois, quand faut, quand est, pour quand, jusqu a quand, avant quand, quand faire
 ask_documents: >-
   document, papers, to bring, i bring, to provide, to prepare, checklist, papiers, piece, justificatif, fournir
 ask_next_step: >-
@@ -36,16 +40,18 @@ ask_outcome: >-
   what happens, after i send, after i submit, after sending, after submitting, how long does, how long will,
   que se passe, apres l envoi, combien de temps
 ask_silence: >-
-  no answer, no reply, no response, no news, heard nothing, heard back, still waiting, nothing came,
-  pas de reponse, aucune reponse, sans reponse, pas de nouvelles, aucune nouvelle, rien recu, attends toujours
+  no answer, no reply, no response, no news, heard nothing, heard back, still waiting, nothing came, pas de reponse,
+  aucune reponse, sans reponse, pas de nouvelles, aucune nouvelle, rien recu, attends toujours, t answered, t replied,
+  not answered, not replied, pas repondu, chase
 ask_mistakes: common mistakes, to avoid, i avoid, pitfall, watch out, erreurs frequentes, erreurs courantes, eviter, piege
 ask_definition: >-
   what is, what s, whats, what are, mean, meaning, stand for, explain, define, definition, c est quoi, cest quoi,
   qu est ce que, qu est ce qu, veut dire, signifi*, expliqu*
 ask_letter: >-
   write a letter, write the letter, write me a, write to, write them, write an, write a, draft, need a letter,
-  letter template, cover letter, follow up letter, letter to, ecrire une, ecrire un, ecrire a, ecrire au, ecrire aux,
-  redig*, modele de, faire une lettre, faire un courrier, lettre pour, lettre de relance
+  letter template, letter to, ecrire une, ecrire un, ecrire a, ecrire au, ecrire aux, redig*, modele de,
+  faire une lettre, faire un courrier, lettre pour, lettre de relance, a letter for me, une lettre de, a cover letter,
+  a follow up letter
 report_done: >-
   done it, done that, done this, ve done, have done, i did it, did that, it s done, it is done, that s done,
   step done, step is done, am done, m done, finished, completed, sent it, c est fait, cest fait, l ai fait,

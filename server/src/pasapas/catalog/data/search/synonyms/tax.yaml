@@ -61,7 +61,7 @@ mistake: >-
   correcting, correction, amend, amending, amended, fix, erreur, tromp*, oubli*, corrig*, rectifi*, faux, fausse,
   mauvais*, au lieu de, errone*, mal rempli, mal declare, overpaid, overdeclared, reclamation, missed out,
   never claimed, didn t claim, didn t include, didn t declare, should have, too late to change, twice, double counted,
-  an extra zero, pas le bon, pas la bonne, en trop, aurais du
+  an extra zero, pas le bon, pas la bonne, en trop, aurais du, a la place de, by accident, par erreur
 submitted: submitted, filed, sent, signed, envoye*, depose*, soumis*, validee
 cannot_pay: >-
   can t pay, cant pay, cannot pay, can not pay, unable to pay, afford, struggling, no money, broke, hardship,
@@ -77,7 +77,9 @@ instalments: >-
   pay monthly, in parts, several times, bit by bit, little by little, smaller payments, postpon*, defer*,
   delai de paiement, delai pour payer, echeancier, echelon*, etaler, etalement, plusieurs fois, en 3 fois,
   en trois fois, en 4 fois, petit a petit, mensualite, remise gracieuse, facilites de paiement
-debt: owe, owed, bill, to pay, balance, a payer, solde, dette, facture, majoration
+debt: >-
+  owe, owed, bill, to pay, balance, a payer, solde, dette, facture, majoration, dois de l argent, dois aux, due,
+  a regler, me demandent, me demande de payer
 occupancy: >-
   occupan*, occupation declaration, declaration d occupation, declaration occupation, declarer l occupation,
   occupie*, occupy*, qui occupe, biens immobiliers, gmbi, who lives, who is living, who s living, qui habite,
