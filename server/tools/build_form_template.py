@@ -1,4 +1,4 @@
-"""Write the anchors of a form from its blank PDF, and list candidate boxes for <code>.boxes.yaml."""
+"""Write the anchors of a form from its blank PDF, and list candidate boxes for <code>.boxes.yaml. Needs Tesseract."""
 
 import argparse
 from pathlib import Path
@@ -10,22 +10,11 @@ from pdfminer.pdftypes import resolve1
 from pdfplumber.page import Page
 
 from pasapas.forms.geometry import Box, get_bounding_box
-from pasapas.forms.templates import AnchorPage, get_anchor_path
-from pasapas.forms.words import MIN_TOKEN_LENGTH, normalize_token
-from tools.pdf_text import read_pdf_words
+from pasapas.forms.templates import get_anchor_path
+from tools.anchor_extraction import extract_anchors
 
 MIN_BOX_SIDE = 4
 MAX_BOX_HEIGHT = 150
-
-
-def build_anchor_page(page: pypdfium2.PdfPage) -> AnchorPage:
-    width, height = page.get_size()
-    anchors = []
-    for word in read_pdf_words(page):
-        token, (x, y) = normalize_token(word.text), word.box.center
-        if len(token) >= MIN_TOKEN_LENGTH and 0 < x < width and 0 < y < height:
-            anchors.append((token, round(x, 1), round(y, 1)))
-    return AnchorPage(width=round(width, 1), height=round(height, 1), anchors=anchors)
 
 
 def list_widget_boxes(page: Page) -> list[Box]:
@@ -43,14 +32,14 @@ def list_drawn_boxes(page: Page) -> list[Box]:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("code", help="the form's code in the catalog")
-    parser.add_argument("pdf_path", type=Path, help="the blank form, with a text layer")
+    parser.add_argument("pdf_path", type=Path, help="the blank form")
     arguments = parser.parse_args()
     if not arguments.pdf_path.is_file():
         parser.error(f"pdf_path is not a file: {arguments.pdf_path}")
 
-    pages = [build_anchor_page(page) for page in pypdfium2.PdfDocument(arguments.pdf_path)]
+    pages = [extract_anchors(page) for page in pypdfium2.PdfDocument(arguments.pdf_path)]
     if not any(page.anchors for page in pages):
-        parser.error(f"pdf_path has no text layer: {arguments.pdf_path}")
+        parser.error(f"pdf_path has no readable text: {arguments.pdf_path}")
     page_lines = ",\n".join(page.model_dump_json() for page in pages)
     get_anchor_path(arguments.code).write_text(f"[\n{page_lines}\n]\n")
 

@@ -1,42 +1,28 @@
 """Reads a photo with Tesseract and returns what a phone's recogniser would send."""
 
-import csv
-import io
-import os
-import re
-import subprocess
-from collections import defaultdict
-
 import cv2
 import numpy as np
 from PIL import Image
 
-from pasapas.forms.geometry import Box, Points, get_bounding_box
+from pasapas.forms.geometry import Points, get_bounding_box
 from pasapas.recognized_text import RecognizedBlock, RecognizedPage, RecognizedWord
+from tools.tesseract import detect_quarter_turns, recognize_lines
 
 BACKGROUND_KERNEL_SIZE = 41
-# Sauvola thresholding keeps pale print on a tinted form, which the default global threshold erases.
-THRESHOLD_OPTIONS = ["-c", "thresholding_method=2", "-c", "thresholding_kfactor=0.17"]
 
 
 def recognize_photo(photo: Image.Image, is_sideways: bool) -> RecognizedPage:
     """Return lines and words in the coordinates of `photo`. Tesseract itself finds which way a sideways photo lies."""
     image = _flatten_lighting(photo)
-    quarter_turns = _detect_quarter_turns(image) if is_sideways else 0
+    quarter_turns = detect_quarter_turns(image) if is_sideways else 0
     upright_image = image.rotate(90 * quarter_turns, expand=True)
-    result = _run_tesseract(upright_image, ["-l", "fra", "--psm", "11", "-c", "tessedit_do_invert=0", "tsv"])
-    result.check_returncode()
-
-    lines = defaultdict(list)
-    for row in csv.DictReader(io.StringIO(result.stdout.decode()), delimiter="\t", quoting=csv.QUOTE_NONE):
-        if row["text"].strip():
-            corners = Box(*(int(row[key]) for key in ("left", "top", "width", "height"))).corners / upright_image.size
-            for _ in range(quarter_turns):
-                corners = np.column_stack([1 - corners[:, 1], corners[:, 0]])
-            lines[row["block_num"], row["par_num"], row["line_num"]].append((row["text"], corners.clip(0, 1)))
-    return RecognizedPage(
-        width=photo.width, height=photo.height, blocks=[_build_block(line) for line in lines.values()]
-    )
+    blocks = [
+        _build_block(
+            [(word.text, _rotate_points(word.box.corners / upright_image.size, quarter_turns)) for word in line]
+        )
+        for line in recognize_lines(upright_image)
+    ]
+    return RecognizedPage(width=photo.width, height=photo.height, blocks=blocks)
 
 
 def _flatten_lighting(photo: Image.Image) -> Image.Image:
@@ -47,22 +33,11 @@ def _flatten_lighting(photo: Image.Image) -> Image.Image:
     return Image.fromarray(cv2.divide(pixels, background, scale=255))
 
 
-def _detect_quarter_turns(image: Image.Image) -> int:
-    """Return 0 when Tesseract finds too little text to decide."""
-    orientation = re.search(rb"Orientation in degrees: (\d+)", _run_tesseract(image, ["--psm", "0"]).stdout)
-    return int(orientation[1]) // 90 if orientation else 0
-
-
-def _run_tesseract(image: Image.Image, options: list[str]) -> subprocess.CompletedProcess[bytes]:
-    encoded_image = io.BytesIO()
-    image.save(encoded_image, "PPM")
-    return subprocess.run(
-        ["nice", "tesseract", "stdin", "stdout", "--dpi", "250", *THRESHOLD_OPTIONS, *options],
-        input=encoded_image.getvalue(),
-        capture_output=True,
-        env={**os.environ, "OMP_THREAD_LIMIT": "1"},
-        check=False,
-    )
+def _rotate_points(points: Points, quarter_turns: int) -> Points:
+    """Turn normalised `points` clockwise with the image."""
+    for _ in range(quarter_turns):
+        points = np.column_stack([1 - points[:, 1], points[:, 0]])
+    return points.clip(0, 1)
 
 
 def _build_block(line: list[tuple[str, Points]]) -> RecognizedBlock:

@@ -1,6 +1,7 @@
 """The photos of the evaluation, and their cached recognition."""
 
 import hashlib
+import inspect
 import itertools
 import tempfile
 import threading
@@ -16,6 +17,7 @@ from evals.form_lens.photo_simulation import PIXELS_PER_POINT, CameraView, Condi
 from evals.form_lens.recognition import recognize_photo
 from evals.form_lens.year_alteration import shift_printed_years
 from pasapas.recognized_text import RecognizedPage
+from tools.tesseract import recognize_lines
 
 FORM_CODES_BY_FILE_NAME = {
     "cerfa-10330-30-2042.pdf": "2042",
@@ -33,7 +35,8 @@ FORM_CODES_BY_FILE_NAME = {
 YEARLY_FORM_CODES = {"2042", "2042_c_pro", "2047"}
 
 CACHE_DIRECTORY = Path(tempfile.gettempdir()) / "pasapas-form-lens"
-CACHE_DEPENDENCIES = ["photo_simulation.py", "recognition.py", "year_alteration.py"]
+CACHE_DEPENDENCIES = (simulate_photo, shift_printed_years, recognize_photo, recognize_lines)
+"""An edit to the module of any of these functions invalidates the cache."""
 
 # PDFium is not thread-safe.
 _PDFIUM_LOCK = threading.Lock()
@@ -86,7 +89,7 @@ def recognize_sample(sample: Sample) -> tuple[RecognizedPage, CameraView]:
 
 
 def get_cache_path(sample: Sample) -> Path:
-    source = b"".join(Path(__file__).with_name(file_name).read_bytes() for file_name in CACHE_DEPENDENCIES)
+    source = b"".join(Path(inspect.getfile(function)).read_bytes() for function in CACHE_DEPENDENCIES)
     return CACHE_DIRECTORY / hashlib.sha256(source).hexdigest()[:12] / f"{sample.name}.json"
 
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from evals.form_lens.photo_simulation import CameraView
 from evals.form_lens.samples import Sample
-from pasapas.forms.geometry import Box, get_bounding_box, transform_points
+from pasapas.forms.geometry import Box, get_bounding_box
 from pasapas.forms.matching import FormMatch, match_form_template
 from pasapas.forms.templates import FieldPlacement, load_form_templates
 from pasapas.recognized_text import RecognizedPage, Rectangle
@@ -60,7 +60,7 @@ def _list_visible_placements(sample: Sample, view: CameraView) -> list[FieldPlac
 
 
 def _project_box(box: Box, view: CameraView) -> Box:
-    return get_bounding_box(transform_points(view.page_to_photo, box.corners) / (view.width, view.height))
+    return get_bounding_box(view.project_points(box.corners) / (view.width, view.height))
 
 
 def _compute_iou(expected: Box, actual: Rectangle) -> float:

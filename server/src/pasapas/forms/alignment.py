@@ -19,8 +19,8 @@ MAX_TOKEN_OCCURRENCES = 3
 MIN_TOKEN_SIMILARITY = 75
 COARSE_TOLERANCE = 10.0
 MATCH_TOLERANCE = 6.0
-FIT_TOLERANCE = 3.0
-REFINEMENT_COUNT = 2
+REFINEMENT_COUNT = 3
+NEIGHBOR_COUNT = 7
 MAX_SCALE_RATIO = 2.0
 """The largest ratio between the scales of two page edges that a photo of readable text can have."""
 
@@ -29,9 +29,24 @@ IndexPairs = NDArray[np.intp]
 
 
 @dataclass(frozen=True)
+class Residuals:
+    """How far the homography leaves words from their anchors, mostly because paper does not lie flat."""
+
+    anchor_centers: Points
+    offsets: Points
+
+    def estimate_offsets(self, points: Points) -> Points:
+        distances = compute_distances(points, self.anchor_centers)
+        nearest_indices = distances.argpartition(NEIGHBOR_COUNT, axis=1)[:, :NEIGHBOR_COUNT]
+        offsets: Points = np.median(self.offsets[nearest_indices], axis=1)
+        return offsets
+
+
+@dataclass(frozen=True)
 class Alignment:
     template: PageTemplate
     template_to_photo: Homography
+    residuals: Residuals
     words: Words
     """The photo's words, in template coordinates."""
     matches: IndexPairs
@@ -54,21 +69,27 @@ def pair_rare_tokens(words: Words, template: PageTemplate) -> IndexPairs:
 
 def align_page(page: RecognizedPage, words: Words, template: PageTemplate) -> Alignment | None:
     """Fit `words`, extracted from `page`, to `template`: first by rare tokens, then by every similar token nearby."""
-    homography = _fit_homography(words, template, pair_rare_tokens(words, template), COARSE_TOLERANCE)
+    homography = _fit_homography(words, template, pair_rare_tokens(words, template))
     if homography is None:
         return None
     is_similar = process.cdist(words.tokens, template.anchors.tokens, scorer=fuzz.ratio) >= MIN_TOKEN_SIMILARITY
+    offsets = np.zeros_like(words.centers)
+    # Each pass follows the curve of the paper further, and so reaches more anchors.
     for _ in range(REFINEMENT_COUNT):
         if not all(block.words for block in page.blocks):
             words = extract_words(page, get_text_angle(template, np.linalg.inv(homography)))
         centers = transform_points(homography, words.centers)
-        pairs = _pair_nearest_anchors(centers, template, is_similar, COARSE_TOLERANCE)
-        homography = _fit_homography(words, template, pairs, FIT_TOLERANCE)
+        pairs = _pair_nearest_anchors(centers - offsets, template, is_similar, COARSE_TOLERANCE)
+        homography = _fit_homography(words, template, pairs)
         if homography is None:
             return None
-    centers = transform_points(homography, words.centers)
-    matches = _pair_nearest_anchors(centers, template, is_similar, MATCH_TOLERANCE)
-    return Alignment(template, np.linalg.inv(homography), Words(words.tokens, centers), matches)
+        centers, anchor_centers = transform_points(homography, words.centers), template.anchors.centers[pairs[:, 1]]
+        residuals = Residuals(anchor_centers, centers[pairs[:, 0]] - anchor_centers)
+        offsets = residuals.estimate_offsets(centers)
+    matches = _pair_nearest_anchors(centers - offsets, template, is_similar, MATCH_TOLERANCE)
+    if len(matches) < MIN_MATCH_COUNT:
+        return None
+    return Alignment(template, np.linalg.inv(homography), residuals, Words(words.tokens, centers - offsets), matches)
 
 
 def get_text_angle(template: PageTemplate, template_to_photo: Homography) -> float:
@@ -86,12 +107,12 @@ def _pair_nearest_anchors(
     return np.column_stack([word_indices, distances.argmin(axis=1)[word_indices]])
 
 
-def _fit_homography(words: Words, template: PageTemplate, pairs: IndexPairs, tolerance: float) -> Homography | None:
+def _fit_homography(words: Words, template: PageTemplate, pairs: IndexPairs) -> Homography | None:
     """Return the transform from the photo to the template that most of `pairs` agree with."""
     if len(pairs) < MIN_MATCH_COUNT:
         return None
     matrix, inlier_mask = cv2.findHomography(
-        words.centers[pairs[:, 0]], template.anchors.centers[pairs[:, 1]], cv2.RANSAC, tolerance, maxIters=500
+        words.centers[pairs[:, 0]], template.anchors.centers[pairs[:, 1]], cv2.RANSAC, COARSE_TOLERANCE, maxIters=500
     )
     if np.count_nonzero(inlier_mask) < MIN_MATCH_COUNT:
         return None

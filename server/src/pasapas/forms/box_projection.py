@@ -42,7 +42,8 @@ def project_boxes(alignment: Alignment, page: RecognizedPage) -> list[MatchedBox
 
 
 def _project_box(box: Box, alignment: Alignment, page: RecognizedPage) -> Rectangle | None:
-    corners = transform_points(alignment.template_to_photo, box.corners) / (page.width, page.height)
+    offset = alignment.residuals.estimate_offsets(np.array([box.center]))
+    corners = transform_points(alignment.template_to_photo, box.corners + offset) / (page.width, page.height)
     full, visible = get_bounding_box(corners), get_bounding_box(corners.clip(0, 1))
     if visible.w * visible.h < MIN_VISIBLE_RATIO * full.w * full.h:
         return None

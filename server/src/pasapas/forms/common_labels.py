@@ -1,24 +1,24 @@
 """Recognises labels that most French forms share, for forms that have no template."""
 
 import re
+from collections.abc import Collection
 from dataclasses import dataclass
 from functools import cache
 
 import yaml
-from rapidfuzz import fuzz, process
+from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
 from pasapas.catalog.loader import DATA_DIRECTORY
 from pasapas.catalog.records.base import CatalogRecord, Code
 from pasapas.language import Language
-from pasapas.recognized_text import RecognizedBlock, RecognizedPage
+from pasapas.recognized_text import RecognizedPage
 from pasapas.text_folding import fold_text
 
-MAX_LABEL_LENGTH = 60
-MAX_HEADING_WORD_COUNT = 6
+MAX_WORD_COUNT = 10
+"""A longer line is prose, neither a label nor a heading."""
 MIN_FUZZY_LENGTH = 9
-"""A shorter label is one edit away from another French word: nom and non, prénom and pronom."""
-MIN_PARTY_SIMILARITY = 85
+"""Shorter text is one edit away from another French word: nom and non, prénom and pronom."""
 
 _REMARK_PATTERN = re.compile(r"\([^()]*\)")
 _NUMBERING_PATTERN = re.compile(r"^\W*\d{1,2}(\.\d{1,2})?[\s.)-]+")
@@ -29,6 +29,8 @@ _LOOKALIKE_CHARACTERS = str.maketrans("01l58", "oiisb")
 class CommonLabel(CatalogRecord):
     dossier_key: Code
     wordings: list[str]
+    names_third_party: bool = False
+    """The dossier key is itself about a third party, so the label holds in any section."""
     explanation: dict[Language, str]
 
 
@@ -60,18 +62,16 @@ def find_common_labels(page: RecognizedPage) -> list[LabelMatch]:
     matches: dict[str, LabelMatch] = {}
     is_third_party_section = False
     for block_index, block in sorted(enumerate(page.blocks), key=lambda item: (item[1].y, item[1].x)):
-        text = fold_text(block.text)
-        label = _find_label(text)
-        if label is not None:
-            wording_names_party = _has_any_word(fold_text(label.wordings[0]), label_file.third_party_words)
-            is_about_third_party = is_third_party_section or _has_any_word(text, label_file.third_party_words)
-            if wording_names_party or not is_about_third_party:
-                _keep_first_match(matches, LabelMatch(block_index, label.dossier_key, label.explanation), page)
-        elif _is_heading(block):
-            if _has_any_word(text, label_file.third_party_words):
-                is_third_party_section = True
-            elif _has_any_word(text, label_file.user_words):
-                is_third_party_section = False
+        words = _WORD_PATTERN.findall(fold_text(block.text))
+        if len(words) > MAX_WORD_COUNT or _is_sentence_fragment(block.text):
+            continue
+        label = _find_label(block.text)
+        if _has_any_word(words, label_file.third_party_words):
+            is_third_party_section = True
+        elif _has_any_word(words, label_file.user_words):
+            is_third_party_section = False
+        if label is not None and (label.names_third_party or not is_third_party_section):
+            _keep_first_match(matches, LabelMatch(block_index, label.dossier_key, label.explanation), page)
     return list(matches.values())
 
 
@@ -83,34 +83,33 @@ def _keep_first_match(matches: dict[str, LabelMatch], match: LabelMatch, page: R
         matches[match.dossier_key] = match
 
 
-def _find_label(folded_text: str) -> CommonLabel | None:
-    wording = _normalize_wording(folded_text)
-    if len(wording) > MAX_LABEL_LENGTH:
-        return None
+def _find_label(text: str) -> CommonLabel | None:
     labels = _index_labels()
-    max_edit_count = 1 if len(wording) >= MIN_FUZZY_LENGTH else 0
-    closest = process.extractOne(wording, labels.keys(), scorer=Levenshtein.distance, score_cutoff=max_edit_count)
-    return labels[closest[0]] if closest else None
+    wording = _find_closest(_normalize_wording(text), labels.keys())
+    return labels[wording] if wording else None
 
 
-def _normalize_wording(folded_text: str) -> str:
-    """Drop numbering, remarks in parentheses, punctuation and spaces, and merge characters that look alike."""
-    label_text = _REMARK_PATTERN.sub("", _NUMBERING_PATTERN.sub("", folded_text))
+def _normalize_wording(text: str) -> str:
+    """Drop numbering, remarks, punctuation and the answer after a colon, and merge characters that look alike."""
+    label_text, _, _ = _REMARK_PATTERN.sub("", _NUMBERING_PATTERN.sub("", fold_text(text))).partition(":")
     return "".join(_WORD_PATTERN.findall(label_text)).translate(_LOOKALIKE_CHARACTERS).replace("rn", "m")
 
 
-def _is_heading(block: RecognizedBlock) -> bool:
-    return len(block.text.split()) <= MAX_HEADING_WORD_COUNT
+def _is_sentence_fragment(text: str) -> bool:
+    return text.islower() and ":" not in text and not text.startswith("n°")
 
 
-def _has_any_word(folded_text: str, vocabulary: list[str]) -> bool:
-    return any(
-        process.extractOne(word, vocabulary, scorer=fuzz.ratio, score_cutoff=MIN_PARTY_SIMILARITY)
-        for word in _WORD_PATTERN.findall(folded_text)
-    )
+def _has_any_word(words: list[str], vocabulary: list[str]) -> bool:
+    return any(word in vocabulary or _find_closest(word.removesuffix("s"), vocabulary) for word in words)
+
+
+def _find_closest(text: str, choices: Collection[str]) -> str | None:
+    max_edit_count = 1 if len(text) >= MIN_FUZZY_LENGTH else 0
+    closest = process.extractOne(text, choices, scorer=Levenshtein.distance, score_cutoff=max_edit_count)
+    return closest[0] if closest else None
 
 
 @cache
 def _index_labels() -> dict[str, CommonLabel]:
     labels = load_common_labels().labels
-    return {_normalize_wording(fold_text(wording)): label for label in labels for wording in label.wordings}
+    return {_normalize_wording(wording): label for label in labels for wording in label.wordings}

@@ -3,10 +3,9 @@
 import re
 from enum import Enum, auto
 
-import numpy as np
-
 from pasapas.forms.alignment import Alignment
 from pasapas.forms.geometry import compute_distances
+from pasapas.forms.words import Words
 from pasapas.recognized_text import RecognizedPage
 
 YEAR_POSITION_TOLERANCE = 12.0
@@ -39,15 +38,20 @@ def check_income_year(alignment: Alignment, income_year: int) -> YearStatus:
     A form prints both its income year and its filing year, so consecutive editions have a year in common, and finding
     a year somewhere on the page proves nothing.
     """
-    words, template = alignment.words, alignment.template
+    anchor_years, printed_years = _select_years(alignment.template.anchors), _select_years(alignment.words)
     status = YearStatus.UNREAD
-    for expected_year in (str(income_year), str(income_year + 1)):
-        expected_centers = template.anchors.centers[template.anchor_indices.get(expected_year, [])]
-        is_nearby = (compute_distances(words.centers, expected_centers) <= YEAR_POSITION_TOLERANCE).any(axis=1)
-        for word_index in np.flatnonzero(is_nearby):
-            token = words.tokens[word_index]
-            if token == expected_year:
-                status = YearStatus.CONFIRMED
-            elif _YEAR_PATTERN.fullmatch(token):
-                return YearStatus.DIFFERENT
+    distance_rows = compute_distances(printed_years.centers, anchor_years.centers)
+    for printed_year, distances in zip(printed_years.tokens, distance_rows, strict=True):
+        if not (distances <= YEAR_POSITION_TOLERANCE).any():
+            continue
+        if printed_year != anchor_years.tokens[distances.argmin()]:
+            return YearStatus.DIFFERENT
+        # An earlier year may be the date of a law, which every edition prints.
+        if int(printed_year) in (income_year, income_year + 1):
+            status = YearStatus.CONFIRMED
     return status
+
+
+def _select_years(words: Words) -> Words:
+    indices = [index for index, token in enumerate(words.tokens) if _YEAR_PATTERN.fullmatch(token)]
+    return Words([words.tokens[index] for index in indices], words.centers[indices])

@@ -7,7 +7,7 @@ from numpy.typing import NDArray
 
 Points = NDArray[np.float64]
 """An array of shape (count, 2)."""
-Homography = NDArray[np.float64]
+Homography = NDArray[np.floating]
 """A perspective transform of shape (3, 3)."""
 
 
@@ -26,6 +26,10 @@ class Box(NamedTuple):
         right, bottom = self.x + self.w, self.y + self.h
         return np.array([(self.x, self.y), (right, self.y), (right, bottom), (self.x, bottom)], dtype=float)
 
+    def contains(self, points: Points) -> NDArray[np.bool_]:
+        x, y = points[:, 0], points[:, 1]
+        return (x >= self.x) & (x <= self.x + self.w) & (y >= self.y) & (y <= self.y + self.h)
+
 
 def get_bounding_box(points: Points) -> Box:
     (left, top), (right, bottom) = points.min(axis=0).tolist(), points.max(axis=0).tolist()
@@ -39,4 +43,4 @@ def transform_points(homography: Homography, points: Points) -> Points:
 
 def compute_distances(first: Points, second: Points) -> NDArray[np.float64]:
     """Return the distance from each point of `first` (rows) to each point of `second` (columns)."""
-    return np.hypot(first[:, :1] - second[:, 0], first[:, 1:] - second[:, 1])
+    return np.sqrt((first[:, :1] - second[:, 0]) ** 2 + (first[:, 1:] - second[:, 1]) ** 2)

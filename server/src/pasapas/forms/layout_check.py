@@ -5,26 +5,28 @@ from functools import cache
 import numpy as np
 
 from pasapas.forms.alignment import Alignment, pair_rare_tokens
-from pasapas.forms.geometry import compute_distances
+from pasapas.forms.geometry import Box, compute_distances
 from pasapas.forms.templates import load_form_templates
 from pasapas.forms.words import Words
 
-MIN_MATCH_RATIO = 0.7
+MIN_MATCH_RATIO = 0.85
 MIN_ANCHOR_SPREAD = 12.0
 MAX_DISPLACED_WORD_COUNT = 5
 DISPLACEMENT_TOLERANCE = 3.0
 MIN_DISPLACEMENT = 8.0
+STEP_RADIUS = 50.0
 
 
 def has_template_layout(alignment: Alignment) -> bool:
     return (
-        compute_match_ratio(alignment) >= MIN_MATCH_RATIO
+        _compute_match_ratio(alignment) >= MIN_MATCH_RATIO
         and _compute_anchor_spread(alignment) >= MIN_ANCHOR_SPREAD
         and _count_displaced_words(alignment) <= MAX_DISPLACED_WORD_COUNT
+        and _compute_largest_step(alignment) < MIN_DISPLACEMENT
     )
 
 
-def compute_match_ratio(alignment: Alignment) -> float:
+def _compute_match_ratio(alignment: Alignment) -> float:
     """Return the share of printed words that are where the template has them.
 
     A word that no known form prints is taken for an answer or a misreading, and does not lower the ratio.
@@ -50,11 +52,21 @@ def _count_displaced_words(alignment: Alignment) -> int:
     return int((compute_distances(offsets, offsets) <= DISPLACEMENT_TOLERANCE).sum(axis=1).max(initial=0))
 
 
+def _compute_largest_step(alignment: Alignment) -> float:
+    """Return the largest vertical jump between nearby residuals. Paper curves gradually; an inserted row does not."""
+    centers = alignment.matched_anchor_centers
+    vertical_offsets = alignment.residuals.estimate_offsets(centers)[:, 1]
+    steps = np.subtract.outer(vertical_offsets, vertical_offsets)
+    return float(steps[compute_distances(centers, centers) <= STEP_RADIUS].max())
+
+
 def _list_unmatched_words(alignment: Alignment) -> Words:
-    """Leave out words beyond the page's edges, which belong to a facing page or to another sheet."""
+    """Leave out the answers written in the boxes, and words beyond the page's edges, as on a facing page."""
     words, template = alignment.words, alignment.template
-    is_on_page = ((words.centers >= 0) & (words.centers <= (template.width, template.height))).all(axis=1)
-    indices = np.setdiff1d(np.flatnonzero(is_on_page), alignment.matches[:, 0])
+    is_printed = Box(0, 0, template.width, template.height).contains(words.centers)
+    for placement in template.placements:
+        is_printed &= ~placement.box.contains(words.centers)
+    indices = np.setdiff1d(np.flatnonzero(is_printed), alignment.matches[:, 0])
     return Words([words.tokens[index] for index in indices], words.centers[indices])
 
 

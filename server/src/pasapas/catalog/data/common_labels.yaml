@@ -5,7 +5,7 @@
 user_words: [demandeur, locataire, allocataire, assure, salarie, candidat, etudiant, beneficiaire, votre, vos]
 third_party_words:
   [bailleur, proprietaire, hebergeant, garant, caution, employeur, entreprise, societe, organisme, medecin, vendeur,
-   mandataire, representant, tuteur, conjoint, concubin, partenaire, epoux, epouse, enfant, pere, mere, parent,
+   mandataire, representant, tuteur, conjoint, concubin, partenaire, enfant, pere, mere, parent,
    colocataire, creancier, prevenir]
 
 labels:
@@ -166,6 +166,7 @@ labels:
       fr: Votre métier, écrit en français.
   - dossier_key: employment.employer_name
     wordings: [nom de l’employeur, nom de votre employeur]
+    names_third_party: true
     explanation:
       en: The name of the company or person you work for, as on your payslip.
       fr: Le nom de l’entreprise ou de la personne qui vous emploie, comme sur votre bulletin de paie.
@@ -176,6 +177,7 @@ labels:
       fr: Indiquez si vous êtes célibataire, marié(e), pacsé(e), divorcé(e) ou veuf(ve).
   - dossier_key: family.child_count
     wordings: [nombre d’enfants, nombre d’enfants à charge]
+    names_third_party: true
     explanation:
       en: The number of children who depend on you.
       fr: Le nombre d’enfants à votre charge.
