@@ -17,6 +17,7 @@ from pasapas.events.schemas import ServerEvent
 from pasapas.exports.router import router as exports_router
 from pasapas.health import router as health_router
 from pasapas.messages.router import router as messages_router
+from pasapas.scans.router import router as scans_router
 from pasapas.steps.router import router as steps_router
 from pasapas.users.router import router as users_router
 
@@ -31,6 +32,7 @@ _ROUTERS = [
     catalog_router,
     arrival_plan_router,
     attachments_router,
+    scans_router,
     exports_router,
     events_router,
 ]

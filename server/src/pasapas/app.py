@@ -12,6 +12,8 @@ from pasapas.dependencies import Resources
 from pasapas.error_handlers import register_error_handlers
 from pasapas.events.bus import open_event_bus
 from pasapas.file_storage import FileStorage
+from pasapas.forms.common_labels import load_common_labels
+from pasapas.forms.templates import load_form_templates
 from pasapas.jobs.queue import create_celery
 from pasapas.language import Language
 from pasapas.privacy_headers import PrivacyHeadersMiddleware
@@ -29,6 +31,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         for language in Language:
             serialize_catalog(language)
         build_search_indexes()
+        load_form_templates()
+        load_common_labels()
         async with open_database(settings) as session_factory, open_event_bus(settings) as event_bus:
             with create_celery(settings) as celery:
                 storage = FileStorage(settings.storage_directory)

@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     PAYLOAD_TOO_LARGE = "payload_too_large"
     INVALID_REQUEST = "invalid_request"
     INVALID_IMAGE = "invalid_image"
+    TEXT_UNREADABLE = "text_unreadable"
     MESSAGE_LIMIT_REACHED = "message_limit_reached"
     ASSISTANT_LIMIT_REACHED = "assistant_limit_reached"
     INTERNAL_ERROR = "internal_error"
@@ -41,6 +42,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.PAYLOAD_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.INVALID_REQUEST: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.INVALID_IMAGE: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.TEXT_UNREADABLE: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.MESSAGE_LIMIT_REACHED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.ASSISTANT_LIMIT_REACHED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,

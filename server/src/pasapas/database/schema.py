@@ -9,6 +9,7 @@ import pasapas.exports.models
 import pasapas.mail.models
 import pasapas.messages.models
 import pasapas.quota.models
+import pasapas.scans.models
 import pasapas.steps.models
 import pasapas.users.models  # noqa: F401
 from pasapas.database.base import Base

@@ -13,6 +13,8 @@ from pasapas.exports.service import export_dossier
 from pasapas.file_storage import FileStorage
 from pasapas.messages.models import Message
 from pasapas.messages.responses import build_message_response
+from pasapas.scans.models import Scan
+from pasapas.scans.responses import load_scan_response
 from pasapas.users.models import User
 from pasapas.users.schemas import UserResponse
 
@@ -30,6 +32,9 @@ async def write_archive(
             query = select(Message).where(Message.case_id == case.id).order_by(Message.sequence_number)
             messages = [build_message_response(message, now) for message in await session.scalars(query)]
             _write_json(zip_file, f"cases/{case.id}/messages.json", messages)
+
+        for scan in await session.scalars(select(Scan).where(Scan.user_id == user.id)):
+            _write_json(zip_file, f"scans/{scan.id}.json", await load_scan_response(session, user, scan, now))
 
         for attachment in await session.scalars(select(Attachment).where(Attachment.user_id == user.id)):
             zip_file.writestr(f"photos/{attachment.id}.jpg", b"".join(storage.read_chunks(attachment.storage_path)))

@@ -11,6 +11,7 @@ from pasapas.cases.models import Case, CaseStatus
 from pasapas.clock import get_paris_date
 from pasapas.dossier.values import get_non_sensitive_values
 from pasapas.messages.models import Message, MessageRole
+from pasapas.scans.case_letters import load_saved_letters
 from pasapas.steps.queries import list_field_answers, list_steps
 from pasapas.steps.sensitivity import get_sensitive_values, is_answer_sensitive
 from pasapas.users.models import User
@@ -29,7 +30,8 @@ async def load_conversation_context(
         history=await _load_history(session, case),
         dossier_values=await get_non_sensitive_values(session, user),
         sensitive_values=await get_sensitive_values(session, user),
-        open_case_ids=await _load_open_case_ids(session, user),
+        open_case_ids=await load_open_case_ids(session, user),
+        letters=await load_saved_letters(session, case, user.language),
     )
 
 
@@ -62,7 +64,7 @@ async def _load_history(session: AsyncSession, case: Case) -> list[HistoryMessag
     return [HistoryMessage(is_from_user=role is MessageRole.USER, text=text) for role, text in reversed(rows)]
 
 
-async def _load_open_case_ids(session: AsyncSession, user: User) -> dict[str, UUID]:
+async def load_open_case_ids(session: AsyncSession, user: User) -> dict[str, UUID]:
     """Return the most recently updated unfinished case of each procedure."""
     query = (
         select(Case.procedure_code, Case.id)

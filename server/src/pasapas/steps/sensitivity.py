@@ -9,6 +9,7 @@ from pasapas.catalog.loader import load_catalog
 from pasapas.catalog.records.dossier_key import ValueType
 from pasapas.dossier.models import DossierEntry
 from pasapas.language import Language
+from pasapas.scans.models import BoxAnswer, Scan
 from pasapas.steps.models import FieldAnswer
 from pasapas.users.models import User
 
@@ -30,7 +31,7 @@ def is_answer_sensitive(answer: FieldAnswer) -> bool:
 
 
 async def get_sensitive_values(session: AsyncSession, user: User) -> set[str]:
-    """Return the values of the user's sensitive dossier entries, and of their sensitive answers in any case."""
+    """Return the values of the user's sensitive dossier entries, and of their sensitive answers in any case or scan."""
     entry_values = select(DossierEntry.value).where(DossierEntry.user_id == user.id, DossierEntry.sensitive)
     answer_values = select(FieldAnswer.value).where(
         FieldAnswer.user_id == user.id,
@@ -42,4 +43,7 @@ async def get_sensitive_values(session: AsyncSession, user: User) -> set[str]:
             FieldAnswer.has_sensitive_dossier_entry,
         ),
     )
-    return {value for value in await session.scalars(entry_values.union_all(answer_values)) if value}
+    entry_keys = entry_values.with_only_columns(DossierEntry.key)
+    is_box_sensitive = BoxAnswer.dossier_key.in_(_get_default_sensitive_keys()) | BoxAnswer.dossier_key.in_(entry_keys)
+    box_values = select(BoxAnswer.value).join(Scan).where(Scan.user_id == user.id, is_box_sensitive)
+    return {value for value in await session.scalars(entry_values.union_all(answer_values, box_values)) if value}
