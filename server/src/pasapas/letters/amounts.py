@@ -1,0 +1,74 @@
+"""Gives each amount its direction and kind."""
+
+from dataclasses import dataclass
+
+from pasapas.letters.amount_mentions import AmountMention
+from pasapas.letters.cues import find_first_cue, find_last_cue, load_cues
+from pasapas.letters.facts import AmountKind, PaymentDirection, SenderType
+from pasapas.letters.letter_text import LetterText
+from pasapas.letters.topics import LetterTopics
+
+_CUES = load_cues("amounts")
+_DIRECTIONS = load_cues("amount_directions")
+_KINDS = load_cues("amount_kinds")
+_REPAYMENT = "repayment"
+_KINDS_BY_SENDER_AND_DIRECTION = {
+    (SenderType.TAX_OFFICE, PaymentDirection.DUE): AmountKind.TAX,
+    (SenderType.TAX_OFFICE, PaymentDirection.REFUND): AmountKind.TAX,
+    (SenderType.FINES_AGENCY, PaymentDirection.DUE): AmountKind.FINE,
+    (SenderType.URSSAF, PaymentDirection.DUE): AmountKind.CONTRIBUTION,
+    (SenderType.CAF, PaymentDirection.REFUND): AmountKind.BENEFIT,
+    (SenderType.FRANCE_TRAVAIL, PaymentDirection.REFUND): AmountKind.BENEFIT,
+}
+
+
+@dataclass(frozen=True, slots=True)
+class ClassifiedAmount:
+    mention: AmountMention
+    direction: PaymentDirection
+    kind: AmountKind
+
+
+def classify_amounts(
+    letter: LetterText,
+    mentions: list[AmountMention],
+    sender_type: SenderType,
+    topics: LetterTopics,
+    expects_payment: bool,
+) -> list[ClassifiedAmount]:
+    """Return the amounts that concern the reader. `expects_payment` gives the direction where a sentence has none."""
+    amounts = []
+    for mention in mentions:
+        if _is_relevant(letter, mention) and (direction := _find_direction(mention, topics, expects_payment)):
+            default_kind = _KINDS_BY_SENDER_AND_DIRECTION.get((sender_type, direction), AmountKind.OTHER)
+            if topics.is_overpayment and direction == PaymentDirection.DUE:
+                default_kind = AmountKind.OVERPAYMENT
+            kind = AmountKind(find_last_cue(_KINDS, mention.label) or default_kind)
+            amounts.append(ClassifiedAmount(mention, direction, kind))
+    return amounts
+
+
+def _is_relevant(letter: LetterText, mention: AmountMention) -> bool:
+    span = mention.span
+    if not mention.eur or _CUES["unrelated_notice"].occurs_in(span.sentence):
+        return False
+    if _CUES["excluded_prefix"].is_suffix_of(span.before) or _CUES["excluded_suffix"].is_prefix_of(span.after):
+        return False
+    # After the closing formula, only a payment slip or an attached statement counts.
+    return span.start < letter.body_end or _CUES["payment_slip"].occurs_in(mention.label)
+
+
+def _find_direction(mention: AmountMention, topics: LetterTopics, expects_payment: bool) -> PaymentDirection | None:
+    span = mention.span
+    is_debt = expects_payment or topics.is_overpayment or topics.is_fine
+    direction = find_last_cue(_DIRECTIONS, span.before) or find_first_cue(_DIRECTIONS, span.after)
+    if _CUES["refund_suffix"].is_prefix_of(span.after):
+        return PaymentDirection.REFUND
+    if direction is None and not _CUES["generic_label"].occurs_in(span.before):
+        return PaymentDirection.INFO if is_debt else None
+    if direction is None and is_debt:
+        return PaymentDirection.DUE
+    direction = direction or find_first_cue(_DIRECTIONS, span.follow_up) or find_last_cue(_DIRECTIONS, span.lead_in)
+    if direction == _REPAYMENT:
+        return PaymentDirection.DUE if is_debt else PaymentDirection.REFUND
+    return PaymentDirection(direction or PaymentDirection.INFO)

@@ -1,0 +1,23 @@
+balance:
+  - (reste|restant|net|total|solde|montant|somme)( ttc)? (a (payer|regler|(vous )?rembourser|(vous )?restituer|(vous )?verser|percevoir|votre charge)|due?(?! \w{3}))
+  - solde|reste|restez|restante?|redevable|dette|en votre faveur|difference|complement|ramenee?
+total:
+  - (?<!sous.)totale?|totalite|globale?|au total|ttc
+sum:
+  - somme|montant|s'eleve|devez|trop-percu|indu|soit
+current:
+  - nouve(au|lle)|desormais|revise|portee? a|^ a(?= $)|rappel
+component:
+  - dont|y compris|sous-total|ht|tva|principal|majoration de|frais de (rejet|relance)|journali(er|ere)
+former:
+  - deja|ancien(ne)?|initiale?|initialement|precedente?|au lieu de|contre|actuel(le)?|auparavant|etait
+rate_suffix:
+  - (par|/|chaque) ?(mois|jour)|mensuels?|chacune?
+threat:
+  - a defaut|faute de|en cas d(e|')|passe ce|passee cette|sous peine|sinon|pourr(a|ait|ont|aient)|expos(e|ez|eriez)|au-dela
+not_a_fine_rate:
+  - initiale?|initialement|deja|frais|consign*|acompte|recu|verse|n'(avez|a|ayant) pas|non-paiement|impayee?|majoration|(reduction|abattement|diminution|remise) de(?= $)
+unpaid_suffix:
+  - (\w{1,12} ){0,4}(n'(a|ayant) pas|impayee?|non (payee?|reglee?))
+reduction:
+  - minoree?|diminu*|abattement|reduction|reduite?|ramenee?

@@ -1,0 +1,15 @@
+# A line that ends with a connector continues on the next line.
+connector:
+  - le|la|les|de|du|des|au|aux|a|en|et|ou|un|une|d'un|d'une|par|pour|sur|sous|dans|avant|apres|avec|sans
+  - votre|vos|notre|nos|ce|cet|cette|que|qui|jusqu'au|plus|tard|soit|est|sera|vous|nous|delai|devez
+abbreviation:
+  - \w|mm|mme|mr|me|dr|art|ref|tel|av|bd|cf|ex|al|env|janv?|fevr?|avr|juill?|sept?|oct|nov|dec|lun|mar|mer|jeu|ven|sam
+salutation:
+  - (madame|monsieur|mademoiselle|messieurs|bonjour|chere?s?)( [^ ,]{1,25}){0,4} ?(?=,)(?!, \d)
+  - (madame|monsieur|madame monsieur|bonjour)\.?$
+closing:
+  - (veuillez|prions d|prie d)'(agreer|e? ?croire|e? ?recevoir|accepter)
+  - (recevez|croyez),? (madame|monsieur)|cordialement|salutations|bien a vous|sincerement
+  - (toute|avec) (notre|ma) consideration
+table_value:
+  - \d{1,6}[/.,]\d\d|\d{1,7} ?(€|euros?|eur)|\d\d? \w{3,9} 20\d\d

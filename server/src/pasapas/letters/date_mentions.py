@@ -1,0 +1,91 @@
+"""Finds calendar dates in any French spelling."""
+
+import re
+from dataclasses import dataclass
+from datetime import date, timedelta
+from itertools import islice
+
+from rapidfuzz.distance import Levenshtein
+
+from pasapas.letters.french_numbers import NUMBER_IN_WORDS, parse_number
+from pasapas.letters.letter_text import MAX_MENTION_COUNT, LetterText, Span
+from pasapas.letters.normalization import compile_pattern, merge_lookalike_letters
+
+MAX_AGE_OF_YEARLESS_DATE = timedelta(days=150)
+
+_MONTH_NAMES = merge_lookalike_letters(
+    "janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre"
+).split()
+_WEEKDAY = r"(?:(?:lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|(?:lun|mar|mer|jeu|ven|sam|dim)\.?),? )?"
+_NUMERIC_DATE = (
+    r"(?<![/.-])(?P<day>\d\d?) ?[/.-] ?(?P<month>\d\d?)(?: ?[/.-] ?(?=\d{4})|[/.-])(?P<year>(?:19|20)?\d\d)"
+    r"(?![/.-]?\d)"
+)
+_SPACED_DATE = r"(?<!\d )(?P<day>\d\d) (?P<month>\d\d) (?P<year>20\d\d)(?! ?\d)"
+_ISO_DATE = r"(?<![/.-])(?P<year>20\d\d)-(?P<month>\d\d)-(?P<day>\d\d)(?!-?\d)"
+_YEARLESS_NUMERIC_DATE = r"(?<=\b(?:le|au|du) )(?P<day>\d\d?)/(?P<month>\d\d)(?P<year>)(?! ?/|\d)"
+# The month is captured in a lookahead, so that a rejected match consumes no part of a following date.
+_WRITTEN_DATE = (
+    rf"(?P<day>premier|[1l] ?er|1°|[\dol]{{1,2}}|{NUMBER_IN_WORDS})(?:[ -]|(?<=\d))"
+    rf"(?=(?P<month>[a-z][a-z\d]{{1,8}}[a-z])"
+    rf"(?:[.,]?[ -]?(?P<year>(?:19|2 ?0)\d\d|deux[ -]mille?[ -]{NUMBER_IN_WORDS}))?\b)"
+)
+_DATE_PATTERNS = [
+    compile_pattern(rf"\b{_WEEKDAY}{pattern}")
+    for pattern in (_NUMERIC_DATE, _SPACED_DATE, _ISO_DATE, _YEARLESS_NUMERIC_DATE, _WRITTEN_DATE)
+]
+_DEED_YEAR_PATTERN = compile_pattern(rf"\bl' ?an (?P<year>20\d\d|deux[ -]mille?[ -]{NUMBER_IN_WORDS}),? (?:et )?le $")
+_THOUSANDS_PATTERN = compile_pattern(r"deux[ -]mille?")
+
+
+@dataclass(frozen=True, slots=True)
+class DateMention:
+    date: date
+    has_year: bool
+    span: Span
+
+
+def find_date_mentions(letter: LetterText, reference_date: date) -> list[DateMention]:
+    """Return the dates of `letter` in reading order. A missing year is inferred from `reference_date`."""
+    matches = sorted(
+        (match for pattern in _DATE_PATTERNS for match in pattern.finditer(letter.text)), key=re.Match.start
+    )
+    mentions = (_parse_match(letter, match, reference_date) for match in matches)
+    return list(islice(filter(None, mentions), MAX_MENTION_COUNT))
+
+
+def _parse_match(letter: LetterText, match: re.Match[str], reference_date: date) -> DateMention | None:
+    month = _parse_month(match["month"], allows_misreading=bool(match["year"]))
+    if month is None:
+        return None
+    day = 1 if match["day"].endswith(("er", "°")) else parse_number(match["day"])
+    year = _parse_year(letter, match)
+    earliest = reference_date - MAX_AGE_OF_YEARLESS_DATE
+    inferred_year = earliest.year + 1 if (month, day) < (earliest.month, earliest.day) else earliest.year
+    try:
+        parsed_date = date(year or inferred_year, month, day)
+    except ValueError:
+        return None
+    end = max(match.end(group) for group in ("day", "month", "year"))
+    return DateMention(parsed_date, year is not None, letter.get_span(match.start(), end))
+
+
+def _parse_year(letter: LetterText, match: re.Match[str]) -> int | None:
+    # A bailiff's deed states the year first: "L'an deux mille vingt-sept et le douze mars".
+    deed_match = _DEED_YEAR_PATTERN.search(letter.text, max(0, match.start() - 60), match.start())
+    text = (deed_match or match)["year"]
+    if not text:
+        return None
+    year = parse_number(_THOUSANDS_PATTERN.sub("", text).replace(" ", ""))
+    return year if year >= 100 else 2000 + year
+
+
+def _parse_month(text: str, allows_misreading: bool) -> int | None:
+    if text.isdigit():
+        return int(text)
+    months = [month for month, name in enumerate(_MONTH_NAMES, start=1) if name.startswith(text)]
+    if not months and allows_misreading:
+        distances = [Levenshtein.distance(text, name) for name in _MONTH_NAMES]
+        max_distance = min(*distances, 2 if len(text) >= 7 else 1)
+        months = [month for month, distance in enumerate(distances, start=1) if distance <= max_distance]
+    return months[0] if len(months) == 1 else None

@@ -1,0 +1,108 @@
+"""A letter as one normalised string, with the offsets of its sentences, rows and table cells."""
+
+import re
+from bisect import bisect_left, bisect_right
+from dataclasses import dataclass
+from itertools import islice, pairwise
+
+from pasapas.letters.cues import load_cues
+from pasapas.letters.tokens import Boundary, is_hyphenated, starts_sentence, tokenize_page
+from pasapas.recognized_text import RecognizedPage
+
+MAX_CONTEXT_LENGTH = 320
+MAX_HEADER_LENGTH = 700
+MAX_TABLE_ROW_COUNT = 14
+MAX_MENTION_COUNT = 300
+"""The number of dates, periods or amounts that are read from one letter."""
+
+_CUES = load_cues("layout")
+
+
+@dataclass(frozen=True, slots=True)
+class Span:
+    """A part of `LetterText.text`, with the rest of its sentence."""
+
+    start: int
+    end: int
+    before: str
+    """In a table, the column heading is inserted at the start of the cell."""
+    after: str
+    sentence: str
+    lead_in: str
+    """The text that precedes the sentence."""
+    follow_up: str
+    """The text that follows the sentence."""
+
+
+class LetterText:
+    def __init__(self, pages: list[RecognizedPage]) -> None:
+        self.tokens = [token for index, page in enumerate(pages) for token in tokenize_page(page, index)]
+        self.token_starts = [0]
+        self.sentence_starts = [0]
+        self.row_starts = [0]
+        self.cell_starts = [0]
+        words = []
+        for previous, token in pairwise(self.tokens):
+            words.append(previous.normalized[:-1] if is_hyphenated(previous, token) else f"{previous.normalized} ")
+            offset = self.token_starts[-1] + len(words[-1])
+            self.token_starts.append(offset)
+            if starts_sentence(previous, token):
+                self.sentence_starts.append(offset)
+            if token.boundary >= Boundary.ROW:
+                self.row_starts.append(offset)
+            if token.boundary >= Boundary.CELL:
+                self.cell_starts.append(offset)
+        self.text = "".join(words + [token.normalized for token in self.tokens[-1:]])
+        self.body_start = self._find_body_start()
+        closing = _CUES["closing"].pattern.search(self.text, self.body_start)
+        self.body_end = closing.start() if closing else len(self.text)
+
+    def get_bounds(self, unit_starts: list[int], offset: int) -> tuple[int, int]:
+        """Return the start and end of the sentence, row or cell that contains `offset`."""
+        index = bisect_right(unit_starts, offset)
+        return unit_starts[index - 1], unit_starts[index] if index < len(unit_starts) else len(self.text)
+
+    def get_span(self, start: int, end: int) -> Span:
+        sentence_start = max(self.get_bounds(self.sentence_starts, start)[0], start - MAX_CONTEXT_LENGTH)
+        sentence_end = min(self.get_bounds(self.sentence_starts, end - 1)[1], end + MAX_CONTEXT_LENGTH)
+        cell_start = max(self.get_bounds(self.cell_starts, start)[0], sentence_start)
+        heading = self._find_column_heading(start)[:MAX_CONTEXT_LENGTH]
+        return Span(
+            start=start,
+            end=end,
+            before=self.text[sentence_start:cell_start] + heading + self.text[cell_start:start],
+            after=self.text[end:sentence_end],
+            sentence=self.text[sentence_start:sentence_end],
+            lead_in=self.text[max(0, sentence_start - MAX_CONTEXT_LENGTH) : sentence_start],
+            follow_up=self.text[sentence_end : sentence_end + MAX_CONTEXT_LENGTH // 2],
+        )
+
+    def find_spans(self, pattern: re.Pattern[str]) -> list[Span]:
+        return [self.get_span(*match.span()) for match in islice(pattern.finditer(self.text), MAX_MENTION_COUNT)]
+
+    def _find_body_start(self) -> int:
+        for row_start, row_end in pairwise(self.row_starts):
+            if _CUES["salutation"].is_prefix_of(self.text[row_start:row_end].rstrip()):
+                return row_start
+        return min(MAX_HEADER_LENGTH, len(self.text) // 3)
+
+    def _list_cells(self, row_start: int) -> list[str]:
+        _, row_end = self.get_bounds(self.row_starts, row_start)
+        starts = self.cell_starts[bisect_left(self.cell_starts, row_start) : bisect_left(self.cell_starts, row_end)]
+        return [self.text[start:end] for start, end in pairwise([*starts, row_end])]
+
+    def _find_column_heading(self, offset: int) -> str:
+        row_index = bisect_right(self.row_starts, offset) - 1
+        row_start = self.row_starts[row_index]
+        cells = self._list_cells(row_start)
+        is_label_and_value = len(cells) == 2 and not any(character.isdigit() for character in cells[0])
+        if len(cells) < 2 or is_label_and_value:
+            return ""
+        column_index = bisect_right(self.cell_starts, offset) - 1 - bisect_left(self.cell_starts, row_start)
+        for upper_row_start in reversed(self.row_starts[max(0, row_index - MAX_TABLE_ROW_COUNT) : row_index]):
+            upper_cells = self._list_cells(upper_row_start)
+            if len(upper_cells) != len(cells):
+                break
+            if not any(_CUES["table_value"].occurs_in(cell) for cell in upper_cells):
+                return upper_cells[column_index]
+        return ""

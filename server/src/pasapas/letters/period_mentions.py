@@ -1,0 +1,100 @@
+"""Finds time limits that are stated as a duration, such as "dans un délai de deux mois"."""
+
+import re
+from dataclasses import dataclass
+from datetime import date
+from enum import Enum, auto
+from itertools import islice
+
+from dateutil.relativedelta import relativedelta
+
+from pasapas.letters.cues import load_cues
+from pasapas.letters.date_mentions import DateMention
+from pasapas.letters.french_numbers import NUMBER_IN_WORDS, parse_number
+from pasapas.letters.letter_text import MAX_MENTION_COUNT, LetterText, Span
+from pasapas.letters.normalization import compile_pattern
+
+MAX_ORIGIN_LENGTH = 75
+
+_CUES = load_cues("periods")
+_PERIOD_PATTERN = compile_pattern(
+    rf"\b(?:(?P<count>\d{{1,3}}|lo|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
+    r"|(?P<idiom>huitaine|quinzaine|(?<=dans le )mois(?! d[e'] ?(?!la|sa|cet|vot))))\b"
+    r"(?: (?:calendaires?|francs?|ouvres|ouvrables|maximum|au plus(?: tard)?)\b)?"
+)
+_DURATIONS_BY_IDIOM = {
+    "huitaine": relativedelta(days=8),
+    "quinzaine": relativedelta(days=15),
+    "mois": relativedelta(months=1),
+}
+
+
+class PeriodOrigin(Enum):
+    LETTER = auto()
+    RECEIPT = auto()
+    OTHER_EVENT = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class PeriodMention:
+    duration: relativedelta
+    origin: PeriodOrigin
+    stated_start: date | None
+    """The date of the origin, where the letter gives it with the period."""
+    span: Span
+
+
+def find_period_mentions(letter: LetterText, dates: list[DateMention]) -> list[PeriodMention]:
+    mentions = []
+    for match in islice(_PERIOD_PATTERN.finditer(letter.text), MAX_MENTION_COUNT):
+        span = letter.get_span(*match.span())
+        if _is_time_limit(span):
+            origin, stated_start = _find_origin(span, dates)
+            mentions.append(PeriodMention(_parse_duration(match), origin, stated_start, span))
+    return mentions
+
+
+def _is_time_limit(span: Span) -> bool:
+    if _CUES["excluded_suffix"].is_prefix_of(span.after) or _CUES["excluded_prefix"].is_suffix_of(span.before):
+        return False
+    return _CUES["limit_prefix"].is_suffix_of(span.before) or _CUES["limit_suffix"].is_prefix_of(span.after)
+
+
+def _parse_duration(match: re.Match[str]) -> relativedelta:
+    if match["idiom"]:
+        return _DURATIONS_BY_IDIOM[match["idiom"]]
+    count = parse_number(match["count"])
+    durations_by_initial = {
+        "h": relativedelta(days=count // 24),
+        "j": relativedelta(days=count),
+        "s": relativedelta(weeks=count),
+        "m": relativedelta(months=count),
+        "a": relativedelta(years=count),
+    }
+    return durations_by_initial[match["unit"][0]]
+
+
+def _find_origin(span: Span, dates: list[DateMention]) -> tuple[PeriodOrigin, date | None]:
+    after = span.after.lstrip(" ,(")
+    introduction = _CUES["origin_introduction"].pattern.match(after) or _CUES["distant_origin"].pattern.search(after)
+    if not introduction:
+        is_from_receipt = _CUES["receipt_phrase"].occurs_in(span.sentence)
+        return PeriodOrigin.RECEIPT if is_from_receipt else PeriodOrigin.LETTER, None
+
+    origin_text = after[introduction.end() :][:MAX_ORIGIN_LENGTH]
+    origin_start = span.end + len(span.after) - len(after) + introduction.end()
+    for mention in dates:
+        gap_length = mention.span.start - origin_start
+        if 0 <= gap_length < len(origin_text) and not _CUES["end_date_link"].occurs_in(origin_text[:gap_length]):
+            return PeriodOrigin.OTHER_EVENT, mention.date
+    if _CUES["receipt_origin"].is_prefix_of(origin_text) and not _CUES["future_document"].occurs_in(origin_text):
+        return PeriodOrigin.RECEIPT, None
+    if _CUES["letter_origin"].is_prefix_of(origin_text) or not origin_text.strip(" .,"):
+        return PeriodOrigin.LETTER, None
+    return PeriodOrigin.OTHER_EVENT, _find_event_date(origin_text, dates)
+
+
+def _find_event_date(origin_text: str, dates: list[DateMention]) -> date | None:
+    event = _CUES["dated_event"].pattern.search(origin_text)
+    labelled_dates = (mention.date for mention in dates if event and event[0] in mention.span.before[-40:])
+    return next(labelled_dates, None)

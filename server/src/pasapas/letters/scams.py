@@ -1,0 +1,75 @@
+"""Finds the signs of a scam. A false warning hides a real deadline, so a weak sign counts only beside a strong one."""
+
+from rapidfuzz.distance import Levenshtein
+
+from pasapas.letters.cues import load_cues
+from pasapas.letters.evidence import build_evidence
+from pasapas.letters.facts import ScamFinding, ScamReason, SenderType
+from pasapas.letters.letter_text import LetterText, Span
+from pasapas.letters.normalization import compile_pattern
+
+_CUES = load_cues("scams")
+_DOMAIN_PATTERN = compile_pattern(
+    r"(?<![\w.-])(?:[a-z\d-]{1,63}\.){1,5}"
+    r"(?:fr|com|net|org|info|eu|co|io|biz|me|app|xyz|top|site|online|pro|help|link|live|click|shop|services?|support)"
+    r"(?![\w@-]|\.\w)"
+)
+_PRIVATE_SENDERS = {SenderType.BANK, SenderType.LANDLORD, SenderType.BAILIFF, SenderType.OTHER}
+_FREE_SERVICE_SENDERS = {SenderType.CAF, SenderType.HEALTH_INSURANCE, SenderType.FRANCE_TRAVAIL}
+
+
+def find_scam_reasons(letter: LetterText, sender_type: SenderType, has_amount: bool) -> list[ScamFinding]:
+    is_public_sender = sender_type not in _PRIVATE_SENDERS
+    # A bank's or a landlord's own commercial offer imitates no office.
+    can_imitate_office = is_public_sender or sender_type == SenderType.OTHER
+    register = _find_claim(letter, "register")
+    small_print = _find_claim(letter, "unofficial_disclaimer") or (register and _find_claim(letter, "optional_offer"))
+    premium_number = _find_claim(letter, "premium_rate_number")
+    foreign_account = (
+        _find_foreign_account(letter) if sender_type not in (SenderType.OTHER, SenderType.LANDLORD) else None
+    )
+
+    spans = {
+        ScamReason.LOOKALIKE_ADDRESS: _find_lookalike_address(letter),
+        ScamReason.FEE_FOR_FREE_SERVICE: _find_fee_for_free_service(letter, sender_type) if has_amount else None,
+        ScamReason.COMMERCIAL_SMALL_PRINT: small_print if has_amount and can_imitate_office else None,
+        ScamReason.CARD_DETAILS_REQUEST: _find_claim(letter, "card_details_request"),
+        ScamReason.UNUSUAL_PAYMENT_METHOD: _find_claim(letter, "untraceable_payment") or foreign_account,
+        ScamReason.PREMIUM_RATE_NUMBER: premium_number if is_public_sender else None,
+    }
+    if any(spans.values()):
+        spans |= {ScamReason.PRIVATE_REGISTER: register, ScamReason.PREMIUM_RATE_NUMBER: premium_number}
+    return [ScamFinding(reason=reason, evidence=build_evidence(letter, span)) for reason, span in spans.items() if span]
+
+
+def _is_warning(span: Span) -> bool:
+    return _CUES["warning"].occurs_in(span.sentence) or _CUES["warning_heading"].occurs_in(span.lead_in[-160:])
+
+
+def _find_claim(letter: LetterText, cue_name: str) -> Span | None:
+    """Return the first occurrence of a cue that is not part of a warning about scams."""
+    return next((span for span in letter.find_spans(_CUES[cue_name].pattern) if not _is_warning(span)), None)
+
+
+def _find_lookalike_address(letter: LetterText) -> Span | None:
+    for span in letter.find_spans(_DOMAIN_PATTERN):
+        domain = letter.text[span.start : span.end]
+        registered_domain = ".".join(domain.split(".")[-2:])
+        is_misread_government_domain = Levenshtein.distance(registered_domain, "gouv.fr") <= 1
+        is_official = is_misread_government_domain or _CUES["official_domain"].pattern.fullmatch(registered_domain)
+        if not is_official and _CUES["imitated_name"].occurs_in(domain) and not _is_warning(span):
+            return span
+    return None
+
+
+def _find_fee_for_free_service(letter: LetterText, sender_type: SenderType) -> Span | None:
+    is_free_service = sender_type in _FREE_SERVICE_SENDERS or (
+        sender_type == SenderType.OTHER and _CUES["free_service"].occurs_in(letter.text[: letter.body_end])
+    )
+    return _find_claim(letter, "advance_fee") or (_find_claim(letter, "handling_fee") if is_free_service else None)
+
+
+def _find_foreign_account(letter: LetterText) -> Span | None:
+    span = _find_claim(letter, "foreign_iban")
+    is_readers_account = span is not None and _CUES["readers_account"].occurs_in(span.lead_in[-80:] + span.before)
+    return None if is_readers_account else span
