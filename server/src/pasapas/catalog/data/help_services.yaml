@@ -4,9 +4,9 @@
     fr: Point-justice
   description:
     en: >-
-      Free legal advice near your home, including consultations with a lawyer.
+      Free legal information near your home, and a free first consultation with a lawyer.
     fr: >-
-      Des conseils juridiques gratuits près de chez vous, y compris avec un avocat.
+      Des informations juridiques gratuites près de chez vous, et une première consultation gratuite avec un avocat.
   url: https://lannuaire.service-public.gouv.fr/navigation/permanence_juridique
   sources:
     - id: F20706
