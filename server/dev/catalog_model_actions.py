@@ -12,7 +12,8 @@ from pasapas.assistant.output import (
     MarkStepDoneProposal,
     WriteLetterProposal,
 )
-from pasapas.assistant.written_dates import list_mentioned_dates
+from pasapas.assistant.written_dates import list_mentioned_dates, list_relative_dates
+from pasapas.catalog.search.query import parse_query
 from pasapas.catalog.search.text_index import TextIndex
 from pasapas.text_folding import fold_text
 
@@ -21,6 +22,7 @@ _STATED_FACT_PATTERN = re.compile(
     r"(?P<value>[^?]+?)(?=,? (?:and|et) (?:my|mon|ma|mes) |[.,!](?:\s|$)|$)",
     re.IGNORECASE,
 )
+LETTER_PATTERN = re.compile(r"\b(?:letter|lettre|courrier)\b", re.IGNORECASE)
 _MIN_LABEL_SIMILARITY = 80
 _PROCEDURE_TEMPLATE_BONUS = 0.7
 
@@ -50,8 +52,9 @@ def offer_dossier_entries(request: ConversationInput) -> ConversationOutput | No
 
 
 def offer_deadline(request: ConversationInput) -> ConversationOutput | None:
-    dates = list_mentioned_dates(request.user_data.message, request.reference.today)
-    deadline = next((value for value in dates if value >= request.reference.today), None)
+    message, today = request.user_data.message, request.reference.today
+    dates = list_mentioned_dates(message, today) + list_relative_dates(message, today)
+    deadline = next((value for value in dates if value >= today), None)
     if deadline is None or "state_deadline" not in request.query.concept_weights:
         return None
     text = request.format_sentence("set_deadline", deadline=deadline)
@@ -60,7 +63,8 @@ def offer_deadline(request: ConversationInput) -> ConversationOutput | None:
 
 def offer_step_completion(request: ConversationInput) -> ConversationOutput | None:
     concepts = request.query.concept_weights
-    if not request.remaining_steps or "report_done" not in concepts or "negation" in concepts:
+    is_other_question = "?" in request.user_data.message and "ask_next_step" not in concepts
+    if not request.remaining_steps or "report_done" not in concepts or "negation" in concepts or is_other_question:
         return None
     step, *later_steps = request.remaining_steps
     text = join_paragraphs(
@@ -75,7 +79,8 @@ def offer_letter(request: ConversationInput) -> ConversationOutput | None:
         return None
     templates = request.reference.letter_templates
     index = TextIndex([[template.code, template.title, template.purpose] for template in templates])
-    scores = index.score_documents(request.query)
+    # The request to write a letter fits every template, so only the rest of the message is ranked.
+    scores = index.score_documents(parse_query(LETTER_PATTERN.sub("", request.user_data.message)))
     procedure_codes = request.procedure.letter_template_codes if request.procedure else []
     bonuses = {code: _PROCEDURE_TEMPLATE_BONUS / rank for rank, code in enumerate(procedure_codes, 1)}
     template = templates[(scores + [bonuses.get(template.code, 0) for template in templates]).argmax()]

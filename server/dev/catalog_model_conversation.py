@@ -2,7 +2,13 @@
 
 import re
 
-from dev.catalog_model_actions import offer_deadline, offer_dossier_entries, offer_letter, offer_step_completion
+from dev.catalog_model_actions import (
+    LETTER_PATTERN,
+    offer_deadline,
+    offer_dossier_entries,
+    offer_letter,
+    offer_step_completion,
+)
 from dev.catalog_model_input import ConversationInput, join_paragraphs
 from dev.catalog_model_passages import describe_next_step, describe_passage
 from pasapas.assistant.output import ConversationOutput, OpenFormLensProposal, StartProcedureProposal
@@ -13,7 +19,6 @@ from pasapas.catalog.search.passage_search import Passage, PassageKind, Section
 _MAX_TERM_COUNT = 3
 _PROCEDURES_THAT_CONTEST = {"traffic_fine", "tax_correction"}
 _THANKS_PATTERN = re.compile(r"\b(?:thanks?|merci)\b", re.IGNORECASE)
-_LETTER_PATTERN = re.compile(r"\b(?:letter|lettre|courrier)\b", re.IGNORECASE)
 
 
 def compose_conversation_output(input_json: str) -> ConversationOutput:
@@ -53,7 +58,7 @@ def _refer_dispute(request: ConversationInput) -> ConversationOutput | None:
 
 def _explain_saved_letter(request: ConversationInput) -> ConversationOutput | None:
     has_other_subject = request.procedure or request.reference.best_passages
-    if not request.user_data.letters or (has_other_subject and not _LETTER_PATTERN.search(request.user_data.message)):
+    if not request.user_data.letters or (has_other_subject and not LETTER_PATTERN.search(request.user_data.message)):
         return None
     letter = request.user_data.letters[-1]
     deadline_text = request.format_sentence("letter_deadline", deadline=letter.deadline) if letter.deadline else None

@@ -84,6 +84,7 @@ _SENTENCES = {
     "mistakes": ("Avoid these mistakes:", "Évitez ces erreurs :"),
     "office": ("The office in charge: {name}.\n{url}", "Le service compétent : {name}.\n{url}"),
     "fee": ("{label}: €{amount} (as of {as_of:%d/%m/%Y})", "{label} : {amount} € (au {as_of:%d/%m/%Y})"),
+    "repeated_label": ("“{name}” is asked more than once:", "« {name} » est demandé plusieurs fois :"),
     "definition": ("“{name}”: {text}", "« {name} » : {text}"),
 }
 

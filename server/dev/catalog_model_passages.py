@@ -52,6 +52,12 @@ def describe_next_step(request: ConversationInput) -> ConversationOutput:
 
 def _describe_field(request: ConversationInput, field_id: str) -> ConversationOutput:
     field = next(field for field in request.reference.fields if field.id == field_id)
+    name = (field.official_label, field.box_code)
+    meanings = [other.meaning for other in request.reference.fields if (other.official_label, other.box_code) == name]
+    if len(meanings) > 1:
+        heading = request.format_sentence("repeated_label", name=field.official_label)
+        return ConversationOutput(text=f"{heading}\n{_format_list(meanings)}", term_refs=field.term_keys)
+
     value = request.user_data.dossier.get(field.dossier_key or "")
     value = next((option.label for option in field.options if option.value == value), value)
     text = join_paragraphs(

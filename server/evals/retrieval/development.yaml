@@ -1091,3 +1091,183 @@
 - text: "I don't dispute the amount, I only need longer to pay the tax office"
   expected: [tax_payment_plan]
   kind: procedure
+- text: "prefecture send me paper say i must go out from france in 30 days, i have job and baby here"
+  expected: []
+  kind: dispute
+- text: "j'ai recu lettre qui dit je dois partir de la france, aidez moi"
+  expected: []
+  kind: dispute
+- text: "They rejected my student permit renewal saying my studies aren't serious. Is there any way to get this reversed?"
+  expected: []
+  kind: dispute
+- text: "My old landlord is charging me 2,300 for repainting and has sent a formal demand"
+  expected: []
+  kind: dispute
+- text: "proprio garde 800e pour menage alors que tout etait propre"
+  expected: []
+  kind: dispute
+- text: "I have three months of rent arrears and got a commandement de payer"
+  expected: []
+  kind: dispute
+- text: "le patron me paye en liquide et maintenant il dit que j'ai jamais travaillé"
+  expected: []
+  kind: dispute
+- text: "I was let go with no notice and no severance"
+  expected: []
+  kind: dispute
+- text: "They want me to sign a rupture conventionnelle and I feel pressured"
+  expected: []
+  kind: dispute
+- text: "the controller from CAF decided my flatmate is my partner and now I have a 6000 debt and a penalty"
+  expected: []
+  kind: dispute
+- text: "The fisc says I was resident since 2022 and is claiming back taxes plus 80%"
+  expected: []
+  kind: dispute
+- text: "on m'a retiré le permis après un contrôle d'alcoolémie et je passe devant le procureur"
+  expected: []
+  kind: dispute
+- text: "ANTS says my licence is a fake and has sent it to the prosecutor"
+  expected: []
+  kind: dispute
+- text: "my husband is hurting me and my visa depends on him"
+  expected: []
+  kind: dispute
+- text: "mon ex ne verse plus la pension alimentaire"
+  expected: []
+  kind: dispute
+- text: "The car I bought had its mileage rolled back, seller has blocked my number"
+  expected: []
+  kind: dispute
+- text: "moving company broke half our furniture and denies everything"
+  expected: []
+  kind: dispute
+- text: "hospital is billing me 18000 and CPAM refuses to cover it even after my complaint"
+  expected: []
+  kind: dispute
+- text: "my account has been frozen by the Trésor public"
+  expected: []
+  kind: dispute
+- text: "le voisin a construit un mur sur mon terrain"
+  expected: []
+  kind: dispute
+- text: "I was stopped by police without valid papers and they kept me overnight"
+  expected: []
+  kind: dispute
+- text: "my family reunification was turned down for income"
+  expected: []
+  kind: dispute
+- text: "The syndic is billing us for works we never voted for"
+  expected: []
+  kind: dispute
+- text: "l'employeur veut pas me donner mon attestation et mon dernier salaire"
+  expected: []
+  kind: dispute
+- text: "landlord put the rent up 200 mid-lease, is he allowed?"
+  expected: []
+  kind: dispute
+- text: "our flat has bedbugs and rats, landlord says it's our problem, can I stop paying?"
+  expected: []
+  kind: dispute
+- text: "je veux porter plainte contre l'agence"
+  expected: []
+  kind: dispute
+- text: "I paid a deposit for an apartment that doesn't exist"
+  expected: []
+  kind: dispute
+- text: "my internship company owes me 3 months"
+  expected: []
+  kind: dispute
+- text: "la préfecture ne répond pas depuis 8 mois, on m'a parlé d'un référé"
+  expected: []
+  kind: dispute
+- text: "Hi, we left our flat in Nantes on 30 September and the owner has only sent back 200 of the 1,600. He says the floor was scratched but it was like that when we came."
+  expected: []
+  kind: dispute
+- text: "bonjour la prefecture a pas accepté mon changement de statut, je fais quoi maintenant, je peux attaquer ?"
+  expected: []
+  kind: dispute
+- text: "my boss has been paying me below the minimum wage for a year and when I complained he cut my shifts"
+  expected: []
+  kind: dispute
+- text: "J'ai reçu un courrier du tribunal administratif, je comprends pas"
+  expected: []
+  kind: dispute
+- text: "CAF is saying I committed fraud because I didn't tell them about my trip"
+  expected: []
+  kind: dispute
+- text: "my wife filed for separation and wants to take the kids back to Japan"
+  expected: []
+  kind: dispute
+- text: "a man showed up with official papers and listed our furniture"
+  expected: []
+  kind: dispute
+- text: "l'urssaf me fait un redressement de 12000"
+  expected: []
+  kind: dispute
+- text: "I got a letter banning me from the Schengen area for 2 years"
+  expected: []
+  kind: dispute
+- text: "The hotel I clean for hasn't given me any wages since October"
+  expected: []
+  kind: dispute
+- text: "ma propriétaire a mis mes affaires sur le palier"
+  expected: []
+  kind: dispute
+- text: "the tax people are auditing my last three years and I think their figures are made up"
+  expected: []
+  kind: dispute
+- text: "My visa extension got refused, is it worth hiring someone to overturn it?"
+  expected: []
+  kind: dispute
+- text: "assurance refuse de m'indemniser après le cambriolage"
+  expected: []
+  kind: dispute
+- text: "the language school closed and kept my 3000 tuition"
+  expected: []
+  kind: dispute
+- text: "my coloc left without paying her share and the agency is coming after me"
+  expected: []
+  kind: dispute
+- text: "on m'accuse de mariage blanc"
+  expected: []
+  kind: dispute
+- text: "they suspended my licence for 6 months and I need it for work, can I get that cancelled"
+  expected: []
+  kind: dispute
+- text: "je suis harcelée par mon responsable"
+  expected: []
+  kind: dispute
+- text: "our builder walked off the job half way and wants the rest of the money"
+  expected: []
+  kind: dispute
+- text: "Hello! My husband and I relocated from Toronto last June. He is salaried in Lyon and I'm not working. Our neighbour says we must send something to the tax office in spring but we never got anything."
+  expected: [first_tax_return]
+  kind: procedure
+- text: "My employer says I should have a number for the doctor by now but I never received one"
+  expected: [health_insurance]
+  kind: procedure
+- text: "every landlord says no because I just arrived"
+  expected: [rental_application]
+  kind: procedure
+- text: "my boss wants to pay me by transfer and says my Indian account won't work"
+  expected: [bank_account]
+  kind: procedure
+- text: "can I leave France for Christmas if I haven't done the online validation?"
+  expected: [visa_validation]
+  kind: procedure
+- text: "police gave me a ticket for no seatbelt"
+  expected: [traffic_fine]
+  kind: procedure
+- text: "le propriétaire a dit que le studio est éligible aux aides"
+  expected: [housing_aid]
+  kind: procedure
+- text: "the town hall told me to come back with proof of address for my daughter's enrolment"
+  expected: [school_enrolment]
+  kind: procedure
+- text: "police told me my Chinese licence is no good after a year"
+  expected: [driving_licence_exchange]
+  kind: procedure
+- text: "I split up with my ex and live somewhere else now, who should I notify"
+  expected: [address_change]
+  kind: procedure

@@ -37,7 +37,8 @@ def evaluate_messages(set_name: str) -> list[Outcome]:
     outcomes = []
     for message in TypeAdapter(list[LabelledMessage]).validate_python(content):
         query = parse_query(message.text)
-        outcomes.append(Outcome(message, rank_procedures(query), find_referral_rule(query) is not None))
+        matches = rank_procedures(query)
+        outcomes.append(Outcome(message, matches, find_referral_rule(query, matches) is not None))
     return outcomes
 
 

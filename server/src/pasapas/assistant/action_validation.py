@@ -7,6 +7,7 @@ from pasapas.assistant.context import ConversationContext
 from pasapas.assistant.deadlines import is_supported_deadline
 from pasapas.assistant.redaction import REDACTION_PLACEHOLDER
 from pasapas.assistant.reply import ReplyStep
+from pasapas.assistant.written_dates import parse_written_date
 from pasapas.catalog.catalog import Catalog
 from pasapas.catalog.records.dossier_key import DossierKey
 from pasapas.catalog.records.procedure import Procedure
@@ -103,5 +104,8 @@ def _normalize_dossier_value(proposed_value: str, definition: DossierKey) -> str
     is_redacted = REDACTION_PLACEHOLDER.strip("[]") in value.lower()
     if is_redacted or not value.isprintable() or len(value) > _MAX_DOSSIER_VALUE_LENGTH:
         return None
+    has_month_name = any(map(str.isalpha, value))
+    if has_month_name and (written_date := parse_written_date(value)):
+        value = f"{written_date:%d/%m/%Y}"
     result = validate_value(definition.value_type, value, definition.options)
     return None if result.status is ValidationStatus.INVALID else result.value

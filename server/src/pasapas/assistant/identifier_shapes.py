@@ -19,16 +19,19 @@ _SEPARATOR = rf"[{_SEPARATOR_CHARACTERS}]*+"
 _IBAN_SEPARATOR = rf"[{_SEPARATOR_CHARACTERS}{TEXT_BOUNDARY}]*+"
 _THIRTEEN_DIGITS_OR_MORE = re.compile(rf"\d(?:{_SEPARATOR}\d){{12,}}")
 _CORSICAN_SOCIAL_SECURITY_NUMBER = re.compile(rf"(?:\d{_SEPARATOR}){{5}}2{_SEPARATOR}[ab](?:{_SEPARATOR}\d){{6,8}}")
-_DATE_SEQUENCE = re.compile(rf"(?:[0-3]?\d[/.][01]?\d[/.](?:19|20)\d\d{_SEPARATOR})+")
+_DATE_OR_AMOUNT = re.compile(
+    r"(?<![\d./])[0-3]?\d[/.][01]?\d[/.](?:19|20)\d\d(?![./]?\d)|(?<![\d.])\d{1,3},\d\d(?![.,]?\d)"
+)
 _IBAN_PREFIX = re.compile(_IBAN_SEPARATOR.join(["([a-z])", "([a-z])", r"\d", r"\d"]))
 _IBAN_CHARACTER_CLASSES = {"n": r"\d", "a": "[a-z]", "c": "[a-z0-9]"}
 
 
 def find_identifier_spans(folded_text: str) -> Iterator[Span]:
     """Yield possibly overlapping spans of `folded_text`, which is the output of `fold_text`."""
-    for match in _THIRTEEN_DIGITS_OR_MORE.finditer(folded_text):
-        if not _DATE_SEQUENCE.fullmatch(match[0]):
-            yield match.span()
+    # Without this mask, the dates and amounts of a payment schedule would read as one long number.
+    masked_text = _DATE_OR_AMOUNT.sub(lambda match: "#" * len(match[0]), folded_text)
+    for match in _THIRTEEN_DIGITS_OR_MORE.finditer(masked_text):
+        yield match.span()
     for match in _CORSICAN_SOCIAL_SECURITY_NUMBER.finditer(folded_text):
         yield match.span()
     for prefix in _IBAN_PREFIX.finditer(folded_text):

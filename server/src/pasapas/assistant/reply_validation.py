@@ -15,6 +15,7 @@ from pasapas.assistant.written_dates import parse_written_date
 from pasapas.catalog.catalog import Catalog
 from pasapas.catalog.records.base import Source
 from pasapas.catalog.records.procedure import Procedure
+from pasapas.catalog.search.passage_search import PassageKind
 
 _MAX_TERM_COUNT = 4
 _MAX_SOURCE_COUNT = 3
@@ -43,7 +44,7 @@ def validate_output(
         text=text,
         actions=actions,
         term_refs=[key for key in dict.fromkeys(output.term_refs) if key in catalog.terms][:_MAX_TERM_COUNT],
-        sources=_select_sources(cited_procedure, output.source_ids) if cited_procedure else [],
+        sources=_select_sources(cited_procedure, output.source_ids, retrieval, catalog) if cited_procedure else [],
         steps=steps,
         fields=_clean_fields(output.fields or [], len(steps), catalog),
         deadline=next((action.payload.deadline for action in actions if isinstance(action, SetDeadlineAction)), None),
@@ -70,9 +71,14 @@ def _list_proposals(output: ConversationOutput, steps: list[ReplyStep]) -> list[
     return proposals
 
 
-def _select_sources(procedure: Procedure, source_ids: list[str]) -> list[Source]:
+def _select_sources(
+    procedure: Procedure, source_ids: list[str], retrieval: Retrieval, catalog: Catalog
+) -> list[Source]:
+    """Without a valid citation, give the main source of the form that was asked about, or else of the procedure."""
     cited_sources = [source for source in procedure.sources if source.id in source_ids]
-    return cited_sources[:_MAX_SOURCE_COUNT] or procedure.sources[:1]
+    passage = retrieval.passages[0] if retrieval.passages else None
+    form = catalog.forms.get(passage.id.partition(".")[0]) if passage and passage.kind is PassageKind.FIELD else None
+    return cited_sources[:_MAX_SOURCE_COUNT] or (form or procedure).sources[:1]
 
 
 def _clean_steps(steps: list[ReplyStep]) -> list[ReplyStep]:

@@ -13,6 +13,7 @@ from pasapas.catalog.search.search_data import ReferralRule
 
 _MAX_CANDIDATE_COUNT = 3
 _MAX_SEARCHED_HISTORY_COUNT = 5
+_MAX_SEARCHED_HISTORY_LENGTH = 500
 # The conversation changes subject only for a match that scores this many times more than the current procedure.
 _SUBJECT_CHANGE_RATIO = 2.0
 
@@ -25,7 +26,7 @@ class Retrieval:
     is_follow_up: bool
     """The conversation was already about `procedure`."""
     candidates: list[Procedure]
-    """`procedure`, then the next best matches."""
+    """`procedure`, the previous subject, then the next best matches."""
     passages: list[Passage]
     referral_rule: ReferralRule | None
 
@@ -38,14 +39,16 @@ def retrieve_entries(context: ConversationContext, catalog: Catalog) -> Retrieva
     named_fields = find_named_fields(query, current, catalog)
     procedure = current if named_fields else _select_procedure(matches, current, catalog)
 
-    codes = dict.fromkeys(([procedure.code] if procedure else []) + [match.code for match in matches])
+    is_follow_up = procedure is not None and procedure is current
+    is_field_question = bool(named_fields and query.quotation)
+    codes = dict.fromkeys(entry.code for entry in (procedure, current, *matches) if entry)
     return Retrieval(
         query=query,
         procedure=procedure,
-        is_follow_up=procedure is not None and procedure is current,
+        is_follow_up=is_follow_up,
         candidates=[catalog.procedures[code] for code in list(codes)[:_MAX_CANDIDATE_COUNT]],
         passages=named_fields or rank_passages(query, procedure, catalog),
-        referral_rule=None if named_fields and query.quotation else find_referral_rule(query),
+        referral_rule=None if is_field_question else find_referral_rule(query, matches, is_follow_up),
     )
 
 
@@ -56,12 +59,18 @@ def _find_current_procedure(context: ConversationContext, catalog: Catalog) -> P
         return procedure
     earlier_texts = [message.text for message in context.history if message.is_from_user]
     for text in earlier_texts[-_MAX_SEARCHED_HISTORY_COUNT:]:
-        procedure = _select_procedure(rank_procedures(parse_query(text)), procedure, catalog)
+        procedure = _select_procedure(
+            rank_procedures(parse_query(text[:_MAX_SEARCHED_HISTORY_LENGTH])), procedure, catalog
+        )
     return procedure
 
 
 def _select_procedure(matches: list[ProcedureMatch], current: Procedure | None, catalog: Catalog) -> Procedure | None:
-    current_score = next((match.score for match in matches if current and match.code == current.code), 0)
-    if matches and matches[0].is_confident and matches[0].score > _SUBJECT_CHANGE_RATIO * current_score:
-        return catalog.procedures[matches[0].code]
-    return current
+    if not matches or not matches[0].is_confident:
+        return current
+    best = matches[0]
+    if current is None:
+        return catalog.procedures[best.code]
+    current_score = next((match.score for match in matches if match.code == current.code), 0)
+    is_new_subject = best.is_named and best.score > _SUBJECT_CHANGE_RATIO * current_score
+    return catalog.procedures[best.code] if is_new_subject else current

@@ -27,6 +27,7 @@ _MONTH = rf"(?P<month>{'|'.join(_MONTH_NUMBERS)})\b\.?"
 _YEAR = r"(?P<year>(?:19|20)\d\d)(?!\d)"
 _COMPLETE_DATE_PATTERNS = (
     re.compile(rf"{_DAY} ?[/. -] ?(?P<month>\d{{1,2}}) ?[/. -] ?{_YEAR}"),
+    re.compile(rf"(?<!/){_DAY}/(?P<month>\d\d?)/(?P<year>\d\d)(?![/\d])"),
     re.compile(rf"(?<!\d){_YEAR}-(?P<month>\d\d)-(?P<day>\d\d)(?!\d)"),
     re.compile(rf"{_DAY}\s+(?:of )?{_MONTH},?\s+{_YEAR}"),
     re.compile(rf"\b{_MONTH}\s+{_DAY},?\s+{_YEAR}"),
@@ -50,7 +51,8 @@ def find_complete_dates(folded_text: str) -> Iterator[DateMatch]:
     """Yield the dates with a day, a month and a year in `folded_text`, which is the output of `fold_text`."""
     for pattern in _COMPLETE_DATE_PATTERNS:
         for match in pattern.finditer(folded_text):
-            if value := _build_date(match, int(match["year"])):
+            year = match["year"] if len(match["year"]) == 4 else f"20{match['year']}"
+            if value := _build_date(match, int(year)):
                 yield DateMatch(value, match.span())
 
 
@@ -62,16 +64,20 @@ def parse_written_date(text: str) -> date | None:
 
 
 def list_mentioned_dates(text: str, today: date) -> list[date]:
-    """Return the dates in `text`. "20 May" is its next occurrence, and "in 10 days" counts from `today`."""
+    """Return the dates in `text`. "20 May" is its next occurrence from `today`."""
     folded_text = fold_text(text)
     dates = [match.value for match in find_complete_dates(folded_text)]
     for pattern in _YEARLESS_DATE_PATTERNS:
         for match in pattern.finditer(folded_text):
             occurrences = (_build_date(match, year) for year in (today.year, today.year + 1))
             dates += [value for value in occurrences if value and value >= today][:1]
-    for match in _DURATION_PATTERN.finditer(folded_text):
-        dates.append(today + int(match["count"]) * timedelta(days=7 if match["weeks"] else 1))
     return dates
+
+
+def list_relative_dates(text: str, today: date) -> list[date]:
+    """Return the dates that `text`, written on `today`, gives as "in 10 days" or "dans 2 semaines"."""
+    matches = _DURATION_PATTERN.finditer(fold_text(text))
+    return [today + int(match["count"]) * timedelta(days=7 if match["weeks"] else 1) for match in matches]
 
 
 def _build_date(match: re.Match[str], year: int) -> date | None:

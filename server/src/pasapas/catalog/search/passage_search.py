@@ -57,13 +57,14 @@ class PassageIndex:
 
 
 def find_named_fields(query: Query, procedure: Procedure | None, catalog: Catalog) -> list[Passage]:
-    """Return the fields that `query` names by box code or quoted label. Those of `procedure` come first."""
+    """Return the fields that `query` names by box code or quoted label. Those of `procedure` hide the others."""
     index = build_passage_index()
     by_label = index.field_ids_by_label.get(_normalize_name(query.quotation), []) if query.quotation else []
     by_box = [field_id for word in split_words(query.text) for field_id in index.field_ids_by_box_code.get(word, [])]
-    field_ids = [field_id for field_id in by_label if field_id in by_box] or by_label or by_box
-    own_field_ids = _list_field_ids(procedure, catalog) if procedure else []
-    field_ids = [field_id for field_id in own_field_ids if field_id in field_ids] or field_ids
+    by_both = [field_id for field_id in by_label if _ends_with_box_code(query.text, catalog.fields[field_id].box_code)]
+    field_ids = by_both or by_label or by_box
+    if procedure:
+        field_ids = _select_closest_fields(field_ids, procedure, catalog)
     return [Passage(PassageKind.FIELD, field_id) for field_id in dict.fromkeys(field_ids)][:_MAX_PASSAGE_COUNT]
 
 
@@ -80,23 +81,29 @@ def rank_passages(query: Query, procedure: Procedure | None, catalog: Catalog) -
 
 
 def _rank_by_text(query: Query, procedure: Procedure) -> list[Passage]:
-    if not query.has_subject:
-        return []
     candidates = [
         *(Passage(PassageKind.STEP, step.code, procedure.code) for step in procedure.steps),
         *(Passage(PassageKind.FIELD, field_id) for step in procedure.steps for field_id in step.field_ids),
         *(Passage(PassageKind.DOCUMENT, document.code) for document in procedure.documents),
-        *(Passage(PassageKind.TERM, key) for key in procedure.term_keys),
     ]
+    if "ask_definition" in query.concept_weights:
+        candidates += [Passage(PassageKind.TERM, key) for key in procedure.term_keys]
     index = build_passage_index()
     scores = dict(zip(index.passages, index.texts.score_documents(query), strict=True))
     matches = [passage for passage in candidates if scores.get(passage, 0) >= _MIN_SCORE]
     return sorted(matches, key=lambda passage: -scores[passage])
 
 
-def _list_field_ids(procedure: Procedure, catalog: Catalog) -> list[str]:
-    step_field_ids = [field_id for step in procedure.steps for field_id in step.field_ids]
-    return step_field_ids + [field.id for code in procedure.form_codes for field in catalog.forms[code].fields]
+def _select_closest_fields(field_ids: list[str], procedure: Procedure, catalog: Catalog) -> list[str]:
+    in_steps = [field_id for step in procedure.steps for field_id in step.field_ids if field_id in field_ids]
+    in_forms = [
+        field.id for code in procedure.form_codes for field in catalog.forms[code].fields if field.id in field_ids
+    ]
+    return in_steps or in_forms or field_ids
+
+
+def _ends_with_box_code(text: str, box_code: str | None) -> bool:
+    return box_code is not None and _normalize_name(text).endswith(f" {_normalize_name(box_code)}")
 
 
 def _normalize_name(name: str) -> str:

@@ -12,6 +12,7 @@ from pasapas.text_folding import fold_text
 _WORD_PATTERN = re.compile(r"[a-z0-9]+")
 _PHRASE_WORD_PATTERN = re.compile(r"[a-z0-9]+\*?")
 _MAX_ACRONYM_LENGTH = 3
+_MIN_PREFIX_LENGTH = 3
 
 
 def split_words(text: str) -> list[str]:
@@ -19,6 +20,8 @@ def split_words(text: str) -> list[str]:
 
 
 def strip_plural(word: str) -> str:
+    if word.endswith("aux") and not word.endswith("eaux") and len(word) > len("taux"):
+        return word.removesuffix("aux") + "al"
     return word[:-1] if len(word) > _MAX_ACRONYM_LENGTH and word[-1] in "sx" else word
 
 
@@ -30,18 +33,22 @@ class PhraseMatch:
 
 
 class PhraseIndex:
-    """Matches phrases whatever their case, accents and plurals. A word that ends in `*` matches any ending."""
+    """Matches phrases whatever their case, accents and plurals. `*` after three letters matches any ending."""
 
     def __init__(self, labelled_phrases: Iterable[tuple[str, str]]) -> None:
         self._entries_by_first_word: dict[str, list[tuple[list[str], str]]] = defaultdict(list)
-        self._prefixes: set[str] = set()
+        prefixes: set[str] = set()
         for phrase, label in labelled_phrases:
             words = [strip_plural(word) for word in _PHRASE_WORD_PATTERN.findall(fold_text(phrase))]
             self._entries_by_first_word[words[0]].append((words, label))
-            self._prefixes.update(word.removesuffix("*") for word in words if word.endswith("*"))
+            prefixes.update(word.removesuffix("*") for word in words if word.endswith("*"))
+        self._prefixes_by_start: dict[str, list[str]] = defaultdict(list)
+        for prefix in sorted(prefixes):
+            self._prefixes_by_start[prefix[:_MIN_PREFIX_LENGTH]].append(prefix)
 
     def list_wildcards(self, word: str) -> list[str]:
-        return [f"{word[:end]}*" for end in range(1, len(word) + 1) if word[:end] in self._prefixes]
+        prefixes = self._prefixes_by_start.get(word[:_MIN_PREFIX_LENGTH], [])
+        return [f"{prefix}*" for prefix in prefixes if word.startswith(prefix)]
 
     def find_matches(self, words: list[str]) -> list[PhraseMatch]:
         forms = [[strip_plural(word), *self.list_wildcards(word)] for word in words]

@@ -15,12 +15,23 @@ _CUE_WEIGHT = 1.3
 _DESCRIPTION_WEIGHT = 0.7
 _MIN_SCORE = 1.0
 _MIN_CONFIDENT_SCORE = 4.2
+_MIN_NAMING_CUE_SCORE = 2.4
 
 
 @dataclass(frozen=True)
 class ProcedureMatch:
     code: str
-    score: float
+    text_score: float
+    cue_score: float
+
+    @property
+    def score(self) -> float:
+        return self.text_score + _CUE_WEIGHT * self.cue_score
+
+    @property
+    def is_named(self) -> bool:
+        """Whether the query names the procedure, and does not merely touch its topic."""
+        return self.cue_score >= _MIN_NAMING_CUE_SCORE
 
     @property
     def is_confident(self) -> bool:
@@ -41,7 +52,7 @@ def rank_procedures(query: Query) -> list[ProcedureMatch]:
     index = build_procedure_index()
     scores = index.phrasings.score_documents(query) + _DESCRIPTION_WEIGHT * index.descriptions.score_documents(query)
     matches = [
-        ProcedureMatch(code, float(text_score) + _CUE_WEIGHT * _score_best_cue(code, query))
+        ProcedureMatch(code, float(text_score), _score_best_cue(code, query))
         for code, text_score in zip(index.codes, scores, strict=True)
     ]
     return sorted((match for match in matches if match.score >= _MIN_SCORE), key=lambda match: -match.score)

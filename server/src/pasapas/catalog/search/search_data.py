@@ -39,6 +39,7 @@ class ReferralRule(CatalogRecord):
     is_urgent: bool = False
     help_service_codes: list[Code]
     cues: list[Cue]
+    weak_cues: list[Cue] = []
     examples: list[str] = []
 
 

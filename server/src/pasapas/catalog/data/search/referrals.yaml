@@ -1,10 +1,11 @@
 # The first rule with a matching cue refers the message. A cue is a list of concepts from synonyms/ that must all
-# occur, joined with `+`; `|` separates alternatives. Without a cue, a message is referred when it resembles a rule's
-# model-written `examples` more than any procedure's.
+# occur, joined with `+`; `|` separates alternatives. `weak_cues` count only when the message names no procedure.
+# Failing those, a message is referred when it resembles a rule's model-written `examples` more than any procedure's.
 - is_urgent: true
   help_service_codes: [lawyer, point_justice, legal_aid]
   cues:
     - removal
+    - leave_france + order
     - violence + partner|passport
 
 - is_urgent: true
@@ -17,6 +18,9 @@
     - benefit_office|housing_aid|family_allowance|health_cover + overpayment|suspension|refusal|legal_action
     - permit|visa|immigration_office|status_application|licence|school|public_office + refusal|legal_action
     - public_office + overpayment|suspension
+    - benefit_office + fine
+  weak_cues:
+    - benefit_office|public_office + debt|grievance
   examples:
     - The préfecture turned down my application and I think the decision is unjustified
     - They took away my card and closed my file without giving reasons
@@ -32,6 +36,11 @@
     - landlord|deposit + legal_action|wrongdoing|disagreement|violence
     - deposit + unwilling|refund
     - landlord + disrepair|overpayment|suspension|grievance
+    - landlord + rent + lower_or_raise
+  weak_cues:
+    - landlord + tension|unwilling|debt
+    - deposit + tension|negation|landlord
+    - disrepair + home
   examples:
     - I moved out months ago and the owner still holds my money, claiming damage that I didn’t cause
     - My landlord enters the flat while I am out and shouts at us
@@ -53,6 +62,9 @@
     - dismissal
     - employer + grievance|unpaid|accident
     - income|business + unpaid
+  weak_cues:
+    - employer + tension|unwilling|debt
+    - income + unwilling
   examples:
     - My boss told me not to come back and never gave me my last wages or leaving papers
     - The restaurant makes us work extra hours for nothing, with no contract
@@ -67,9 +79,12 @@
     - legal_action|wrongdoing|disagreement|violence
     - counterparty|partner + grievance|unpaid
     - counterparty|insured|vehicle + accident
-    - counterparty + refusal|overpayment|unwilling
+    - counterparty + refusal|overpayment|suspension
     - bank + suspension
     - bank|insured + refusal + refund
+  weak_cues:
+    - grievance|accident|unpaid|police|refusal|overpayment
+    - counterparty + tension|unwilling|debt|refund|negation|disrepair
   examples:
     - I paid a tradesman in advance, the work is botched and he no longer answers
     - The seller hid a defect and won’t give my money back

@@ -11,7 +11,9 @@ visa_formality: >-
   sticker, vignette, stamp, timbre, three months, 3 months, trois mois, 3 mois, 90 days, tax stamp, timbre fiscal,
   visa tax, date of entry, date d entree
 passport: passport, passeport
-address: address, adresse, domicile, my post, my mail, mon courrier, redirect*, reexpedi*
+address: >-
+  address, adresse, domicile, my post, my mail, mon courrier, redirect*, reexpedi*, live somewhere else,
+  habite ailleurs
 move: >-
   moved, moving, move, demenag*, emmenag*, new flat, new apartment, new place, new address, old address,
   nouvel appartement, nouvel appart, nouveau logement, nouvelle adresse, ancienne adresse, changed flat,

@@ -21,7 +21,7 @@ generic: >-
   parfait, card, carte, appointment, rendez, rdv, attestation, certificate, regist*, demand*, apply, application,
   online, ligne, replied, reply, reponse, friend, ami, right, come, back, number, numero, deadline, late, cost*, file,
   send, envoyer, fill, remplir, procedure, process, step, etape, here, today, anybody, somebody, everyone, lot, bit,
-  way, website, missing, manque, test, good, morning, evening, madame, monsieur
+  way, website, missing, manque, test, good, morning, evening, madame, monsieur, done
 ask_cost: how much, cost*, price, fee, is it free, have to pay, combien, cout*, prix, tarif, frais, gratuit*, payant*
 ask_deadline: >-
   deadline, due date, time limit, too late, how long do i have, how much time, date limite, delai, echeance,
@@ -53,9 +53,8 @@ ask_letter: >-
   faire une lettre, faire un courrier, lettre pour, lettre de relance, a letter for me, une lettre de, a cover letter,
   a follow up letter
 report_done: >-
-  done it, done that, done this, ve done, have done, i did it, did that, it s done, it is done, that s done,
-  step done, step is done, am done, m done, finished, completed, sent it, c est fait, cest fait, l ai fait,
-  j ai fini, j ai termine, c est envoye, l ai envoye, l ai envoyee, etape terminee, etape faite
+  i did it, did that, finished, completed, sent it, c est fait, cest fait, l ai fait, j ai fini, j ai termine,
+  c est envoye, l ai envoye, l ai envoyee, etape terminee, etape faite, done
 negation: not, t, never, havent, didnt, dont, pas, jamais
 state_deadline: >-
   deadline is, deadline to, deadline for, deadline of, deadline on, a deadline, my deadline, due date is, due on, due by,

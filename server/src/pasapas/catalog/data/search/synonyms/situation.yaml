@@ -89,6 +89,8 @@ idiom: >-
   4 ans, 2 year, 3 year, 4 year, two years, three years, how much salary, how much income, how much tax,
   how much rent, how much time, how much will i get, how much can i get, by accident, t dispute, not disputing,
   not contesting, t contest, conteste pas, keeps paying, keeps asking, a challenge, hit me with, not ignore,
-  life insurance company
+  life insurance company, have to leave france for, must leave france for, have to leave the country for,
+  dois quitter la france pour, avant de quitter la france, droit de quitter la france, in order to, un proces verbal,
+  jugement de divorce, stopped working
 job_loss: >-
   unemployed, lost my job, laid off, redundant, out of work, chomage, perdu mon travail, perdu mon emploi, sans emploi
