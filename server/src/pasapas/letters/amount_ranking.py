@@ -39,8 +39,8 @@ def _score_wording(amount: ClassifiedAmount) -> int:
         score -= 4
     if amount.kind == AmountKind.INSTALMENT or _CUES["rate_suffix"].is_prefix_of(span.after):
         score -= 4 if amount.direction == PaymentDirection.DUE else 1
-    if _CUES["threat"].occurs_in(span.before):
-        score -= 5
+    if _CUES["threat"].occurs_in(span.before) and not _CUES["unpaid_sum"].is_suffix_of(span.before):
+        score -= 7
     return score
 
 

@@ -37,9 +37,10 @@ def classify_amounts(
     expects_payment: bool,
 ) -> list[ClassifiedAmount]:
     """Return the amounts that concern the reader. `expects_payment` gives the direction where a sentence has none."""
+    is_debt = expects_payment or topics.is_overpayment or topics.is_fine or sender_type == SenderType.BAILIFF
     amounts = []
     for mention in mentions:
-        if _is_relevant(letter, mention) and (direction := _find_direction(mention, topics, expects_payment)):
+        if _is_relevant(letter, mention) and (direction := _find_direction(mention, is_debt)):
             default_kind = _KINDS_BY_SENDER_AND_DIRECTION.get((sender_type, direction), AmountKind.OTHER)
             if topics.is_overpayment and direction == PaymentDirection.DUE:
                 default_kind = AmountKind.OVERPAYMENT
@@ -58,9 +59,8 @@ def _is_relevant(letter: LetterText, mention: AmountMention) -> bool:
     return span.start < letter.body_end or _CUES["payment_slip"].occurs_in(mention.label)
 
 
-def _find_direction(mention: AmountMention, topics: LetterTopics, expects_payment: bool) -> PaymentDirection | None:
+def _find_direction(mention: AmountMention, is_debt: bool) -> PaymentDirection | None:
     span = mention.span
-    is_debt = expects_payment or topics.is_overpayment or topics.is_fine
     direction = find_last_cue(_DIRECTIONS, span.before) or find_first_cue(_DIRECTIONS, span.after)
     if _CUES["refund_suffix"].is_prefix_of(span.after):
         return PaymentDirection.REFUND

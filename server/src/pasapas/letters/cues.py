@@ -16,15 +16,15 @@ from pasapas.letters.normalization import compile_pattern
 MAX_SUFFIX_LENGTH = 110
 
 _SHORTHANDS = {"-": "[ -]?", "'": "[' ]{0,2}", "*": r"\w{0,12}", " ... ": r"\b.{1,60}?\b"}
+# Character classes are matched first, so that their content is not expanded.
+_SHORTHAND_PATTERN = re.compile(r"\[[^]]+\]|" + "|".join(map(re.escape, _SHORTHANDS)))
 
 
 class Cue:
     """A set of phrases with one meaning."""
 
     def __init__(self, phrases: list[str]) -> None:
-        alternatives = "|".join(phrases)
-        for shorthand, expansion in _SHORTHANDS.items():
-            alternatives = alternatives.replace(shorthand, expansion)
+        alternatives = _SHORTHAND_PATTERN.sub(lambda match: _SHORTHANDS.get(match[0], match[0]), "|".join(phrases))
         self.pattern = compile_pattern(rf"(?<!\w)(?:{alternatives})(?!\w)")
 
     @cached_property

@@ -73,7 +73,7 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
         serious_kind=SeriousKind.REMOVAL_ORDER
         if topics.is_removal_order
         else _SERIOUS_KINDS_BY_SENDER.get(sender_type),
-        # A parking charge is no criminal fine, so paying it does not end the right to contest it.
+        # The rule concerns traffic fines. A parking charge has its own appeal procedure.
         cautions=[Caution.PAYMENT_ENDS_APPEAL] if topics.is_fine and not is_parking_charge(letter) else [],
         request_kind=_select_request_kind(topics, candidates, amounts, document_codes),
         requested_document_codes=document_codes,

@@ -18,7 +18,8 @@ MAX_ORIGIN_LENGTH = 75
 
 _CUES = load_cues("periods")
 _PERIOD_PATTERN = compile_pattern(
-    rf"\b(?:(?P<count>\d{{1,3}}|lo|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
+    rf"\b(?:(?P<count>\d{{1,3}}|lo|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?"
+    r"(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
     r"|(?P<idiom>huitaine|quinzaine|(?<=dans le )mois(?! d[e'] ?(?!la|sa|cet|vot))))\b"
     r"(?: (?:calendaires?|francs?|ouvres|ouvrables|maximum|au plus(?: tard)?)\b)?"
 )

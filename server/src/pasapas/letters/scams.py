@@ -7,6 +7,9 @@ from pasapas.letters.evidence import build_evidence
 from pasapas.letters.facts import ScamFinding, ScamReason, SenderType
 from pasapas.letters.letter_text import LetterText, Span
 from pasapas.letters.normalization import compile_pattern
+from pasapas.letters.topics import is_parking_charge
+
+MAX_MISREAD_CHARACTER_COUNT = 1
 
 _CUES = load_cues("scams")
 _DOMAIN_PATTERN = compile_pattern(
@@ -14,31 +17,31 @@ _DOMAIN_PATTERN = compile_pattern(
     r"(?:fr|com|net|org|info|eu|co|io|biz|me|app|xyz|top|site|online|pro|help|link|live|click|shop|services?|support)"
     r"(?![\w@-]|\.\w)"
 )
-_PRIVATE_SENDERS = {SenderType.BANK, SenderType.LANDLORD, SenderType.BAILIFF, SenderType.OTHER}
-_FREE_SERVICE_SENDERS = {SenderType.CAF, SenderType.HEALTH_INSURANCE, SenderType.FRANCE_TRAVAIL}
+_PRIVATE_SENDERS = {SenderType.BANK, SenderType.LANDLORD, SenderType.OTHER}
+_FREE_SERVICE_SENDERS = {SenderType.CAF, SenderType.HEALTH_INSURANCE, SenderType.FRANCE_TRAVAIL, SenderType.OFII}
+_STATE_SENDERS = _FREE_SERVICE_SENDERS | {
+    SenderType.TAX_OFFICE,
+    SenderType.PREFECTURE,
+    SenderType.URSSAF,
+    SenderType.FINES_AGENCY,
+}
 
 
 def find_scam_reasons(letter: LetterText, sender_type: SenderType, has_amount: bool) -> list[ScamFinding]:
-    is_public_sender = sender_type not in _PRIVATE_SENDERS
-    # A bank's or a landlord's own commercial offer imitates no office.
-    can_imitate_office = is_public_sender or sender_type == SenderType.OTHER
-    register = _find_claim(letter, "register")
-    small_print = _find_claim(letter, "unofficial_disclaimer") or (register and _find_claim(letter, "optional_offer"))
+    is_state_sender = sender_type in _STATE_SENDERS
     premium_number = _find_claim(letter, "premium_rate_number")
-    foreign_account = (
-        _find_foreign_account(letter) if sender_type not in (SenderType.OTHER, SenderType.LANDLORD) else None
-    )
-
+    foreign_account = _find_foreign_account(letter) if sender_type not in _PRIVATE_SENDERS else None
     spans = {
-        ScamReason.LOOKALIKE_ADDRESS: _find_lookalike_address(letter),
+        ScamReason.LOOKALIKE_ADDRESS: _find_lookalike_address(letter, is_state_sender),
         ScamReason.FEE_FOR_FREE_SERVICE: _find_fee_for_free_service(letter, sender_type) if has_amount else None,
-        ScamReason.COMMERCIAL_SMALL_PRINT: small_print if has_amount and can_imitate_office else None,
+        ScamReason.COMMERCIAL_SMALL_PRINT: _find_small_print(letter, sender_type) if has_amount else None,
         ScamReason.CARD_DETAILS_REQUEST: _find_claim(letter, "card_details_request"),
         ScamReason.UNUSUAL_PAYMENT_METHOD: _find_claim(letter, "untraceable_payment") or foreign_account,
-        ScamReason.PREMIUM_RATE_NUMBER: premium_number if is_public_sender else None,
+        ScamReason.PREMIUM_RATE_NUMBER: premium_number if is_state_sender else None,
     }
     if any(spans.values()):
-        spans |= {ScamReason.PRIVATE_REGISTER: register, ScamReason.PREMIUM_RATE_NUMBER: premium_number}
+        spans[ScamReason.PRIVATE_REGISTER] = _find_claim(letter, "register")
+        spans[ScamReason.PREMIUM_RATE_NUMBER] = premium_number
     return [ScamFinding(reason=reason, evidence=build_evidence(letter, span)) for reason, span in spans.items() if span]
 
 
@@ -51,15 +54,36 @@ def _find_claim(letter: LetterText, cue_name: str) -> Span | None:
     return next((span for span in letter.find_spans(_CUES[cue_name].pattern) if not _is_warning(span)), None)
 
 
-def _find_lookalike_address(letter: LetterText) -> Span | None:
+def _find_lookalike_address(letter: LetterText, is_state_sender: bool) -> Span | None:
+    """Return an unofficial address that imitates an office's name, or through which an office would take money."""
     for span in letter.find_spans(_DOMAIN_PATTERN):
         domain = letter.text[span.start : span.end]
-        registered_domain = ".".join(domain.split(".")[-2:])
-        is_misread_government_domain = Levenshtein.distance(registered_domain, "gouv.fr") <= 1
-        is_official = is_misread_government_domain or _CUES["official_domain"].pattern.fullmatch(registered_domain)
-        if not is_official and _CUES["imitated_name"].occurs_in(domain) and not _is_warning(span):
+        if _is_official_domain(domain) or _is_warning(span) or _CUES["readers_address"].occurs_in(span.before):
+            continue
+        is_webmail = _CUES["webmail_domain"].occurs_in(domain)
+        name = span.before.rpartition(" ")[2] if is_webmail else domain
+        takes_money = is_state_sender and _CUES["money_request"].occurs_in(span.sentence)
+        # Towns collect parking charges on their contractors' sites.
+        if _CUES["imitated_name"].occurs_in(name) or (takes_money and not is_parking_charge(letter)):
             return span
     return None
+
+
+def _is_official_domain(domain: str) -> bool:
+    registered_domain = ".".join(domain.split(".")[-2:])
+    is_government_domain = Levenshtein.distance(registered_domain, "gouv.fr") <= MAX_MISREAD_CHARACTER_COUNT
+    return is_government_domain or _CUES["official_domain"].pattern.fullmatch(registered_domain) is not None
+
+
+def _find_small_print(letter: LetterText, sender_type: SenderType) -> Span | None:
+    """Return the admission that an official-looking demand is a commercial offer."""
+    if sender_type in (SenderType.BANK, SenderType.LANDLORD):
+        return None
+    imitates_formality = sender_type == SenderType.OTHER and _CUES["formality"].occurs_in(letter.text)
+    is_suspect = imitates_formality or _find_claim(letter, "register")
+    return _find_claim(letter, "unofficial_disclaimer") or (
+        _find_claim(letter, "optional_offer") if is_suspect else None
+    )
 
 
 def _find_fee_for_free_service(letter: LetterText, sender_type: SenderType) -> Span | None:

@@ -24,13 +24,15 @@ def find_topics(letter: LetterText, sender_type: SenderType) -> LetterTopics:
     is_fine = sender_type == SenderType.FINES_AGENCY and not is_withdrawn
     is_overpayment = _is_stated(letter, _CUES["overpayment"]) and not is_withdrawn
     is_refusal = _is_stated(letter, _CUES["refusal"])
+    is_bad_news = _is_stated(letter, _CUES["negative_statement"]) and not _is_stated(letter, _CUES["good_news"])
+    is_sanction = _is_stated(letter, _CUES["sanction"])
     can_order_removal = sender_type in (SenderType.PREFECTURE, SenderType.OTHER)
     return LetterTopics(
         is_removal_order=can_order_removal and _is_stated(letter, _CUES["removal_order"]),
         is_fine=is_fine,
         is_overpayment=is_overpayment,
         is_refusal=is_refusal,
-        is_adverse_decision=is_fine or is_overpayment or is_refusal or _is_stated(letter, _CUES["sanction"]),
+        is_adverse_decision=is_fine or is_overpayment or is_refusal or is_sanction or is_bad_news,
         is_paid_by_debit=_is_stated(letter, _CUES["automatic_debit"])
         and not _is_stated(letter, _CUES["manual_payment"]),
     )

@@ -13,6 +13,7 @@ reply:
   - devez|devrez|doit|doivent|devra|devront|faudra|merci de|veuillez|pensez a|n'oubliez pas|il vous appartient|mett(re|ez) a jour
   - (prendre|prenez) (un )?(rendez-vous|contact)|attendons|recevons pas|pas recus?|pas parvenue?s?|inscriptions?|depot des?|retour
   - a defaut d(e|')|faute d(e|')|en l'absence d(e|')|sans (regularisation|action|manifestation|demarche|reception)|retrait|reinscriptions?
+  - actualisation|declarations?|renouvellement
 appeal:
   - contest*|recours|reclamations?|opposition|opposer|pourvoi|(faire|interjeter|relever|delai d'|susceptible d'|frappee? d') ?appel|l'appel
   - saisi(r|ssez|ne)( de| du)? (la |le |l')?(commission|tribunal|juge|mediateur|conciliateur|cour)|requete en exoneration|deferee?
@@ -22,6 +23,7 @@ appointment:
   - (etes|serez) attendue?|vous attend(ons|s)?|vous (recevoir|recevr(a|ai|ons)|rencontrer|accueillir)|serez recue?|votre presence|etre presente?|assister
   - visite|examen medical|etat des lieux|reunion|session|seance|atelier|journee|jour \d|formation|expertise|conciliation|epreuves?
   - se presentera|passera (a votre|chez)|se rendra|(sera|est) (appelee|examinee|evoquee|renvoyee) a
+  - (interviendra|passera|viendra|se deplacera) (dans votre|a votre|chez)|audition|creneau|passage d(u|e notre|'un)|venir|venez
 debit:
   - prelevee?s?|preleverons|prelevements?(?! a la source| sociaux)|debitee?s?|debiterons|retenues?|retiendrons
   - (sera|seront|etre) (\w{4,16} )?(prelevee?|debitee?|retenue?)s?

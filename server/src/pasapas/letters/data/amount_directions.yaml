@@ -4,12 +4,15 @@ due:
   - (nous|a|devez|de) rembourser|remboursez|(?<!vous )verser|versez|trop-(percu|verse)|indus?|indument|a tort|en trop
   - prelevee?s?|preleverons|prelevement(?! a la source)|debitee?s?|factur(e|ee|es|ees|erons)|retenues? de|retiendrons
   - amende|minoree?|majoree?|majoration|penalites?|timbres?|taxe|post-stationnement|condamn*|supplementaires?|rappel d'impot|en notre faveur
+  - reglant|payant|versant
 refund:
   - (sera|seront|va etre|vous est|vous sont|vous a ete) (\w{4,16} )?(versee?|viree?|remboursee?|creditee?|restituee?|accordee?|attribuee?)s?
   - vous (verserons|versons|rembourserons|remboursons|restituerons|restitue|restituons|verser|rembourser|restituer|devons|dois)|serez remboursee?
   - (recevrez|percevrez|toucherez)|allez (recevoir|percevoir)|en votre faveur|a votre credit|crediteur|avez droit|beneficie(z|rez) d(e|'une?)|un avoir|excedent
   - a (percevoir|recevoir|restituer)|restitution|degrevement|(montant|total|somme|net|solde) (rembourse|verse|restitue)e?|un rappel|rappel de (droits|prestations)|trop-paye
   - (votre|vos|une|l'|d') ?(allocation|aide|prime d'activite|indemnite|pension|bourse|apl|rsa|droit)s?|allocation (journaliere|mensuelle)|(procede|procedons|procederons) au (virement|versement|remboursement)
+  - un credit de
+  - ci-joint (un|notre|mon) (cheque|virement)|lettre-cheque|vous (adress|envo[iy]|f)\w{1,6} un (cheque|virement)
 # Money that goes back: from the reader if the letter claims a debt, to the reader otherwise.
 repayment:
   - remboursements?|virement|versement

@@ -21,5 +21,5 @@ fee:
 penalty:
   - majorations?|penalites?|interets de retard
 instalment:
-  - mensualites?|(echeances|versements|prelevements|retenues?|fois)( mensuel\w{0,3})? de|retiendrons
+  - mensualites?|(echeances|versements|prelevements|retenues?|fois)( mensuel\w{0,3})?( d'un montant)? de(?= $)|retiendrons
   - (premiere?|lere?|lre|\d ?e|\d ?eme|deuxieme|troisieme|derniere?|chaque) (echeance|versement|prelevement)|(echeance|versement) (n[°o] ?)?\d(?![/.])

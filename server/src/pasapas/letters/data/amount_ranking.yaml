@@ -1,12 +1,13 @@
 balance:
   - (reste|restant|net|total|solde|montant|somme)( ttc)? (a (payer|regler|(vous )?rembourser|(vous )?restituer|(vous )?verser|percevoir|votre charge)|due?(?! \w{3}))
-  - solde|reste|restez|restante?|redevable|dette|en votre faveur|difference|complement|ramenee?
+  - solde|reste|restez|restante?|redevable|dette|en votre faveur|difference|complement|degrevement
 total:
   - (?<!sous.)totale?|totalite|globale?|au total|ttc
 sum:
   - somme|montant|s'eleve|devez|trop-percu|indu|soit
 current:
   - nouve(au|lle)|desormais|revise|portee? a|^ a(?= $)|rappel
+  - ramenee?
 component:
   - dont|y compris|sous-total|ht|tva|principal|majoration de|frais de (rejet|relance)|journali(er|ere)
 former:
@@ -21,3 +22,5 @@ unpaid_suffix:
   - (\w{1,12} ){0,4}(n'(a|ayant) pas|impayee?|non (payee?|reglee?))
 reduction:
   - minoree?|diminu*|abattement|reduction|reduite?|ramenee?
+unpaid_sum:
+  - (reglement|paiement|versement|regularisation)( integral)? (de|des)( (la|cette) somme de)?

@@ -2,6 +2,7 @@
 unrelated_notice:
   - capital( social)? (de|:)|profitez|parrain*|offerte?s?|offre (valable|speciale|de bienvenue)|gagne(z|r)|decouvrez|le saviez-vous|par exemple
   - emprisonnement|fausses? declarations?|punie?s?|passible|escro*|frauduleu*|arnaques?|millions?|milliards?
+  - garantie? (financiere|des depots)|depots sont garantis
 # Thresholds, ceilings and the figures that a calculation starts from.
 excluded_prefix:
   - (superieure?|inferieure?|egale?|limitee?|plafonnee?)s? a|(au-dela|au-dessus|en dessous|a partir|moins|plus|dans la limite|maximum|minimum) de|jusqu'a|des que
@@ -14,5 +15,6 @@ payment_slip:
   - a (payer|regler)|total|(montant|somme|solde|reste|restant) due?|^\W{0,3}montant
 generic_label:
   - montant|somme|total|solde|s'eleve|s'elevent|soit
+  - vous|votre|vos
 refund_suffix:
   - ([^ €]{1,15} ){0,8}(vous (sera|seront|a ete|est|sont) (\w{4,14} )?(rembourse|restitue|verse|vire|reverse|recredite|credite|du|accorde|attribue|rendu)e?s?|en votre faveur)

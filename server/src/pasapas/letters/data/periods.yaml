@@ -2,6 +2,7 @@ limit_prefix:
   - sous|dans (les?|la)|d'ici|au plus tard|avant|dans
   - delai( [\w']{2,15}){0,4}( est)?( fixe a| de| d)?|delais? ... (est de|est d|fixe a)
   - (disposez|avez|beneficiez|reste|accordons|laissons|laisse|accorde)( \w{3,12})?( de| d)?
+  - (payables?|paiement|reglement) a
 limit_suffix:
   - pour (payer|regler|contester|repondre|regulariser|nous|faire|former|saisir)
   - (a compter|a partir) de (la |sa )?(reception|notification|signification|presente)

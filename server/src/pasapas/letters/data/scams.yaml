@@ -6,24 +6,25 @@ imitated_name:
   - \w{0,12}(ameli(?!e|or)|impot|antai(?!n|s)|urssaf|amende|cartevitale|critair)\w{0,12}|gouv|caf|cpam|ants|anef|ofii|dgfip|cpf|secu|fisc|fiscal|vitale
   - assurance-maladie|securite-sociale|france-travail|pole-emploi|prefectures?|titres?-(de-)?sejour|contraventions?|crit-air|finances-publiques|tresor-public|service-public|france-connect
 handling_fee:
-  - frais (de |d')(dossier|traitement|gestion|activation|reactivation|renouvellement|fabrication|edition|expedition|envoi|livraison|mise a jour|validation|ouverture|emission|inscription|service|port)
+  - frais (de |d')(dossier|traitement|gestion|activation|reactivation|renouvellement|fabrication|edition|expedition|envoi|livraison|mise a jour|validation|ouverture|emission|inscription|service|port|regularisation|verification|remplacement|reservation)
   - participation (forfaitaire )?aux frais (de |d')(envoi|expedition|fabrication|dossier)
 free_service:
   - carte vitale|(numero|immatriculation) (de|a la) securite sociale|compte (personnel de )?formation|cheque energie|prime d'activite|rendez-vous en prefecture|remboursement d'impot
 advance_fee:
-  - frais de (deblocage|liberation|deverrouillage)|(debloquer|liberer) (votre|vos|le|les|ce) (versement|remboursement|fonds|gain|prime|aide)s? ... (regl|pay|acquitt|vers)(er|ez)
+  - frais de (deblocage|liberation|deverrouillage)|frais de regularisation ... (sejour|oqtf)|(debloquer|liberer) (votre|vos|le|les|ce) (versement|remboursement|fonds|gain|prime|aide)s? ... (regl|pay|acquitt|vers)(er|ez)
   - (rendez-vous|creneau|traitement) (prioritaire|garanti|accelere|express)|frais de reservation ... (rendez-vous|creneau)
 register:
   - (inscription|enregistrement|referencement|publication|insertion|parution|figurer|inscrire) ... (registre|annuaire|repertoire|base de donnees|fichier|portail)
   - (registre|annuaire|repertoire|index) (\w{3,14} ){0,2}(des|du) (\w{4,6}-)?(entreprises|societes|entrepreneurs|independants|professionnels|marques)|annuaire|registre prive|affichages? obligatoires?
 unofficial_disclaimer:
-  - (sans (aucun )?(lien|rapport)|aucun lien|non affiliee?|(pas|nullement|aucunement|ni) (affiliee?|liee?|rattachee?|mandatee?)|independante?|distincte?|n'emane (pas|d'aucune?)) ... (administrations?|etat|publics?|publiques?|officiel*|insee|inpi|greffes?|urssaf|rcs|prefectures?|caf|assurance maladie|gouvernement*)
+  - (sans (aucun )?(lien|rapport)|aucun lien|non affiliee?|(pas|nullement|aucunement|ni) (affiliee?|liee?|rattachee?|mandatee?)|(independante?|distincte?)(?= (de|des|du) )|n'emane (pas|d'aucune?)|n'est (affiliee?|liee?|rattachee?|mandatee?|agreee?)|ne (depend|releve) (pas|d'aucune?)) ... (administrations?|etat|publics?|publiques?|officiel*|insee|inpi|greffes?|urssaf|rcs|prefectures?|caf|assurance maladie|gouvernement*)
   - (document|registre|service|site|organisme|annuaire) (prive )?non officiel|(pas|aucun|sans) (un |de )?(document|caractere|organisme|valeur) officiel*
   - (offre|inscription|prestation|insertion|publication) (commerciale |publicitaire )(et )?(facultative|non obligatoire)|(pas|non) une facture
 optional_offer:
   - facultati(f|ve)|non obligatoire|(pas|aucun|sans) (de )?(caractere )?obligat*|offre (commerciale|publicitaire|de service)|(societe|entreprise|organisme|annuaire|registre|service) (de droit )?privee?|a (but|caractere|des fins) (publicitaire|commercial)*|vaut (commande|acceptation)
+  - (proposition|sollicitation|prospection|demarche) commerciale|(document|courrier) (publicitaire|commercial)|aucune obligation
 card_details_request:
-  - (communiqu|indiqu|renseign|saisi|confirm|transmett|envoy|fourni|retourn|donn|complet|inscri|rappel|prepar)\w{1,5} ... (cryptogramme|cvv|code (confidentiel|secret|pin) de (votre|la) carte|code ... recu par sms|(numeros?|coordonnees|informations|donnees) de (votre )?carte (bancaire|de credit|bleue))
+  - (communiqu|indiqu|renseign|saisi|confirm|transmett|r?envoy|adress|entr|fourni|retourn|donn|complet|inscri|rappel|prepar)\w{1,5} ... (cryptogramme|cvv|code (confidentiel|secret|pin) de (votre|la) carte|code ... recu par sms|(numeros?|coordonnees|informations|donnees) de (votre )?carte (bancaire|de credit|bleue))
   - (communiqu|transmett|envoy|retourn|renvoy|remett)\w{1,5} ... (votre|vos|son) (mot de passe|codes? (confidentiel|secret|pin|d'acces)s?|identifiants bancaires)
   - cryptogramme( visuel)?(?= ?:)|photo ... de votre carte bancaire
 untraceable_payment:
@@ -40,3 +41,11 @@ warning:
   - ne (\w{2,5} )?(communiquez|repondez|cliquez|donnez|payez|transmettez|rappelez|demand\w{1,4})|aucuns? frais|sans frais|ni frais|attention aux?|ignorez|n'appelez|pas acceptee?s?
 warning_heading:
   - arnaques?|escro*|hameconnage|phishing|mefiez*|(sms|courriels?|messages|sites?|courriers|mails) frauduleux|faux (sites?|sms|courriers?|courriels?|conseillers?)
+webmail_domain:
+  - gmail|outlook|hotmail|yahoo|proton(mail)?|gmx|aol|icloud|yandex|^mail(?=\.com)
+readers_address:
+  - votre (adresse|courriel|e-mail|mail|messagerie)|(envoyee?|adressee?) a
+money_request:
+  - (regl|pay|vers|acquitt|regularis)(ez|er)|paiement|reglement|bancaires?|remboursement|identifi(ez|ants)
+formality:
+  - registre|annuaire|repertoire|kbis|bulletin d'(enregistrement|inscription|adhesion)|immatriculation|formalites?|conformite|rgpd|accessibilite|crit'air|vignette|carte (grise|vitale)|titre de sejour|casier judiciaire|demarches administratives

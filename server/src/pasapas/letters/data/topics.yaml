@@ -3,8 +3,9 @@ removal_order:
   - arrete (prefectoral )?(d'expulsion|de transfert|portant (transfert|expulsion|remise))|reconduite a la frontiere|devez quitter (le territoire|la france)
 overpayment:
   - trop-(percus?|verses?)|indus?|indument|(percue?|versee?|recue?|payee?|remboursee?|reglee?)s?( ... | )(a tort|en trop|deux fois)
+  - (recu|percu) ... (alors que|au lieu de)|n'aviez (pas|plus) droit|droits? ... vous nous devez
 refusal:
-  - refus(e|ee|ees|es|ons)?|rejet(?! d(e|u) (votre )?(prelevement|cheque))|(demande|recours|reclamation|requete|candidature) ... rejetee?|rejet(te|er|ons)|defavorable|irrecevable
+  - refus(e|ee|ees|es|ons)?|(de|dois|devons) (vous |la |le )?refuser|rejet(?! d(e|u) (votre )?(prelevement|cheque))|(demande|recours|reclamation|requete|candidature) ... rejetee?|rejet(te|er|ons)|defavorable|irrecevable
   - (ne|n') ?(\w{2,10} ){1,3}(pas )?(\w{2,10} ){0,3}(suite favorable|favorablement|faire droit|accorder|attribuer|accordee?|attribuee?|acceptee?|retenue|satisfaite|indemnisee?|beneficier|pretendre)
   - ne remplissez (pas|plus)|n'avez (pas|plus) droit|classee? sans suite|n'ouvre(nt)? pas droit|ne (\w{2,10} ){1,4}(prendre|prise?s?) en charge
 sanction:
@@ -30,3 +31,8 @@ negation:
   - (pas|aucune?|ni|sans)( \w{1,10}| d'une?){0,3}|levee de (la|votre)|annul\w{1,5} (de )?(la |votre |l')?
 hypothesis_suffix:
   - (\w{2,12} ){0,3}(pourr(a|ait|ont)|en cas d(e|')|si vous|eventuel*|est (levee|annulee|abrogee))
+negative_statement:
+  - ne (vous )?(peu(t|x|vent)|puis|pouvons|pouvez|permet(tent)?|justifie(z|nt)?|repond(ez)?|releve(z|nt)?|beneficie(z|rez)|percevrez|recevrez)
+  - (pas|plus) (\w{2,12} )?(possible|en mesure|eligible|justifiee?|remplies?|reunies?|recevable|remboursables?|due?s?)|regret*|malheureusement|impossib*|insuffisant*|depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez
+good_news:
+  - accept(e|ee|ons)|accord(e|ee|ons)|attribuee?|favorable|plaisir|avez droit|admise?|a jour|ouverture de (vos )?droits?|rien a (faire|payer)|aucune demarche|non imposable
