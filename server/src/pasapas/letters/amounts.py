@@ -12,6 +12,7 @@ _CUES = load_cues("amounts")
 _DIRECTIONS = load_cues("amount_directions")
 _KINDS = load_cues("amount_kinds")
 _REPAYMENT = "repayment"
+_BENEFIT_PAYERS = {SenderType.CAF, SenderType.HEALTH_INSURANCE, SenderType.FRANCE_TRAVAIL}
 _KINDS_BY_SENDER_AND_DIRECTION = {
     (SenderType.TAX_OFFICE, PaymentDirection.DUE): AmountKind.TAX,
     (SenderType.TAX_OFFICE, PaymentDirection.REFUND): AmountKind.TAX,
@@ -27,6 +28,8 @@ class ClassifiedAmount:
     mention: AmountMention
     direction: PaymentDirection
     kind: AmountKind
+    has_own_direction: bool
+    """The words next to the amount give its direction, which is otherwise inferred from the context."""
 
 
 def classify_amounts(
@@ -41,12 +44,32 @@ def classify_amounts(
     amounts = []
     for mention in mentions:
         if _is_relevant(letter, mention) and (direction := _find_direction(mention, is_debt)):
-            default_kind = _KINDS_BY_SENDER_AND_DIRECTION.get((sender_type, direction), AmountKind.OTHER)
-            if topics.is_overpayment and direction == PaymentDirection.DUE:
-                default_kind = AmountKind.OVERPAYMENT
-            kind = AmountKind(find_last_cue(_KINDS, mention.label) or default_kind)
-            amounts.append(ClassifiedAmount(mention, direction, kind))
+            if not is_debt:
+                direction = _revise_direction(mention, direction, sender_type, topics)
+            kind = _find_kind(mention, direction, sender_type, topics)
+            amounts.append(ClassifiedAmount(mention, direction, kind, _has_own_direction(mention)))
     return amounts
+
+
+def _revise_direction(
+    mention: AmountMention, direction: PaymentDirection, sender_type: SenderType, topics: LetterTopics
+) -> PaymentDirection:
+    """Correct the direction of an amount in a letter that claims no debt."""
+    # On a benefit statement, "net à payer" is what the office pays.
+    if sender_type in _BENEFIT_PAYERS and _CUES["net_amount"].is_suffix_of(mention.label):
+        return PaymentDirection.REFUND
+    is_settled = direction == PaymentDirection.DUE and topics.has_nothing_to_pay
+    return PaymentDirection.INFO if is_settled else direction
+
+
+def _find_kind(
+    mention: AmountMention, direction: PaymentDirection, sender_type: SenderType, topics: LetterTopics
+) -> AmountKind:
+    if kind := find_last_cue(_KINDS, mention.label):
+        return AmountKind(kind)
+    if topics.is_overpayment and direction == PaymentDirection.DUE:
+        return AmountKind.OVERPAYMENT
+    return _KINDS_BY_SENDER_AND_DIRECTION.get((sender_type, direction), AmountKind.OTHER)
 
 
 def _is_relevant(letter: LetterText, mention: AmountMention) -> bool:
@@ -62,13 +85,25 @@ def _is_relevant(letter: LetterText, mention: AmountMention) -> bool:
 def _find_direction(mention: AmountMention, is_debt: bool) -> PaymentDirection | None:
     span = mention.span
     direction = find_last_cue(_DIRECTIONS, span.before) or find_first_cue(_DIRECTIONS, span.after)
-    if _CUES["refund_suffix"].is_prefix_of(span.after):
+    is_last_in_sentence = not _CUES["currency"].occurs_in(span.after)
+    if _CUES["refund_suffix"].is_prefix_of(span.after) or (
+        is_last_in_sentence and _CUES["refund_follow_up"].is_prefix_of(span.follow_up)
+    ):
         return PaymentDirection.REFUND
+    if _CUES["due_suffix"].is_prefix_of(span.after):
+        return PaymentDirection.DUE
     if direction is None and not _CUES["generic_label"].occurs_in(span.before):
-        return PaymentDirection.INFO if is_debt else None
+        return PaymentDirection.DUE if is_debt else None
     if direction is None and is_debt:
         return PaymentDirection.DUE
     direction = direction or find_first_cue(_DIRECTIONS, span.follow_up) or find_last_cue(_DIRECTIONS, span.lead_in)
     if direction == _REPAYMENT:
         return PaymentDirection.DUE if is_debt else PaymentDirection.REFUND
     return PaymentDirection(direction or PaymentDirection.INFO)
+
+
+def _has_own_direction(mention: AmountMention) -> bool:
+    suffixes = (_CUES["refund_suffix"], _CUES["due_suffix"])
+    return bool(find_last_cue(_DIRECTIONS, mention.label)) or any(
+        cue.is_prefix_of(mention.span.after) for cue in suffixes
+    )

@@ -1,6 +1,7 @@
 """Finds calendar dates in any French spelling."""
 
 import re
+from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import islice
@@ -30,9 +31,13 @@ _WRITTEN_DATE = (
     rf"(?=(?P<month>[a-z][a-z\d]{{1,8}}[a-z])"
     rf"(?:[.,]?[ -]?(?P<year>(?:19|2 ?0)\d\d|deux[ -]mille?[ -]{NUMBER_IN_WORDS}))?\b)"
 )
+_MONTH_END = (
+    r"(?:la )?(?P<day>fin) (?:du mois (?:de |d')|de |d'|du (?=mois(?! (?:de|d'|prochain|suivant|qui))))?"
+    r"(?P<month>[a-z]{3,9})(?: (?P<year>20\d\d))?\b"
+)
 _DATE_PATTERNS = [
     compile_pattern(rf"\b{_WEEKDAY}{pattern}")
-    for pattern in (_NUMERIC_DATE, _SPACED_DATE, _ISO_DATE, _YEARLESS_NUMERIC_DATE, _WRITTEN_DATE)
+    for pattern in (_NUMERIC_DATE, _SPACED_DATE, _ISO_DATE, _YEARLESS_NUMERIC_DATE, _WRITTEN_DATE, _MONTH_END)
 ]
 _DEED_YEAR_PATTERN = compile_pattern(rf"\bl' ?an (?P<year>20\d\d|deux[ -]mille?[ -]{NUMBER_IN_WORDS}),? (?:et )?le $")
 _THOUSANDS_PATTERN = compile_pattern(r"deux[ -]mille?")
@@ -55,19 +60,29 @@ def find_date_mentions(letter: LetterText, reference_date: date) -> list[DateMen
 
 
 def _parse_match(letter: LetterText, match: re.Match[str], reference_date: date) -> DateMention | None:
-    month = _parse_month(match["month"], allows_misreading=bool(match["year"]))
+    is_current_month = match["day"] == "fin" and match["month"] == "mois"
+    month = (
+        reference_date.month
+        if is_current_month
+        else _parse_month(match["month"], allows_misreading=bool(match["year"]))
+    )
     if month is None:
         return None
-    day = 1 if match["day"].endswith(("er", "°")) else parse_number(match["day"])
     year = _parse_year(letter, match)
     earliest = reference_date - MAX_AGE_OF_YEARLESS_DATE
-    inferred_year = earliest.year + 1 if (month, day) < (earliest.month, earliest.day) else earliest.year
+    inferred_year = year or (earliest.year + 1 if month < earliest.month else earliest.year)
     try:
-        parsed_date = date(year or inferred_year, month, day)
+        parsed_date = date(inferred_year, month, _parse_day(match["day"], inferred_year, month))
     except ValueError:
         return None
     end = max(match.end(group) for group in ("day", "month", "year"))
     return DateMention(parsed_date, year is not None, letter.get_span(match.start(), end))
+
+
+def _parse_day(text: str, year: int, month: int) -> int:
+    if text == "fin":
+        return monthrange(year, month)[1]
+    return 1 if text.endswith(("er", "°")) else parse_number(text)
 
 
 def _parse_year(letter: LetterText, match: re.Match[str]) -> int | None:

@@ -3,18 +3,25 @@
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
+from pasapas.letters.actions import Agent, find_action
+from pasapas.letters.cues import load_cues
 from pasapas.letters.date_mentions import DateMention
-from pasapas.letters.date_roles import classify_date, classify_period, is_optional
+from pasapas.letters.date_roles import classify_date, classify_period
 from pasapas.letters.facts import DateRole
-from pasapas.letters.letter_text import Span
+from pasapas.letters.letter_text import LetterText, Span
 from pasapas.letters.period_mentions import PeriodMention, PeriodOrigin
 from pasapas.letters.topics import LetterTopics
 
-MAX_DEADLINE_DISTANCE = timedelta(days=3 * 365)
+MAX_STATED_DATE_DISTANCE = timedelta(days=3 * 365)
 """A date further than this from the letter's date has a misread year."""
+MAX_REQUEST_PERIOD_MONTHS = 5
+"""A longer period states a general rule, such as a limitation period, and is no request."""
 
 PAYMENT_ROLES = {DateRole.PAYMENT, DateRole.REDUCED_FINE, DateRole.INSTALMENT}
-DEADLINE_ROLES = PAYMENT_ROLES | {DateRole.REPLY, DateRole.APPOINTMENT, DateRole.APPEAL}
+RESPONSE_ROLES = {DateRole.REPLY, DateRole.APPOINTMENT}
+DEADLINE_ROLES = PAYMENT_ROLES | RESPONSE_ROLES | {DateRole.APPEAL}
+
+_CUES = load_cues("deadlines")
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,8 +38,7 @@ def list_stated_dates(mentions: list[DateMention], letter_date: date | None) -> 
     return [
         DateCandidate(mention.date, role, mention.span)
         for mention in mentions
-        if letter_date is None or letter_date < mention.date <= letter_date + MAX_DEADLINE_DISTANCE
-        if (role := classify_date(mention.span))
+        if _is_upcoming(mention, letter_date) and (role := classify_date(mention.span))
     ]
 
 
@@ -42,16 +48,26 @@ def list_calculated_dates(
     starts_by_origin = {PeriodOrigin.LETTER: letter_date, PeriodOrigin.RECEIPT: received_on or letter_date}
     candidates = []
     for period in periods:
-        if role := classify_period(period.span):
-            start = period.stated_start or starts_by_origin.get(period.origin)
-            end = start + period.duration if start else None
-            counts_from_receipt = period.origin == PeriodOrigin.RECEIPT
-            if not (end and letter_date and end <= letter_date):
-                candidates.append(DateCandidate(end, role, period.span, True, counts_from_receipt))
+        role = classify_period(period.span)
+        start = period.stated_start or starts_by_origin.get(period.origin)
+        end = start + period.duration if start else None
+        is_long = period.duration.years * 12 + period.duration.months > MAX_REQUEST_PERIOD_MONTHS
+        is_general_rule = is_long and role != DateRole.APPEAL and not period.stated_start
+        has_ended = end and letter_date and end <= letter_date
+        if role and not is_general_rule and not has_ended:
+            candidates.append(
+                DateCandidate(
+                    end,
+                    role,
+                    period.span,
+                    is_calculated=True,
+                    counts_from_receipt=period.origin == PeriodOrigin.RECEIPT,
+                )
+            )
     return candidates
 
 
-def filter_applicable(candidates: list[DateCandidate], topics: LetterTopics) -> list[DateCandidate]:
+def filter_applicable(letter: LetterText, candidates: list[DateCandidate], topics: LetterTopics) -> list[DateCandidate]:
     """Drop the time limits that this letter does not put on the reader, and periods that it also gives as a date."""
     if topics.is_removal_order:
         # Its time limits depend on the hour and manner of notification, so none becomes a date. Appeals come first.
@@ -62,17 +78,40 @@ def filter_applicable(candidates: list[DateCandidate], topics: LetterTopics) -> 
         excluded_roles.add(DateRole.APPEAL)
     if topics.is_paid_by_debit:
         excluded_roles |= PAYMENT_ROLES
+    if topics.requires_no_action:
+        excluded_roles |= RESPONSE_ROLES | {DateRole.INSTALMENT}
     stated_limits = {(other.role, other.span.sentence) for other in candidates if not other.is_calculated}
     return [
         candidate
         for candidate in candidates
-        if candidate.role not in excluded_roles
+        if candidate.role not in excluded_roles and not _is_insert(letter, candidate)
         if not (candidate.is_calculated and (candidate.role, candidate.span.sentence) in stated_limits)
     ]
 
 
 def select_deadline(candidates: list[DateCandidate]) -> DateCandidate | None:
-    """Return the first date by which the reader must act. An optional reply counts only when nothing is required."""
+    """Return the first date by which the reader must act. An option counts only when nothing is required."""
     time_limits = [candidate for candidate in candidates if candidate.role in DEADLINE_ROLES and candidate.date]
-    required = [limit for limit in time_limits if not (limit.role == DateRole.REPLY and is_optional(limit.span))]
-    return min(required or time_limits, key=lambda limit: (limit.date, limit.is_calculated), default=None)
+    return min(time_limits, key=lambda limit: (_is_option(limit), limit.date, limit.is_calculated), default=None)
+
+
+def _is_upcoming(mention: DateMention, letter_date: date | None) -> bool:
+    if letter_date:
+        return letter_date < mention.date <= letter_date + MAX_STATED_DATE_DISTANCE
+    is_request = find_action(mention.span.before, "").agent == Agent.READER
+    return is_request or not _CUES["past_event"].occurs_in(mention.span.sentence)
+
+
+def _is_insert(letter: LetterText, candidate: DateCandidate) -> bool:
+    """Return whether the date belongs to a notice that the sender adds to all its letters."""
+    span, heading = candidate.span, _CUES["insert_heading"]
+    is_aside = span.start >= letter.body_end or heading.occurs_in(span.before) or heading.is_suffix_of(span.lead_in)
+    return candidate.role in RESPONSE_ROLES and is_aside and not _CUES["own_request"].occurs_in(span.sentence)
+
+
+def _is_option(candidate: DateCandidate) -> bool:
+    span = candidate.span
+    is_request = find_action(span.before, span.after).agent == Agent.READER or _CUES["own_request"].occurs_in(
+        span.sentence
+    )
+    return candidate.role == DateRole.REPLY and (_CUES["option"].occurs_in(span.sentence) or not is_request)

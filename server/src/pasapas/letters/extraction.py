@@ -51,14 +51,14 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
 
     dates = find_date_mentions(letter, letter_date or today)
     calculated_dates = list_calculated_dates(find_period_mentions(letter, dates), letter_date, received_on)
-    candidates = filter_applicable(list_stated_dates(dates, letter_date) + calculated_dates, topics)
+    candidates = filter_applicable(letter, list_stated_dates(dates, letter_date) + calculated_dates, topics)
     deadline = select_deadline(candidates)
     unresolved = None if deadline else _select_unresolved_period(candidates)
 
     amount_mentions = find_amount_mentions(letter)
     expects_payment = topics.is_paid_by_debit or any(candidate.role in PAYMENT_ROLES for candidate in candidates)
     amounts = classify_amounts(letter, amount_mentions, sender_type, topics, expects_payment)
-    amounts = rank_amounts(amounts, deadline.span if deadline else None, topics.is_fine)
+    amounts = rank_amounts(amounts, deadline.span if deadline else None, topics)
     document_codes = find_requested_document_codes(letter)
 
     return LetterFacts(

@@ -54,8 +54,7 @@ class LetterText:
                 self.cell_starts.append(offset)
         self.text = "".join(words + [token.normalized for token in self.tokens[-1:]])
         self.body_start = self._find_body_start()
-        closing = _CUES["closing"].pattern.search(self.text, self.body_start)
-        self.body_end = closing.start() if closing else len(self.text)
+        self.body_end = self._find_body_end()
 
     def get_bounds(self, unit_starts: list[int], offset: int) -> tuple[int, int]:
         """Return the start and end of the sentence, row or cell that contains `offset`."""
@@ -85,6 +84,21 @@ class LetterText:
             if _CUES["salutation"].is_prefix_of(self.text[row_start:row_end].rstrip()):
                 return row_start
         return min(MAX_HEADER_LENGTH, len(self.text) // 3)
+
+    def _find_body_end(self) -> int:
+        """Return the offset of the closing formula, or else of the signature."""
+        if closing := _CUES["closing"].pattern.search(self.text, self.body_start):
+            return closing.start()
+        for row_start, row_end in pairwise([*self.row_starts, len(self.text)]):
+            follows_sentence = row_start > self.body_start and self.text.endswith(". ", 0, row_start)
+            is_whole_sentence = self.get_bounds(self.sentence_starts, row_start)[1] == row_end
+            if (
+                follows_sentence
+                and is_whole_sentence
+                and _CUES["signature"].pattern.fullmatch(self.text[row_start:row_end].strip(" ,."))
+            ):
+                return row_start
+        return len(self.text)
 
     def _list_cells(self, row_start: int) -> list[str]:
         _, row_end = self.get_bounds(self.row_starts, row_start)

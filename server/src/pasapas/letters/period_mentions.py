@@ -20,7 +20,7 @@ _CUES = load_cues("periods")
 _PERIOD_PATTERN = compile_pattern(
     rf"\b(?:(?P<count>\d{{1,3}}|lo|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?"
     r"(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
-    r"|(?P<idiom>huitaine|quinzaine|(?<=dans le )mois(?! d[e'] ?(?!la|sa|cet|vot))))\b"
+    r"|(?P<idiom>huitaine|quinzaine|(?<=dans le )mois(?! d[e'] ?(?! ?(?:la|sa|cet|vot)))))\b"
     r"(?: (?:calendaires?|francs?|ouvres|ouvrables|maximum|au plus(?: tard)?)\b)?"
 )
 _DURATIONS_BY_IDIOM = {
@@ -49,9 +49,10 @@ def find_period_mentions(letter: LetterText, dates: list[DateMention]) -> list[P
     mentions = []
     for match in islice(_PERIOD_PATTERN.finditer(letter.text), MAX_MENTION_COUNT):
         span = letter.get_span(*match.span())
-        if _is_time_limit(span):
-            origin, stated_start = _find_origin(span, dates)
-            mentions.append(PeriodMention(_parse_duration(match), origin, stated_start, span))
+        if _CUES["before_expiry"].is_prefix_of(span.after):
+            mentions.append(PeriodMention(-_parse_duration(match), PeriodOrigin.OTHER_EVENT, _find_expiry(dates), span))
+        elif _is_time_limit(span):
+            mentions.append(PeriodMention(_parse_duration(match), *_find_origin(span, dates), span))
     return mentions
 
 
@@ -99,3 +100,9 @@ def _find_event_date(origin_text: str, dates: list[DateMention]) -> date | None:
     event = _CUES["dated_event"].pattern.search(origin_text)
     labelled_dates = (mention.date for mention in dates if event and event[0] in mention.span.before[-40:])
     return next(labelled_dates, None)
+
+
+def _find_expiry(dates: list[DateMention]) -> date | None:
+    """Return the letter's expiry date, unless it states several."""
+    expiry_dates = {mention.date for mention in dates if _CUES["expiry_prefix"].is_suffix_of(mention.span.before)}
+    return expiry_dates.pop() if len(expiry_dates) == 1 else None

@@ -31,9 +31,11 @@ def find_scam_reasons(letter: LetterText, sender_type: SenderType, has_amount: b
     is_state_sender = sender_type in _STATE_SENDERS
     premium_number = _find_claim(letter, "premium_rate_number")
     foreign_account = _find_foreign_account(letter) if sender_type not in _PRIVATE_SENDERS else None
+    messaging_contact = _find_claim(letter, "messaging_contact") if is_state_sender and has_amount else None
     spans = {
-        ScamReason.LOOKALIKE_ADDRESS: _find_lookalike_address(letter, is_state_sender),
+        ScamReason.LOOKALIKE_ADDRESS: _find_lookalike_address(letter, is_state_sender) or messaging_contact,
         ScamReason.FEE_FOR_FREE_SERVICE: _find_fee_for_free_service(letter, sender_type) if has_amount else None,
+        ScamReason.PRIVATE_REGISTER: _find_private_register(letter, sender_type) if has_amount else None,
         ScamReason.COMMERCIAL_SMALL_PRINT: _find_small_print(letter, sender_type) if has_amount else None,
         ScamReason.CARD_DETAILS_REQUEST: _find_claim(letter, "card_details_request"),
         ScamReason.UNUSUAL_PAYMENT_METHOD: _find_claim(letter, "untraceable_payment") or foreign_account,
@@ -86,11 +88,20 @@ def _find_small_print(letter: LetterText, sender_type: SenderType) -> Span | Non
     )
 
 
+def _find_private_register(letter: LetterText, sender_type: SenderType) -> Span | None:
+    is_private = sender_type == SenderType.OTHER and not _CUES["official_registrar"].occurs_in(letter.text)
+    return _find_claim(letter, "register") if is_private and _CUES["business"].occurs_in(letter.text) else None
+
+
 def _find_fee_for_free_service(letter: LetterText, sender_type: SenderType) -> Span | None:
-    is_free_service = sender_type in _FREE_SERVICE_SENDERS or (
-        sender_type == SenderType.OTHER and _CUES["free_service"].occurs_in(letter.text[: letter.body_end])
-    )
-    return _find_claim(letter, "advance_fee") or (_find_claim(letter, "handling_fee") if is_free_service else None)
+    fee_cue_names = ["advance_fee"]
+    if sender_type in _FREE_SERVICE_SENDERS or (
+        sender_type == SenderType.OTHER and _find_claim(letter, "free_service")
+    ):
+        fee_cue_names.append("handling_fee")
+    if sender_type in (SenderType.OTHER, SenderType.HEALTH_INSURANCE) and _find_claim(letter, "free_service_offer"):
+        fee_cue_names.append("charge")
+    return next(filter(None, (_find_claim(letter, cue_name) for cue_name in fee_cue_names)), None)
 
 
 def _find_foreign_account(letter: LetterText) -> Span | None:

@@ -7,6 +7,7 @@ from pasapas.letters.facts import SenderType
 from pasapas.letters.letter_text import LetterText
 
 LETTERHEAD_SCORE = 10
+COMPANY_SCORE = 8
 SIGNATURE_SCORE = 3
 BODY_SCORE = 1
 VOCABULARY_SCORE = 2
@@ -33,6 +34,9 @@ def identify_sender(letter: LetterText) -> SenderType:
         scores[sender] = max(scores[sender], SIGNATURE_SCORE if start >= letter.body_end else BODY_SCORE)
     if mentions and mentions[0][0] < letterhead_end:
         scores[mentions[0][2]] = LETTERHEAD_SCORE
+    elif _CUES["company_form"].occurs_in(letter.text[:letterhead_end]):
+        scores[SenderType.OTHER] = COMPANY_SCORE
+        scores[SenderType.LANDLORD] = scores[SenderType.BANK] = COMPANY_SCORE - MIN_SCORE
     for sender, cue in _VOCABULARY.items():
         terms = {match[0] for match in cue.pattern.finditer(letter.text)}
         scores[sender] += VOCABULARY_SCORE * min(len(terms), MAX_VOCABULARY_TERM_COUNT)

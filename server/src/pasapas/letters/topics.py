@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from pasapas.letters.cues import Cue, load_cues
 from pasapas.letters.facts import SenderType
-from pasapas.letters.letter_text import LetterText
+from pasapas.letters.letter_text import LetterText, Span
 
 _CUES = load_cues("topics")
 
@@ -17,6 +17,9 @@ class LetterTopics:
     is_refusal: bool
     is_adverse_decision: bool
     is_paid_by_debit: bool
+    announces_payout: bool
+    has_nothing_to_pay: bool
+    requires_no_action: bool
 
 
 def find_topics(letter: LetterText, sender_type: SenderType) -> LetterTopics:
@@ -35,6 +38,9 @@ def find_topics(letter: LetterText, sender_type: SenderType) -> LetterTopics:
         is_adverse_decision=is_fine or is_overpayment or is_refusal or is_sanction or is_bad_news,
         is_paid_by_debit=_is_stated(letter, _CUES["automatic_debit"])
         and not _is_stated(letter, _CUES["manual_payment"]),
+        announces_payout=_is_stated(letter, _CUES["payout"]),
+        has_nothing_to_pay=_is_stated(letter, _CUES["nothing_to_pay"]),
+        requires_no_action=_is_stated(letter, _CUES["no_action"]) and not _is_stated(letter, _CUES["demand"]),
     )
 
 
@@ -44,9 +50,14 @@ def is_parking_charge(letter: LetterText) -> bool:
 
 def _is_stated(letter: LetterText, cue: Cue) -> bool:
     return any(
-        span.start < letter.body_end
-        and not _CUES["hypothesis"].occurs_in(span.before)
-        and not _CUES["negation"].is_suffix_of(span.before)
-        and not _CUES["hypothesis_suffix"].is_prefix_of(span.after)
+        span.start < letter.body_end and not _is_hypothetical(span) and not _CUES["negation"].is_suffix_of(span.before)
         for span in letter.find_spans(cue.pattern)
+    )
+
+
+def _is_hypothetical(span: Span) -> bool:
+    # "Faute de réponse" introduces a threat before a future verb, but a reason before a present or past one.
+    is_threat = _CUES["condition"].occurs_in(span.before) and not _CUES["decision_taken"].occurs_in(span.sentence)
+    return (
+        is_threat or _CUES["hypothesis"].occurs_in(span.before) or _CUES["hypothesis_suffix"].is_prefix_of(span.after)
     )

@@ -1,6 +1,6 @@
 balance:
   - (reste|restant|net|total|solde|montant|somme)( ttc)? (a (payer|regler|(vous )?rembourser|(vous )?restituer|(vous )?verser|percevoir|votre charge)|due?(?! \w{3}))
-  - solde|reste|restez|restante?|redevable|dette|en votre faveur|difference|complement|degrevement
+  - solde|reste|restez|restante?|redevable|dette|en votre faveur|difference|complement|a votre charge|vous (nous )?devez(?= $)|vous devons|degrevement
 total:
   - (?<!sous.)totale?|totalite|globale?|au total|ttc
 sum:
@@ -9,13 +9,16 @@ current:
   - nouve(au|lle)|desormais|revise|portee? a|^ a(?= $)|rappel
   - ramenee?
 component:
-  - dont|y compris|sous-total|ht|tva|principal|majoration de|frais de (rejet|relance)|journali(er|ere)
+  - dont|y compris|outre|bruts?|sous-total|ht|tva|principal|majoration de|frais de (rejet|relance)|journali(er|ere)
 former:
-  - deja|ancien(ne)?|initiale?|initialement|precedente?|au lieu de|contre|actuel(le)?|auparavant|etait
+  - deja|ancien(ne)?|initiale?|initialement|precedente?|au lieu de|contre|actuel(le)?|auparavant|etait|etant
+  - prochaine?|pour memoire|contestez
 rate_suffix:
   - (par|/|chaque) ?(mois|jour)|mensuels?|chacune?
 threat:
   - a defaut|faute de|en cas d(e|')|passe ce|passee cette|sous peine|sinon|pourr(a|ait|ont|aient)|expos(e|ez|eriez)|au-dela
+  - apres (cette date|ce delai)|sans (reglement|paiement|reponse|regularisation)|tout retard
+  - encour*|tardi(f|ve)
 not_a_fine_rate:
   - initiale?|initialement|deja|frais|consign*|acompte|recu|verse|n'(avez|a|ayant) pas|non-paiement|impayee?|majoration|(reduction|abattement|diminution|remise) de(?= $)
 unpaid_suffix:
@@ -24,3 +27,5 @@ reduction:
   - minoree?|diminu*|abattement|reduction|reduite?|ramenee?
 unpaid_sum:
   - (reglement|paiement|versement|regularisation)( integral)? (de|des)( (la|cette) somme de)?
+breakdown:
+  - (€|euros?|eur),? ?(\((?![^)]{0,200}\))|dont|correspondant|comprenant|se decompos*|ainsi (reparti|detaill|compos)*|composee?)\w{0,20}

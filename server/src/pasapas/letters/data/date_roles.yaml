@@ -1,16 +1,19 @@
 # Words that make the date a time limit, whoever must act.
 limit_prefix:
-  - avant( le| la date du| l'echeance du| ce)?|au plus tard( le| pour le| a la date du| au)?|d'ici( le| au)?
+  - avant( le| la date du| l'echeance du| ce)?|au plus tard( le| pour( le)?| a| a la date du| au)?|d'ici( le| au)?
   - (dates? )?limites?( (de|d'|du|pour) ?[\w' ]{3,45})?( est)?( fixee| reportee)?( le| au| du)?|date butoir( ... (le|au))?
   - dernier (delai|jour)( [\w' ]{3,35})?|delai( de \w{4,14}| imparti)?|delai ... (expir*|jusqu'|fixe|fin|acheve|termine|reporte) ?(le|au)
   - (avez|laissons|laisse|accordons)( donc| encore)? jusqu'au|passee? (le|la date du)
-  - (inscriptions?|campagne|depots?|candidatures?|actualisation) ... (clos|closes?|clotur*|termin*|s'achev*|fin) le|cloture( des? \w{4,14})?( le)?
+  - (inscriptions?|campagne|depots?|candidatures?|actualisation) ... (clos|closes?|clotur*|termin*|s'achev*|fin) le|cloture (des \w{4,14}|de l'instruction)( est| a ete)?( fixee)?( le| au)?
+  - (payer|regler|acquitter|verser) (pour|a) l'echeance du
+  - (date limite|delai|echeance),? ... (repoussee?|reportee?|prolongee?|prorogee?|avancee?) (au|jusqu'au)
 limit_suffix:
   - au plus tard|dernier delai|(delai|terme) de rigueur|date limite(?! d)
 # Words that make the date a time limit only in a sentence that asks the reader to act.
 end_prefix:
-  - jusqu'au|entre le ... et( le)?|du \w{1,8}( ... | )au|(\w{3,12}(er|ir|re|ez)|attendons|attendue?s?|souhaitee?)(?<!votre)(?<!notre)( (?!rendez|convo|fixe|prevu|programme)[^ ]{1,15}){0,8} pour le
+  - jusqu'au|entre le ... et( le)?|du \w{1,8}( ... | )au|(?<!fixe )(?<!fixee )(?<!prevu )(?<!prevue )(?<!vous )(?<!convoque )(?<!convoquee )pour le
   - (a defaut|faute|sans|en l'absence) ... (au|le|a la date du)
+  - si ... (pas|aucune?|rien)( ... | )(le|au|a la date du)
 due_prefix:
   - echeance( de paiement)?( est)?( fixee)?( le| du| au)?|exigibles?( le| au)?|exigibilite|(payer|regler|payables?|due?s?) (le|au|pour le)|date de (paiement|reglement)
 start_prefix:
@@ -20,14 +23,14 @@ not_appointment_prefix:
 excluded_prefix:
   - (loi|decret|arrete|ordonnance|circulaire|jugement|courrier|lettre|demande|decision|avis|facture)( n[°o] ?\S{1,15})? (en date )?du
   - nee? le|naissance|depuis le|(mise?s?|mises) en recouvrement( le| du| au)?|effet( le| au| du)?|en vigueur( le| au)?
-  - initialement( \w{4,10})?( le| au| pour le)?|au lieu du|(celui|celle) (du|prevue? le)|remplace ... du|annul(er|ons|ation) ... du|ancienne date
-  - (apres|au-dela) (le|du)|periode du( ... au)?|(a|ont|avez) ete ... le|infraction( le| du)?|constatee le
+  - initialement( \w{4,10})?( le| au| pour le)?|au lieu du|(?<!par )(celui|celle) (du|prevue? le)|remplace (?!par)[\w' -]{2,40} du|annul(er|ons|ation) ... du|ancienne date
+  - periode du( ... au)?|(a|ont|avez) ete ... le|infraction( le| du)?|constatee le
 excluded_suffix:
-  - ((a|de) \d\d? ?(h|heures?) ?(\d\d)?,? )?(est|a ete|etant|doit etre|a du etre) (annule|reporte|deplace|decale|avance|remplace|supprime)e?
-  - ((a|de) \d\d? ?(h|heures?) ?(\d\d)?,? )?(ne pourra|ne peut|n'aura)
+  - ((?!remplac|et |mais |qui |car |le \d|du |au |celui|celle)[^ ;]{1,15} ){0,9}(est|a ete|etant|doit etre|a du etre) (donc |malheureusement )?(annule|reporte|deplace|decale|avance|remplace|supprime|repousse|renvoye)e?(?! en cas| si )
+  - ((a|de) \d\d? ?(h|heures?) ?(\d\d)?,? )?(ne pourra|ne peut|n'aura) (pas )?(etre (maintenu|honore|assure)|avoir lieu|lieu|se tenir)e?
 past_request:
   - (deviez|devai(t|ent)|etai(t|ent)|etiez|aviez|avions|avai(s|t)|invitais|demandais|auriez du|aurait du|demandions|invitions|invitait|demandait|disposiez)( [^ ,;]{1,20}){0,16}
-  - (bien recu|inutile de|ne (vous )?\w{2,12}ez pas (?!recu|\w{2,12}e )|ne pas (vous|nous)|ne (pourrez|pouvez|sera|seront|pourra) pas)( [^ ;]{1,20}){0,10} avant le
+  - (bien (recu|transmis|envoye|regle|paye|depose|effectue)|inutile de|ne vous (presentez|deplacez) pas|ne pas (vous|nous)|ne (pourrez|pouvez|sera|seront|pourra) pas),?( [^ ;]{1,20}){0,10} avant (le|la date limite du)
 # Advertising, opening hours and optional services.
 unrelated_notice:
   - ferme(e|s|es)? (au public|le|du|exceptionnellement)|fermeture (exceptionnelle|annuelle|estivale)|exceptionnellement ferme*|demenage(nt|ra)
@@ -36,15 +39,15 @@ unrelated_notice:
   - (adher|opt)(er|ez) ... (prelevement|mensualisation)|(adhesion|passer|passez) (au|a la) (prelevement|mensualisation)|vous mensualiser|moduler
   - (vaccination|depistage) ... (gratuite?|grippe)|campagne de (vaccination|depistage)|faites-vous vacciner|service de correction|corriger votre declaration
   - approvisionn* ... (prelevement|cette date)
+  - (restee?|demeuree?)s? (sans (effet|suite|reponse)|infructueu*|vaine?s?)(?=\W{0,3}$)|voeux|spectacle|concert|ceremonie des
+  - presence n'est pas|(convocation|invitation) ... vous (sera|parviendra)
+  - n'hesitez pas|(bilan|examen) (de sante|de prevention|bucco-dentaire)|m'?t dents
 # A period that applies only if something else happens.
 general_rule:
-  - (tout|en cas de) (changement|demenagement|perte|vol|sinistre|arret de travail|empechement)|en cas d'(empechement|absence|arret|indisponibilite)
-  - si vous (ne pouvez|demenagez|changez)|retractation|donnees (personnelles|sont conservees)|conserv(ez|er) (ce|cet|cette)
-  - si (votre|la) (reclamation|recours) est rejetee?|en cas de rejet
-optional:
-  - si vous (le )?(souhaitez|desirez|preferez|ne pouvez)|en cas d'(empechement|indisponibilite)|(pouvez|possible de) ... (modifier|changer|reporter)
-purpose_follows:
-  - vous (disposez|avez|beneficiez)( [\w']{1,12}){0,5}|vous (est|sont) (accorde|imparti|laisse)s?( \w{1,12}){0,3}
+  - (toute?|en cas de) (changement|modification|demenagement|perte|vol|sinistre|arret de travail|empechement|grossesse|naissance|reprise|deces|depart|vente|cession)|en cas d'(empechement|absence|arret|indisponibilite|accident|hospitalisation)
+  - si vous (ne pouvez|demenagez|changez|reprenez|retrouvez|tombez|quittez|partez|vendez|cessez|constatez|etes malade)|si votre situation (change|evolue)|(lorsque|quand) vous|chaque (annee|changement|arret)
+  - retractation|donnees (personnelles|sont conservees)|droits? d'acces|informatique et libertes|rgpd|conserv(ez|er) (ce|cet|cette)|operation non autorisee|date de debit
+  - si (votre|la) (reclamation|recours) est rejetee?|en cas de rejet|rejet implicite|implicite de rejet|vau(t|dra) (decision de )?(rejet|refus)
 purpose:
   - pour|afin d(e|')
 reduced_fine:
@@ -58,14 +61,34 @@ date_label:
   - dates?( et (heure|horaire)s?)?|^\W{0,2}les?|quand|jour
 amount:
   - (\d{1,3} )?\d{1,6}([.,]\d\d)? ?(€|euros?|eur)( le| au)?
-obligation:
-  - devez|devrez|doi(t|vent)|devr(a|ont)|devant|faudra|merci de|veuillez|voudrez bien|pri(e|ons) de|invit(e|ee|ons) a|demand(e|ons) de|engagee? a
-  - a (payer|regler|verser|retourner|renvoyer|rendre|effectuer)|attendue?s?|(?!avez|pouvez|pourrez|serez|aurez|\w{0,3}cevr?ez|beneficie|disposez|souhaitez)\w{3,14}ez
 day_prefix:
-  - (?<!prevu )(?<!prevue )(?<!des )(?<!apres )(?<!lieu )le|soit|fixee? au
+  - (?<!prevu )(?<!prevue )(?<!des )(?<!apres )(?<!lieu )(?<!entre )le|soit|(?<!\d )au
 back_reference:
-  - (avant|d'ici|pour|au plus tard a) (a )?(cette (date|echeance)|ce terme)|d'ici la
+  - (?<!mois )(?<!jours )(avant|d'ici|pour|au plus tard a) (cette (date|echeance)|ce terme)|d'ici la
 year:
   - 20\d\d
 reader:
-  - vous|votre|vos|\w{3,14}ez|merci|^\W{0,3}((le|ce) )?delai
+  - vous|(votre|vos)(?! (rue|quartier|immeuble|espace|agence|centre|caisse))
+time_allowed:
+  - vous disposez|vous avez (donc |encore )?(jusqu|un delai|\d{1,3}|\w{2,9} (jours|mois|semaines?))|beneficiez d'un delai|il vous reste
+  - delai ... vous (est|sont|a ete) (\w{4,16} )?(accorde|imparti|laisse|consenti|donne|ouvert)s?|vous (laiss|accord|donn)(e|ons)
+bare_limit:
+  - (quand \? )?(avant le|au plus tard( le)?|d'ici le|sous|dans les|dans (le|un) delai d(e|'))
+  - (la |le |ce )?(date limite|date butoir|dernier delai|delai)( [\w' ]{2,40})?
+collection_prefix:
+  - (a votre disposition|conservee?|tenue?s?|disponible|vous attend) ... (guichet|accueil|mairie|etude|agence|bureau)( ... | )jusqu'au
+validity_prefix:
+  - (valables?|valides?|validite)( du ... au| jusqu'au)|(expir(e|ent|era|ant|ation)|arriv* a (echeance|expiration)|fin de validite|prend(ra)? fin|prennent fin)( le)?
+no_debit:
+  - (pas|sans|aucun) ... prelevement|prelevement ... rejete|rejet ... prelevement|(ou|,) (par )?prelevement|par (virement|cheque)
+payout_schedule:
+  - (est|sont|sera|seront) versee?s?|vous (verserons|percevrez|recevrez (\d|la somme))|calendrier des (paiements|versements)
+late_prefix:
+  - (apres|au-dela|posterieurement) (le|du|au)
+  - (passe|a l'expiration d'|au-dela d') ?(le|un) delai d(e|')
+loss:
+  - rejete*|refuse*|irrecevables?|classe*|major*|penalites?|poursuites|caduc*|caduque|perd*|annule*|resilie*|detruit*|(pas|plus) (etre )?(pris|accepte|examine|traite|recevable)*
+strict_prefix:
+  - avant le|au plus tard le|sous
+attendance:
+  - presente?|presence|comparaitre|muni(e|r|ssez)?|apport(er|ez)|(salle|guichet|bureau|cabinet) (n[°o] ?)?\w?\d{1,3}

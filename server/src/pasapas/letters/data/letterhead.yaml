@@ -5,3 +5,5 @@ not_a_sender_prefix:
   - metro|arret|station|pres (le|la)|copie a?|votre
 fine_collection:
   - amendes? forfaitaires?|tresorerie ... amendes|controle automatise|post-stationnement|amendes et condamnations|avis de contravention
+company_form:
+  - sas|sasu|sarl|eurl|s\.a|societe|groupe|service clients?|service clientele

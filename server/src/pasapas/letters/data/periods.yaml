@@ -3,17 +3,19 @@ limit_prefix:
   - delai( [\w']{2,15}){0,4}( est)?( fixe a| de| d)?|delais? ... (est de|est d|fixe a)
   - (disposez|avez|beneficiez|reste|accordons|laissons|laisse|accorde)( \w{3,12})?( de| d)?
   - (payables?|paiement|reglement) a
+  - (paiement|reglement|reponse|contestation|recours|minoree?)(?= ?:)
 limit_suffix:
   - pour (payer|regler|contester|repondre|regulariser|nous|faire|former|saisir)
-  - (a compter|a partir) de (la |sa )?(reception|notification|signification|presente)
+  - (a compter|a partir|a dater) d(e|u)|(apres|suivant) (la date|la reception|reception|l'envoi|la notification)
 excluded_prefix:
-  - (moins|plus|au-dela) d(e|es)?|depuis|pendant|tous les|toutes les|apres|passe (le|ce|un) delai (de|d)
+  - (moins|plus|au-dela) d(e|es)?|depuis|pour|tous les|toutes les|apres|passe ce delai (de|d)
   - (preavis|duree|periode|carence|attente|validite|prescription|conservation)( \w{3,12})? (de|d)
   - delai (moyen|habituel|actuel|de traitement|d'instruction|de fabrication|de carence|de livraison)( ... (de|d))?
   - (prolonge|augmente|majore|allonge|proroge)s? (de|d)|portes? a|supplementaire (de|d)
 excluded_suffix:
   - (au moins |minimum )?(avant(?! (poursuite|saisie|transmission|toute?|engagement|suspension|coupure|que))|a l'avance|auparavant|preced*|qui preced*)
   - supplementaires?|de plus|de (loyers?|retard|carence|preavis|salaire|formation)|d'(anciennete|activite|affiliation)|derniers?
+  - d'(indemnisation|allocations?|arret)|de (droits?|formation|conges?)
 origin_introduction:
   - (a compter|a partir|a dater|courant a compter) d(e|u|es)|suivants?|apres|qui sui(t|vent)|des
   - de(?= (la|sa|leur|cette|votre) )|du(?= present)
@@ -35,3 +37,7 @@ end_date_link:
   - soit|avant|jusqu'au|tard|c'est-a-dire|pour|expir*
 dated_event:
   - mise en recouvrement|entree en france|arrivee
+before_expiry:
+  - (au moins |au plus tard )?avant (cette (date|echeance)|(l'|son |(la|sa) date d')(expiration|echeance)|(la|sa) (date de )?fin de (sa )?validite)
+expiry_prefix:
+  - (expir*|(a|en) echeance|fin de validite|prend(ra)? fin|prennent fin)( le)?|valable jusqu'au

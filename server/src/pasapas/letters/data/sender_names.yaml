@@ -1,6 +1,6 @@
 # Names by which each type of sender appears in a letterhead or a signature.
 tax_office:
-  - finances publiques|dgfip|ddfip|drfip|services? des impots|centre des impots|impots\.gouv|tresor public|sip|sie|tresorerie|comptable public
+  - finances publiques|dgfip|ddfip|drfip|services? des impots|centre des impots|impots\.gouv|tresor public|sip|sie|tresorerie|comptable public|ministere (de l'economie|des finances|du budget|de l'action et des comptes)
 caf:
   - caf|caisse d'allocations?|allocations familiales|cnaf
 health_insurance:

@@ -1,9 +1,11 @@
 removal_order:
   - obligation ... quitter (sans delai )?(le territoire|la france)|oqtf|(obligee?|tenue?) (de|a) quitter (sans delai )?(le territoire|la france)
   - arrete (prefectoral )?(d'expulsion|de transfert|portant (transfert|expulsion|remise))|reconduite a la frontiere|devez quitter (le territoire|la france)
+  - fait obligation ... \w{1,20} ... quitter (sans delai )?le territoire
 overpayment:
   - trop-(percus?|verses?)|indus?|indument|(percue?|versee?|recue?|payee?|remboursee?|reglee?)s?( ... | )(a tort|en trop|deux fois)
   - (recu|percu) ... (alors que|au lieu de)|n'aviez (pas|plus) droit|droits? ... vous nous devez
+  - n'etai(t|ent) pas due?s?|(verse|paye|rembourse)e?s? par erreur|notification de dette
 refusal:
   - refus(e|ee|ees|es|ons)?|(de|dois|devons) (vous |la |le )?refuser|rejet(?! d(e|u) (votre )?(prelevement|cheque))|(demande|recours|reclamation|requete|candidature) ... rejetee?|rejet(te|er|ons)|defavorable|irrecevable
   - (ne|n') ?(\w{2,10} ){1,3}(pas )?(\w{2,10} ){0,3}(suite favorable|favorablement|faire droit|accorder|attribuer|accordee?|attribuee?|acceptee?|retenue|satisfaite|indemnisee?|beneficier|pretendre)
@@ -12,6 +14,7 @@ sanction:
   - radiation|radiee?|suspension|suspendue?s?|suspend(ons|re)|suppression|supprimee?s?|sanction|(mettons|mis|mettre) fin|cessation d'inscription|cess(era|ons)
   - condamn*|deboute*|injonction de payer|contrainte|saisie-(attribution|administrative|vente)|redressement|proposition de rectification|mise en demeure
   - (prononc|appliqu|inflig|notifi)\w{1,5} ... penalite|penalite (financiere|administrative)|retrait de (votre|points?|\d)|invalidation|ne (vous )?ser(a|ont|ez) plus|fin (de (vos |votre )?(droits?|indemni*)|du versement)
+  - ordonnance penale|notification d(e|'un|'une) (jugement|ordonnance)|signification d(e|'un|'une) (jugement|ordonnance|arret)
 # The debt or the fine is cancelled, or is in the reader's favour.
 withdrawal:
   - remise totale|(dette|amende|contravention|indu|avis|forfait) ... (est|a ete) (donc |entierement |totalement )?(annulee?|effacee?|soldee?|classee?)
@@ -19,20 +22,38 @@ withdrawal:
 automatic_debit:
   - (sera|seront|serez) (donc |alors )?(automatiquement |directement )?(prelevee?|debitee?)s?|preleverons|(prelevee?|debitee?)s? automatiquement
   - (avez (choisi|opte pour)|etes (en|au)|avez adhere au) (le )?prelevement|mode de (paiement|reglement)\W{1,3}prelevement
+  - (titulaire|beneficiez|disposez) d'un contrat de (prelevement|mensualisation)|prelevements? (\w{4,12} )?(aura lieu|auront lieu|interviendr(a|ont)|ser(a|ont) (effectue|presente|opere)s?)|etes mensualisee?|fera l'objet d'un prelevement
 manual_payment:
   - impayee?s?|rejetee?|mise en demeure|(devez|merci de|veuillez|prions de|demandons de|invitons a) (le |la |nous )?(payer|regler|rembourser|verser|regulariser)
 parking_charge:
   - post-stationnement|fps
 hypothesis:
-  - a defaut|faute d(e|')|en cas d(e|')|en l'absence|sans (reponse|nouvelle|reglement|paiement|regularisation|retour|ces|cette|ce)s?|sous peine|passe ce|passee cette
+  - en cas d(e|')|sous peine|passe ce|passee cette
   - si|sinon|pourr(a|ait|iez|ont|ons|ions|aient)|peu(t|vent) (\w{2,10} )?(entrainer|conduire|donner lieu|etre|faire l'objet)|expos(e|era|erait|ez|eriez|erez)
   - risque*|eviter|entrain(e|era|erait)|susceptible|toute? (absence|retard|fausse|somme|dossier)|eventuel*|serions|serons|passible|vaut|vaudra
+  - envisag*|intention de|projet de|avant (radiation|sanction|suspension|poursuites)
 negation:
   - (pas|aucune?|ni|sans)( \w{1,10}| d'une?){0,3}|levee de (la|votre)|annul\w{1,5} (de )?(la |votre |l')?
 hypothesis_suffix:
   - (\w{2,12} ){0,3}(pourr(a|ait|ont)|en cas d(e|')|si vous|eventuel*|est (levee|annulee|abrogee))
 negative_statement:
-  - ne (vous )?(peu(t|x|vent)|puis|pouvons|pouvez|permet(tent)?|justifie(z|nt)?|repond(ez)?|releve(z|nt)?|beneficie(z|rez)|percevrez|recevrez)
-  - (pas|plus) (\w{2,12} )?(possible|en mesure|eligible|justifiee?|remplies?|reunies?|recevable|remboursables?|due?s?)|regret*|malheureusement|impossib*|insuffisant*|depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez
+  - (ne|n') ?(vous |nous |le |la |les |l')?(?!hesitez|oubliez|tenez|communiquez|repondez|envoyez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
+  - regret*|malheureusement|impossib*|insuffisant*|depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez
+  - (est|sont|a ete|ont ete|sera|seront|etes) (\w{2,12} ){0,2}(resilie|retire|annule|cloture|exclu|arrete|ajourne|revoque|retenu)e?s?|(resilier|retirer|ajourner|cloturer|mettre un terme a) votre
 good_news:
-  - accept(e|ee|ons)|accord(e|ee|ons)|attribuee?|favorable|plaisir|avez droit|admise?|a jour|ouverture de (vos )?droits?|rien a (faire|payer)|aucune demarche|non imposable
+  - accept(e|ee|ees|ons)|accord(e|ee|ees|ons)|attribuee?s?|attribution|favorable|plaisir|heureu(x|se)|bienvenue|(avez|aurez) droit|(etes|est) admise?|a jour|remplissez les|ouverture de (vos )?droits?|droits? (est|sont) (ouvert|renouvele|maintenu|prolonge)s?|beneficiez d(e|'|u)
+  - rien a (faire|payer)|aucune demarche|(non|pas) imposable|(attestation|releve|recapitulatif) (de|des|annuel|fiscale?)|avis (d'impot|de situation|de taxes?|d'echeance)|accus(e|ons) (de )?reception|bien (ete )?(recu|enregistre|pris)e?|est (complet|enregistree?|effective)
+  - vous (sera|seront) (verse|rembourse|restitue)e?s?|en votre faveur|vous (recevrez|percevrez) \d{1,5}|titre d'information|conditions (generales|tarifaires)|evolu(e|ent|tion)
+no_action:
+  - rien a faire|aucune (autre )?(demarche|action|formalite)|pas de demarche|sans (aucune )?demarche|n'appelle (pas de|aucune) reponse|titre (purement )?informatif|simple information
+demand:
+  - (vous )?(devez|devrez)|(merci de|veuillez|prions de|demandons de|invitons a)(?! agreer| croire| recevoir| trouver| conserver| noter| votre)|convoquee?|rendez-vous (est|aura)|doi(t|vent) nous
+condition:
+  - a defaut|faute d(e|')|en l'absence|sans (reponse|nouvelle|reglement|paiement|regularisation|retour|ces|cette|ce)s?
+decision_taken:
+  - (a|ont|avez) ete|(ai|avons) (decide|du|procede)|je (procede|prononce|decide)|nous (procedons|suspendons|mettons)|(est|sont|etes) (donc|desormais)
+payout:
+  - vous (sera|seront) (\w{4,14} )?(verse|vire|rembourse|restitue|credite)e?s?|(creditee?|viree?|versee?)s? sur votre compte|virement sur votre compte|en votre faveur
+  - vous (vers|rembours|restitu|retroced|recredit)(ons|erons)|allons vous (verser|rembourser)
+nothing_to_pay:
+  - (plus )?rien a (payer|regler)|ne (nous )?devez (plus )?rien|(pas|ne constitue pas) une (facture|demande de paiement)|aucun (paiement|reglement) (n'est|ne vous)|(dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
