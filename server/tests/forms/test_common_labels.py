@@ -103,6 +103,16 @@ def test_left_column_wins_when_a_tilt_raises_the_right_column():
     assert find_dossier_keys(page) == {1: "identity.birth_surname"}
 
 
+def test_sideways_photo_keeps_the_recognised_order():
+    page = build_page("Nom", "LE BAILLEUR", "Prénom")
+    page.blocks = [
+        RecognizedBlock(text=block.text, x=block.y, y=0.9 - 0.02 * len(block.text), w=0.012, h=0.02 * len(block.text))
+        for block in page.blocks
+    ]
+
+    assert find_dossier_keys(page) == {0: "identity.birth_surname"}
+
+
 def test_explanation_is_in_both_languages():
     [match] = find_common_labels(build_page("Code postal"))
 

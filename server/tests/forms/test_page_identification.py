@@ -44,6 +44,13 @@ def test_case_accents_and_punctuation_are_ignored():
     assert identify_page(build_page(anchors)) == ("s3704", 1)
 
 
+def test_words_stretched_over_dotted_lines_are_tolerated():
+    anchors = list_anchors("2042", 3)
+    anchors[::4] = [Anchor(token + "." * 10, x + 20, y) for token, x, y in anchors[::4]]
+
+    assert identify_page(build_page(anchors)) == ("2042", 3)
+
+
 def test_filled_in_page_is_identified():
     answers = [
         Anchor(token, placement.box.x + placement.box.w * (index + 1) / 7, placement.box.center[1])

@@ -102,9 +102,12 @@ def get_text_angle(template: PageTemplate, template_to_photo: Homography) -> flo
 def _pair_nearest_anchors(
     centers: Points, template: PageTemplate, is_similar: NDArray[np.bool_], tolerance: float
 ) -> IndexPairs:
+    """Pair each word with its nearest similar anchor, unless another word is nearer to that anchor."""
     distances = np.where(is_similar, compute_distances(centers, template.anchors.centers), np.inf)
-    word_indices = np.flatnonzero(distances.min(axis=1) <= tolerance)
-    return np.column_stack([word_indices, distances.argmin(axis=1)[word_indices]])
+    nearest_anchors, nearest_words = distances.argmin(axis=1), distances.argmin(axis=0)
+    is_mutual = nearest_words[nearest_anchors] == np.arange(len(centers))
+    word_indices = np.flatnonzero(is_mutual & (distances.min(axis=1) <= tolerance))
+    return np.column_stack([word_indices, nearest_anchors[word_indices]])
 
 
 def _fit_homography(words: Words, template: PageTemplate, pairs: IndexPairs) -> Homography | None:

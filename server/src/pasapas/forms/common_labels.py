@@ -12,7 +12,7 @@ from rapidfuzz.distance import Levenshtein
 from pasapas.catalog.loader import DATA_DIRECTORY
 from pasapas.catalog.records.base import CatalogRecord, Code
 from pasapas.language import Language
-from pasapas.recognized_text import RecognizedPage
+from pasapas.recognized_text import RecognizedBlock, RecognizedPage
 from pasapas.text_folding import fold_text
 
 MAX_WORD_COUNT = 10
@@ -61,7 +61,7 @@ def find_common_labels(page: RecognizedPage) -> list[LabelMatch]:
     label_file = load_common_labels()
     matches: dict[str, LabelMatch] = {}
     is_third_party_section = False
-    for block_index, block in sorted(enumerate(page.blocks), key=lambda item: (item[1].y, item[1].x)):
+    for block_index, block in _sort_blocks(page):
         words = _WORD_PATTERN.findall(fold_text(block.text))
         if len(words) > MAX_WORD_COUNT or _is_sentence_fragment(block.text):
             continue
@@ -73,6 +73,13 @@ def find_common_labels(page: RecognizedPage) -> list[LabelMatch]:
         if label is not None and (label.names_third_party or not is_third_party_section):
             _keep_first_match(matches, LabelMatch(block_index, label.dossier_key, label.explanation), page)
     return list(matches.values())
+
+
+def _sort_blocks(page: RecognizedPage) -> list[tuple[int, RecognizedBlock]]:
+    """Keep the recogniser's order for a sideways photo, whose boxes do not show which side is the top."""
+    indexed_blocks = list(enumerate(page.blocks))
+    is_sideways = sum(block.h * page.height - block.w * page.width for block in page.blocks) > 0
+    return indexed_blocks if is_sideways else sorted(indexed_blocks, key=lambda item: (item[1].y, item[1].x))
 
 
 def _keep_first_match(matches: dict[str, LabelMatch], match: LabelMatch, page: RecognizedPage) -> None:

@@ -1,4 +1,8 @@
-"""Decides whether an aligned photo really has the template's layout. Distances are in PDF points."""
+"""Decides whether an aligned photo really has the template's layout. Distances are in PDF points.
+
+A word that is only shifted along its line is no evidence of another layout: recognisers stretch a word's box over the
+dots that follow it, and the words of a block without words are interpolated.
+"""
 
 from functools import cache
 
@@ -6,10 +10,11 @@ import numpy as np
 
 from pasapas.forms.alignment import Alignment, pair_rare_tokens
 from pasapas.forms.geometry import Box, compute_distances
-from pasapas.forms.templates import load_form_templates
+from pasapas.forms.templates import PageTemplate, load_form_templates
 from pasapas.forms.words import Words
 
 MIN_MATCH_RATIO = 0.85
+LINE_TOLERANCE = 4.0
 MIN_ANCHOR_SPREAD = 12.0
 MAX_DISPLACED_WORD_COUNT = 5
 DISPLACEMENT_TOLERANCE = 3.0
@@ -31,9 +36,17 @@ def _compute_match_ratio(alignment: Alignment) -> float:
 
     A word that no known form prints is taken for an answer or a misreading, and does not lower the ratio.
     """
-    vocabulary = _load_vocabulary()
-    mismatch_count = sum(token in vocabulary for token in _list_unmatched_words(alignment).tokens)
-    return len(alignment.matches) / max(len(alignment.matches) + mismatch_count, 1)
+    vocabulary, words = _load_vocabulary(), _list_unmatched_words(alignment)
+    mismatch_count = sum(
+        token in vocabulary and not _is_on_line(token, y, alignment.template)
+        for token, y in zip(words.tokens, words.centers[:, 1], strict=True)
+    )
+    return len(alignment.matches) / (len(alignment.matches) + mismatch_count)
+
+
+def _is_on_line(token: str, y: float, template: PageTemplate) -> bool:
+    anchor_centers = template.anchors.centers[template.anchor_indices.get(token, [])]
+    return bool((np.abs(anchor_centers[:, 1] - y) <= LINE_TOLERANCE).any())
 
 
 def _compute_anchor_spread(alignment: Alignment) -> float:
@@ -47,7 +60,6 @@ def _count_displaced_words(alignment: Alignment) -> int:
     pairs = pair_rare_tokens(words, alignment.template)
     pairs = pairs[~np.isin(pairs[:, 1], alignment.matches[:, 1])]
     offsets = words.centers[pairs[:, 0]] - alignment.template.anchors.centers[pairs[:, 1]]
-    # Recognisers often misplace words along their line, so only a vertical offset is evidence.
     offsets = offsets[np.abs(offsets[:, 1]) >= MIN_DISPLACEMENT]
     return int((compute_distances(offsets, offsets) <= DISPLACEMENT_TOLERANCE).sum(axis=1).max(initial=0))
 

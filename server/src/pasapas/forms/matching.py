@@ -9,10 +9,13 @@ from pasapas.forms.box_projection import MatchedBox, project_boxes
 from pasapas.forms.edition_check import YearStatus, check_income_year, has_different_cerfa_edition
 from pasapas.forms.layout_check import has_template_layout
 from pasapas.forms.templates import PageTemplate, load_form_templates
-from pasapas.forms.words import MAX_WORD_COUNT, count_words, extract_words
+from pasapas.forms.words import extract_words
 from pasapas.language import Language
 from pasapas.recognized_text import RecognizedPage
 
+# Each limit is over three times what the densest form page holds. They bound the matching time.
+MAX_CHARACTER_COUNT = 40_000
+MAX_WORD_COUNT = 2500
 CANDIDATE_COUNT = 3
 QUARTER_TURN = math.pi / 2
 
@@ -49,18 +52,24 @@ def match_form_template(page: RecognizedPage) -> FormMatch | None:
 
 
 def _find_best_alignment(page: RecognizedPage) -> Alignment | None:
-    if count_words(page) > MAX_WORD_COUNT:
+    if _count_characters(page) > MAX_CHARACTER_COUNT:
         return None
     # A block without words does not show at which end its text starts, so each direction is tried.
     direction_count = 1 if all(block.words for block in page.blocks) else 4
     alignments = []
     for quarter_turns in range(direction_count):
         words = extract_words(page, quarter_turns * QUARTER_TURN)
+        if len(words.tokens) > MAX_WORD_COUNT:
+            return None
         for template in _list_candidate_templates(set(words.tokens)):
             alignment = align_page(page, words, template)
             if alignment is not None and has_template_layout(alignment):
                 alignments.append(alignment)
     return max(alignments, key=lambda alignment: len(alignment.matches), default=None)
+
+
+def _count_characters(page: RecognizedPage) -> int:
+    return sum(sum(len(word.text) for word in block.words) or len(block.text) for block in page.blocks)
 
 
 def _list_candidate_templates(tokens: set[str]) -> list[PageTemplate]:

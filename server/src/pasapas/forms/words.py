@@ -12,8 +12,6 @@ from pasapas.recognized_text import RecognizedBlock, RecognizedPage, Rectangle
 from pasapas.text_folding import fold_text
 
 MIN_TOKEN_LENGTH = 3
-MAX_WORD_COUNT = 4000
-"""Several times the word count of the densest form page. It bounds the matching time."""
 
 _NON_ALPHANUMERIC_PATTERN = re.compile(r"[^a-z0-9]")
 
@@ -26,10 +24,6 @@ class Words:
 
 def normalize_token(text: str) -> str:
     return _NON_ALPHANUMERIC_PATTERN.sub("", fold_text(text))
-
-
-def count_words(page: RecognizedPage) -> int:
-    return sum(len(block.words) or len(block.text.split()) for block in page.blocks)
 
 
 def extract_words(page: RecognizedPage, text_angle: float) -> Words:
