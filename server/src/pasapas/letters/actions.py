@@ -10,7 +10,7 @@ READER_ACTIONS = (DateRole.PAYMENT, DateRole.REPLY, DateRole.APPEAL, DateRole.AP
 ANNOUNCEMENTS = (DateRole.DEBIT, DateRole.PAYOUT, DateRole.VALIDITY)
 ACTION_CUES = load_cues("actions")
 
-_AGENT_CUES = load_cues("agents")
+_CUES = load_cues("agents")
 
 
 class Agent(StrEnum):
@@ -18,6 +18,7 @@ class Agent(StrEnum):
     OTHER = "other"
 
 
+_AGENT_CUES = {agent.value: _CUES[agent] for agent in Agent}
 _ROLES_BY_AGENT: dict[str | None, tuple[DateRole, ...]] = {
     Agent.READER: READER_ACTIONS,
     Agent.OTHER: (*ANNOUNCEMENTS, DateRole.APPOINTMENT),
@@ -38,6 +39,8 @@ def find_action(before: str, after: str) -> Action:
     agent = find_last_cue(_AGENT_CUES, before)
     if agent is None and find_last_cue(ACTION_CUES, before) is None:
         agent = find_first_cue(_AGENT_CUES, after)
+    if agent == Agent.OTHER and _CUES["unless_reader_acts"].occurs_in(after):
+        agent = Agent.READER
     return Action(Agent(agent) if agent else None, find_role(agent, before, after))
 
 

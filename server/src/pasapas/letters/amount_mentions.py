@@ -6,10 +6,10 @@ from decimal import Decimal
 from itertools import islice
 
 from pasapas.letters.letter_text import MAX_MENTION_COUNT, LetterText, Span
-from pasapas.letters.normalization import compile_pattern
+from pasapas.letters.normalization import DIGITS_BY_LOOKALIKE, compile_pattern
 
 _AMOUNT_PATTERN = compile_pattern(
-    r"(?<![\w/])(?<!\d[.,])(?P<euros>\d{1,3}(?:[ .]\d{3}){1,2}|\d{1,7})(?:(?:[.,€]|, | ,)(?P<cents>\d\d?))?"
+    r"(?<![\w/])(?<!\d[.,])(?P<euros>(?:\d{1,3}|l)(?:[ .]\d{3}){1,2}|\d{1,7})(?:(?:[.,€]|, | ,)(?P<cents>\d\d?))?"
     r"(?: ?(?P<currency>€|euros?\b|eur\b|(?:(?<= )|(?<=,\d\d))e\b(?![-']))|(?![\w/%]|[.,]\d| ?%))"
 )
 _CURRENCY_LABEL_PATTERN = compile_pattern(r"\b(?:montant|somme|total|solde|a payer|a regler|euros|eur)\b|€")
@@ -29,7 +29,7 @@ def find_amount_mentions(letter: LetterText) -> list[AmountMention]:
     for match in islice((match for match in matches if match["currency"] or match["cents"]), MAX_MENTION_COUNT):
         span = letter.get_span(*match.span())
         if match["currency"] or "€" in match[0] or _is_table_amount(letter, span):
-            euros = re.sub(r"\D", "", match["euros"])
+            euros = re.sub(r"\D", "", match["euros"].translate(DIGITS_BY_LOOKALIKE))
             mentions.append(AmountMention(Decimal(f"{euros}.{match['cents'] or '00'}"), _get_label(span), span))
     return mentions
 

@@ -45,18 +45,26 @@ def classify_amounts(
     for mention in mentions:
         if _is_relevant(letter, mention) and (direction := _find_direction(mention, is_debt)):
             if not is_debt:
-                direction = _revise_direction(mention, direction, sender_type, topics)
+                direction = _revise_direction(
+                    mention, direction, sender_type, topics, is_only_amount=len(mentions) == 1
+                )
             kind = _find_kind(mention, direction, sender_type, topics)
             amounts.append(ClassifiedAmount(mention, direction, kind, _has_own_direction(mention)))
     return amounts
 
 
 def _revise_direction(
-    mention: AmountMention, direction: PaymentDirection, sender_type: SenderType, topics: LetterTopics
+    mention: AmountMention,
+    direction: PaymentDirection,
+    sender_type: SenderType,
+    topics: LetterTopics,
+    is_only_amount: bool,
 ) -> PaymentDirection:
     """Correct the direction of an amount in a letter that claims no debt."""
     # On a benefit statement, "net à payer" is what the office pays.
     if sender_type in _BENEFIT_PAYERS and _CUES["net_amount"].is_suffix_of(mention.label):
+        return PaymentDirection.REFUND
+    if direction == PaymentDirection.INFO and topics.announces_payout and is_only_amount:
         return PaymentDirection.REFUND
     is_settled = direction == PaymentDirection.DUE and topics.has_nothing_to_pay
     return PaymentDirection.INFO if is_settled else direction

@@ -27,7 +27,9 @@ _ISO_DATE = r"(?<![/.-])(?P<year>20\d\d)-(?P<month>\d\d)-(?P<day>\d\d)(?!-?\d)"
 _YEARLESS_NUMERIC_DATE = r"(?<=\b(?:le|au|du) )(?P<day>\d\d?)/(?P<month>\d\d)(?P<year>)(?! ?/|\d)"
 # The month is captured in a lookahead, so that a rejected match consumes no part of a following date.
 _WRITTEN_DATE = (
-    rf"(?P<day>premier|[1l] ?er|1°|[\dol]{{1,2}}|{NUMBER_IN_WORDS})(?:[ -]|(?<=\d))"
+    # "Deux mille vingt-sept" is not 20 September.
+    r"(?<!mille[ -])(?<!mil[ -])"
+    rf"(?P<day>premier|[1l] ?er|1°|[\dol]{{1,2}}|s|{NUMBER_IN_WORDS})(?:[ -]|(?<=\d))"
     rf"(?=(?P<month>[a-z][a-z\d]{{1,8}}[a-z])"
     rf"(?:[.,]?[ -]?(?P<year>(?:19|2 ?0)\d\d|deux[ -]mille?[ -]{NUMBER_IN_WORDS}))?\b)"
 )

@@ -59,9 +59,13 @@ def _classify_time_limit(span: Span) -> DateRole | None:
     if role == DateRole.PAYMENT:
         return _refine_payment(span)
     if role in (DateRole.REPLY, DateRole.APPOINTMENT):
-        # "Adressez votre recours" and "pour contester, écrivez" use the verbs of a reply.
-        return DateRole.APPEAL if ACTION_CUES[DateRole.APPEAL].occurs_in(span.before) else DateRole.REPLY
+        return DateRole.APPEAL if _is_about_appeal(span) else DateRole.REPLY
     return role
+
+
+def _is_about_appeal(span: Span) -> bool:
+    """Return whether the verbs of a reply describe an appeal, as in "Pour contester, écrivez-nous"."""
+    return ACTION_CUES[DateRole.APPEAL].occurs_in(span.before) or _CUES["appeal_heading"].is_suffix_of(span.lead_in)
 
 
 def _classify_late_consequence(span: Span) -> DateRole | None:
@@ -127,7 +131,9 @@ def _is_appointment(span: Span, action: Action) -> bool:
     has_time = _CUES["time_of_day"].is_prefix_of(span.after or span.follow_up)
     if _CUES["not_appointment_prefix"].is_suffix_of(span.before):
         return False
-    if action.role == DateRole.APPOINTMENT:
+    if action.role == DateRole.APPOINTMENT or (
+        action.role is None and _CUES["attendance_required"].is_prefix_of(span.follow_up)
+    ):
         return True
     is_announced = ACTION_CUES[DateRole.APPOINTMENT].occurs_in(span.lead_in + span.sentence)
     if has_time:

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from pasapas.letters.amount_mentions import find_amount_mentions
+from pasapas.letters.amount_mentions import AmountMention, find_amount_mentions
 from pasapas.letters.amount_ranking import rank_amounts
 from pasapas.letters.amounts import ClassifiedAmount, classify_amounts
 from pasapas.letters.date_mentions import find_date_mentions
@@ -56,7 +56,7 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
     unresolved = None if deadline else _select_unresolved_period(candidates)
 
     amount_mentions = find_amount_mentions(letter)
-    expects_payment = topics.is_paid_by_debit or any(candidate.role in PAYMENT_ROLES for candidate in candidates)
+    expects_payment = topics.is_paid_by_debit or _has_payment_deadline(candidates, amount_mentions)
     amounts = classify_amounts(letter, amount_mentions, sender_type, topics, expects_payment)
     amounts = rank_amounts(amounts, deadline.span if deadline else None, topics)
     document_codes = find_requested_document_codes(letter)
@@ -77,6 +77,15 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
         cautions=[Caution.PAYMENT_ENDS_APPEAL] if topics.is_fine and not is_parking_charge(letter) else [],
         request_kind=_select_request_kind(topics, candidates, amounts, document_codes),
         requested_document_codes=document_codes,
+    )
+
+
+def _has_payment_deadline(candidates: list[DateCandidate], amount_mentions: list[AmountMention]) -> bool:
+    priced_sentences = {mention.span.sentence for mention in amount_mentions}
+    return any(
+        candidate.role in PAYMENT_ROLES
+        or (candidate.role == DateRole.REPLY and candidate.span.sentence in priced_sentences)
+        for candidate in candidates
     )
 
 

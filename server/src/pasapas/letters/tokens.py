@@ -7,7 +7,7 @@ from enum import IntEnum
 
 from pasapas.letters.cues import load_cues
 from pasapas.letters.normalization import normalize_word
-from pasapas.letters.reading_order import Row, group_into_rows
+from pasapas.letters.reading_order import MIN_PROSE_LINE_LENGTH, Row, group_into_rows
 from pasapas.recognized_text import RecognizedBlock, RecognizedPage
 
 MAX_CHARACTERS_PER_PAGE = 20_000
@@ -65,9 +65,24 @@ def starts_sentence(previous: Token, token: Token) -> bool:
         return True
     if previous.printed[-1] in ":'’" or _CUES["connector"].pattern.fullmatch(previous.normalized):
         return False
-    return token.boundary == Boundary.PARAGRAPH or (
-        initial.isupper() and token.normalized[:1].isalpha() and previous.printed[-1] != ","
+    is_word = token.normalized[:1].isalpha()
+    follows_prose = len(previous.block.text) >= MIN_PROSE_LINE_LENGTH and not _CELL_SEPARATOR_PATTERN.search(
+        previous.block.text
     )
+    if token.boundary == Boundary.PARAGRAPH:
+        return not (follows_prose and initial.islower())
+    # A capital letter says nothing in a text that is all in capitals.
+    return (
+        is_word
+        and initial.isupper()
+        and previous.printed[-1] != ","
+        and not (follows_prose and _is_upper_case_pair(previous, token))
+    )
+
+
+def _is_upper_case_pair(previous: Token, token: Token) -> bool:
+    starts_dateline = _CUES["dateline_start"].is_prefix_of(normalize_word(token.block.text[:MIN_PROSE_LINE_LENGTH]))
+    return previous.block.text.isupper() and token.block.text.isupper() and not starts_dateline
 
 
 def _is_abbreviation(token: Token) -> bool:

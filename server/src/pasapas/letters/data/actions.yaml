@@ -2,7 +2,7 @@
 payment:
   - payer|payez|payables?|paiement|telepaiement|regler|reglez|reglement|acquitt*|solder|soldez|exigib*|apurer|reglerez|paierez
   - (?<!vous )(rembourser|verser|reverser|virer)|remboursez|versez|approvisionn*|reapprovisionn*|(re)?crediter|couvrir|constituer la provision
-  - amende|minoree?|forfaitaire|consign(er|ez|ation)|etre (payee?|reglee?|acquittee?|remboursee?|versee?|soldee?)s?
+  - (un|votre) (virement|cheque|versement)|amende|minoree?|forfaitaire|consign(er|ez|ation)|etre (payee?|reglee?|acquittee?|remboursee?|versee?|soldee?)s?
   - (paiement|reglement|versement|virement|cheque|somme|remboursement) ... (parvenir|intervenir|etre effectue|etre recue?|etre adressee?|nous adresser)
   - regulariser (votre |cette |cet |ce |le |la )(dette|impaye|decouvert|solde|somme|arriere|compte)
 reply:
@@ -18,7 +18,7 @@ appeal:
   - (devant|aupres d(u|e)) (le |la )?(tribunal|juge|cour|commission de recours)(?! ... (le \d|audience))|litige
 appointment:
   - rendez-vous(?! (sur|dans votre espace))|rdv|convoqu*|convocation|convi(er|ons|ee?)|audience|comparaitre|comparution|entretien|audition|creneau
-  - (vous|se) (y )?(presenter|rendre)|presentez-vous|(etes|serez) attendue?|vous attend(ons|s)?|serez recue?|votre presence|etre presente?|assister|venir|venez
+  - (vous|se) (y )?(presenter|rendre)|presentez-vous|(etes|serez) attendue?|vous attend(ons|s)?|serez (recue?|entendue?)|votre presence|etre presente?|assister|venir|venez
   - vous (recevoir|recevr(a|ai|ons)|rencontrer|accueillir|appeller(a|ai|ons)|telephoner(a|ai|ons))|remise? au guichet|remise de votre
   - visite|examen (medical|civique)|etat des lieux|reunion|session|seance|atelier|journee|jour \d|formation|expertise|conciliation|epreuves?|test|evaluation|controle (medical|a domicile)
   - se presentera|se rendra|(interviendra|passera|viendra|se deplacera) (dans votre|a votre|chez)|passage d(u|e notre|'un)|(sera|est) (appelee|evoquee|plaidee|renvoyee)

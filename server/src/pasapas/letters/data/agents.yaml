@@ -11,15 +11,15 @@ reader:
   # An imperative.
   - (?<!vous )(?<!vous ne )(?<!vous n['])(?<!vous le )(?<!vous nous )(?<!vous en )(?<!vous l['])(?!rendez|assez|retrouvez|consultez|conservez|gardez|parlez|avez|sachez|notez|comptez|\w{2,12}erez)\w{3,14}ez|dites|faites
   # A failure to act.
-  - (a defaut|faute|en l'absence) (de|d'|pour vous)(?! ?reponse (de (notre|l'|la |nos)|du))|passee? (le|la date du)|non (\w{3,12}ee?s?|recue?s?|parvenue?s?)|(si(?! vous n'avez (pas|rien|toujours pas) recu)|ou|s'il|s'ils) ([\w']{1,16} ){0,8}(ne|n') ?([\w']{1,12} ){1,3}(pas|aucune?|rien) (\w{2,8} ){0,2}(recu|parvenu|regle|paye|repondu|transmis|retourne|envoye|regularise|fourni)e?s?
+  - (a defaut|faute|en l'absence) (de|d'|pour vous)(?! ?reponse (de (notre|l'|la |nos)|du))|passee? (le|la date du)|non (\w{3,12}ee?s?|recue?s?|parvenue?s?)|(si(?! vous n'avez (pas|rien|toujours pas) recu)|ou|s'il|s'ils) ([\w']{1,16} ){0,8}(ne|n') ?([\w']{1,12} ){1,3}(pas|aucune?|rien) (\w{2,8} ){0,2}(recu|parvenu|regle|paye|repondu|transmis|retourne|envoye|regularise|fourni|remis|produit|complete|effectue|depose|communique|adresse|intervenu|fait)e?s?
   - sans (reponse(?! (de (notre|l'|la |nos)|du))|nouvelles?(?! de notre)|retour|reglement|paiement|regularisation|action|reaction|manifestation|demarche|reception|ce|cet|cette|ces)|recev(ons|ions) pas
   # A condition that the reader must meet.
   - sauf(?! erreur)|sous reserve|a (la )?condition|a moins|pourvu que|si vous (ne |n')(?!avez (pas|rien) recu|recevez)\w{2,14}|si vous (payez|reglez)|(nous|me) (parvien(t|nent|ne)|(est|sont) (parvenu|retourne|transmis)e?s?)
 other:
   # The future tense.
-  - (?<!qui vous )(?<!qui )(sera|seront)(?! (due?s?|exigibles?|necessaires?|a ))|serez (?!tenu|redevable|convoqu|attendu|recu)\w{3,14}|(recev|percev|touche)rez
+  - (?<!qui vous )(?<!qui )(sera|seront)(?! (due?s?|exigibles?|necessaires?|a ))|serez (?!tenu|redevable)\w{3,14}|(recev|percev|touche)rez
   - (?<!que nous )(?<!que nous vous )(?!devrons|esperons|considerons)\w{2,12}[edr]rons|\w{2,12}[ed]rai|aura (lieu )?(?=avant|au plus|sous|dans|d'ici)
-  - (?<!qui vous )(?<!qui )(?!devr|faudra|conviendra|appartiendra|suffira|permettr|evitera|vaudra)\w{1,12}(er|ir|dr|ttr|err)(a|ont)
+  - (?<!qui vous )(?!devr|faudra|conviendra|appartiendra|suffira|permettr|evitera|vaudra)\w{1,12}(er|ir|dr|ttr|err)(a|ont)
   - (nous|je) (allons|vais|nous engageons|m'engage|nous efforcons|devons|devrions|prevoyons|repondons|traitons)|(va|vont) (vous |etre )\w{3,14}|s'engagent?|s'engage|est tenue? de|a qui un delai
   - devrai(t|ent)|devriez (le |la |les )?recevoir|(doi(t|vent)|devr(a|ont)) vous|dispos(e|ent|ons) d(e|')|pourr(a|ait|ont) intervenir|silence|comptez
   - (administration|service|commission|caisse|prefet|prefecture|mediateur|bailleur|proprietaire|banque|tribunal|employeur|defendeur) (doit|devra|a(?= (jusqu|$)))
@@ -27,3 +27,5 @@ other:
   - (est|sont) (generalement|habituellement|en general|en principe|en moyenne|normalement)|vous (est|sont) (adresse|envoye|verse|notifie|delivre|rembourse)e?s?|recoit|repond|(est|sont) (apporte|traite|instruit|examine|expedie|rendu|donne|prevu|estime|livre|delivre|effectue|restitue|rembourse|envoye|disponible|en cours|programme)e?s?|intervient
   # A state that lasts until the date.
   - (est|sont|reste|restent|demeure|demeurent) (\w{4,12} )?(valables?|valides?|maintenue?s?|couverte?s?|garantie?s?|attribuee?s?|renouvelee?s?|versee?s?|suspendue?s?)|(autorise|permet)|beneficiez(?! d'un delai)|avez droit
+unless_reader_acts:
+  - si vous (ne |n')(?!avez (pas|rien) recu|recevez)\w{2,14}|(sans|sauf|faute de|a defaut de) (\w{4,15} de votre part|paiement|reglement|regularisation)

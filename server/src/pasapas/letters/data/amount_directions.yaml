@@ -20,6 +20,7 @@ refund:
   - vous (retroced|recredit|revers)(ons|erons)|geste commercial|prise? en charge
   - credit(ons|erons)|vous (est|sont|reste) due?s?
   - (la|cette) (prime|allocation|aide)(?! d'assurance| annuelle)
+  - nous vers(ons|erons)|a votre profit
 # Money that goes back: from the reader if the letter claims a debt, to the reader otherwise.
 repayment:
   - remboursements?|virement|versement

@@ -3,6 +3,7 @@ balance:
   - solde|reste|restez|restante?|redevable|dette|en votre faveur|difference|complement|a votre charge|vous (nous )?devez(?= $)|vous devons|degrevement
 total:
   - (?<!sous.)totale?|totalite|globale?|au total|ttc
+  - l'ensemble|cumul*|cela fait|ce qui (porte|fait|represente)
 sum:
   - somme|montant|s'eleve|devez|trop-percu|indu|soit
 current:
@@ -19,10 +20,12 @@ threat:
   - a defaut|faute de|en cas d(e|')|passe ce|passee cette|sous peine|sinon|pourr(a|ait|ont|aient)|expos(e|ez|eriez)|au-dela
   - apres (cette date|ce delai)|sans (reglement|paiement|reponse|regularisation)|tout retard
   - encour*|tardi(f|ve)
+  - a peine de|peut (infliger|atteindre|entrainer|s'ajouter)|serions
 not_a_fine_rate:
   - initiale?|initialement|deja|frais|consign*|acompte|recu|verse|n'(avez|a|ayant) pas|non-paiement|impayee?|majoration|(reduction|abattement|diminution|remise) de(?= $)
+  - plus (beneficier|payer|droit)
 unpaid_suffix:
-  - (\w{1,12} ){0,4}(n'(a|ayant) pas|impayee?|non (payee?|reglee?))
+  - (\w{1,12} ){0,4}(n'(a|ayant) pas|n'est plus|ne s'applique plus|impayee?|non (payee?|reglee?))
 reduction:
   - minoree?|diminu*|abattement|reduction|reduite?|ramenee?
 unpaid_sum:

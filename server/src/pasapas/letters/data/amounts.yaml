@@ -13,6 +13,7 @@ excluded_prefix:
   - (solde bancaire )?insaisissable( [^ ]{1,15}){0,4}|caractere alimentaire( [^ ]{1,15}){0,6}
   - (vos|de|des|un|les|votre) (revenus?(?! de solidarite)|ressources|salaires?|chiffre d'affaires)( (?!est|s'el|soit|vous|nous)[^ ,€:]{1,15}){0,6} ?\(
   - (un|d'un|votre) revenu( \w{2,12}){0,2} de
+  - votre (pret|emprunt) (personnel |immobilier )?(d'un montant )?de|(decouvert autorise|autorisation( de decouvert)?|facilite de caisse|franchise) de
 excluded_suffix:
   - (ttc ?)?(/ ?|par |la |l')(min|mn|minute|appel|sms|kwh|m2|m3|jour de retard)|de capital|maximum|d'amende
 payment_slip:

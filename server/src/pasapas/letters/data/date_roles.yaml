@@ -6,7 +6,7 @@ limit_prefix:
   - (avez|laissons|laisse|accordons)( donc| encore)? jusqu'au|passee? (le|la date du)
   - (inscriptions?|campagne|depots?|candidatures?|actualisation) ... (clos|closes?|clotur*|termin*|s'achev*|fin) le|cloture (des \w{4,14}|de l'instruction)( est| a ete)?( fixee)?( le| au)?
   - (payer|regler|acquitter|verser) (pour|a) l'echeance du
-  - (date limite|delai|echeance),? ... (repoussee?|reportee?|prolongee?|prorogee?|avancee?) (au|jusqu'au)
+  - (date limite|delai|echeance) ... (repoussee?|reportee?|prolongee?|prorogee?|avancee?) (au|jusqu'au)
 limit_suffix:
   - au plus tard|dernier delai|(delai|terme) de rigueur|date limite(?! d)
 # Words that make the date a time limit only in a sentence that asks the reader to act.
@@ -42,12 +42,13 @@ unrelated_notice:
   - (restee?|demeuree?)s? (sans (effet|suite|reponse)|infructueu*|vaine?s?)(?=\W{0,3}$)|voeux|spectacle|concert|ceremonie des
   - presence n'est pas|(convocation|invitation) ... vous (sera|parviendra)
   - n'hesitez pas|(bilan|examen) (de sante|de prevention|bucco-dentaire)|m'?t dents
+  - delibere|ils (vous )?(demandent|invitent|reclament)
 # A period that applies only if something else happens.
 general_rule:
   - (toute?|en cas de) (changement|modification|demenagement|perte|vol|sinistre|arret de travail|empechement|grossesse|naissance|reprise|deces|depart|vente|cession)|en cas d'(empechement|absence|arret|indisponibilite|accident|hospitalisation)
   - si vous (ne pouvez|demenagez|changez|reprenez|retrouvez|tombez|quittez|partez|vendez|cessez|constatez|etes malade)|si votre situation (change|evolue)|(lorsque|quand) vous|chaque (annee|changement|arret)
   - retractation|donnees (personnelles|sont conservees)|droits? d'acces|informatique et libertes|rgpd|conserv(ez|er) (ce|cet|cette)|operation non autorisee|date de debit
-  - si (votre|la) (reclamation|recours) est rejetee?|en cas de rejet|rejet implicite|implicite de rejet|vau(t|dra) (decision de )?(rejet|refus)
+  - si (votre|la) (reclamation|recours) est rejetee?|en cas de rejet|rejet implicite|implicite de rejet|silence (garde|de l'|du )\w{0,15}|(absence de|sans) reponse ... vau(t|dra) (decision de )?rejet
 purpose:
   - pour|afin d(e|')
 reduced_fine:
@@ -92,3 +93,7 @@ strict_prefix:
   - avant le|au plus tard le|sous
 attendance:
   - presente?|presence|comparaitre|muni(e|r|ssez)?|apport(er|ez)|(salle|guichet|bureau|cabinet) (n[°o] ?)?\w?\d{1,3}
+appeal_heading:
+  - pas d'accord( avec cette decision)?|(voies?|delais?) de recours|contest(er|ez)( cette decision)?|contestations?
+attendance_required:
+  - votre (presence|participation) (y )?est|vous y (serez|etes)|vous (devez|devrez) (y assister|etre presente?|comparaitre)|merci d'etre presente?

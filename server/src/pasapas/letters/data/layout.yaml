@@ -15,3 +15,5 @@ table_value:
   - \d{1,6}[/.,]\d\d|\d{1,7} ?(€|euros?|eur)|\d\d? \w{3,9} 20\d\d
 signature:
   - (pour )?(le |la |l'|votre )(maire|direct(eur|rice|ion)|prefete?|greffiere?|comptable|responsable|conseillere?|correspondante?|caisse|caf|inspect(eur|rice)|controleu(r|se)|agent|equipe|service|chef(fe)?|adjointe?|gestionnaire|technicien(ne)?)( (?!vous|est|a |sera)[^\d :]{1,20}){0,6}
+dateline_start:
+  - le|l'an|[\w' -]{2,30}, le

@@ -26,13 +26,14 @@ optional_offer:
   - facultati(f|ve)|non obligatoire|(pas|aucun|sans) (de )?(caractere )?obligat*|offre (commerciale|publicitaire|de service)|(societe|entreprise|organisme|annuaire|registre|service) (de droit )?privee?|a (but|caractere|des fins) (publicitaire|commercial)*|vaut (commande|acceptation)
   - (proposition|sollicitation|prospection|demarche) commerciale|(document|courrier) (publicitaire|commercial)|aucune obligation
   - optionnel(le)?
+  - societe commerciale|n'emane pas
 card_details_request:
   - (communiqu|indiqu|renseign|saisi|confirm|transmett|r?envoy|adress|entr|fourni|retourn|donn|complet|inscri|rappel|prepar)\w{1,5} ... (cryptogramme|cvv|code (confidentiel|secret|pin) de (votre|la) carte|code ... recu par sms|(numeros?|coordonnees|informations|donnees) de (votre )?carte (bancaire|de credit|bleue))
   - (communiqu|transmett|envoy|retourn|renvoy|remett)\w{1,5} ... (votre|vos|son) (mot de passe|codes? (confidentiel|secret|pin|d'acces)s?|identifiants bancaires)
   - cryptogramme( visuel)?(?= ?:)|photo ... de votre carte bancaire
   - (communiqu|transmett|r?envoy|retourn|indiqu|donn)\w{1,5} ... (\w{1,20} ... )?(identifiants?|mot de passe) (france-connect|bancaires?|de banque)
 untraceable_payment:
-  - transcash|neosurf|paysafecard|western union|moneygram|bitcoins?|crypto-monnaies?|mandat cash|(coupons?|recharges?|tickets?|cartes?) pcs|(par|en) (cartes?|coupons?|tickets?)-(cadeaux?|prepayee?s?)
+  - transcash|neosurf|paysafecard|western union|moneygram|bitcoins?|crypto-monnaies?|mandat cash|(coupons?|recharges?|tickets?|cartes?) pcs|(par|en|de|des|une?) (cartes?|coupons?|tickets?|recharges?)-prepayee?s?|(par|en) (cartes?|coupons?)-cadeaux?|achetez ... cartes?-cadeaux?
 foreign_iban:
   - (ad|at|be|bg|ch|cy|cz|de|ee|es|gb|hu|ie|it|lt|lu|lv|mt|nl|pl|pt|ro|sk)\d\d ?\w{4}( ?\d{4}){2,6}
 readers_account:
@@ -45,9 +46,11 @@ warning:
   - ne (\w{2,5} )?(communiquez|repondez|cliquez|donnez|payez|transmettez|rappelez|demand\w{1,4})|aucuns? frais|sans frais|ni frais|attention aux?|ignorez|n'appelez|pas acceptee?s?
   - (des|ces|certaine?s|de nombreu(x|ses)|aucune?) (\w{3,12} )?(societes?|offres|organismes prives|sites|officines|intermediaires?|entreprises privees|courriers|sollicitations|demarcheurs)|en aucun cas ... (demand|reclam)*|(demand|reclam)* en aucun cas
   - ils (vous )?(invitent|demandent|reclament|renvoient|proposent)|circulent|ne provien(t|nent) pas
+  - (un|des|ces|ce|par) (sms|courriels?|e?-mails?|appels?|messages?) (\w{2,12} ){0,2}vous (demand|invit|reclam|propos|annonc|inform)*|(on|il|quelqu'un) vous (demande|invite|reclame|propose)|si vous recevez|supprimez
 warning_heading:
   - arnaques?|escro*|hameconnage|phishing|mefiez*|(sms|courriels?|messages|sites?|courriers|mails) frauduleux|faux (sites?|sms|courriers?|courriels?|conseillers?)
   - circulent
+  - (soyez|restez) (vigilant|prudent)*|alerte (fraude|securite)|attention aux
 webmail_domain:
   - gmail|outlook|hotmail|yahoo|proton(mail)?|gmx|aol|icloud|yandex|^mail(?=\.com)
 readers_address:

@@ -19,6 +19,7 @@ sanction:
 withdrawal:
   - remise totale|(dette|amende|contravention|indu|avis|forfait) ... (est|a ete) (donc |entierement |totalement )?(annulee?|effacee?|soldee?|classee?)
   - en votre faveur|(allons|va) vous rembourser|(?<!consignation )vous ser(a|ez) (donc )?(remboursee?|restituee?)
+  - a votre profit|l'excedent
 automatic_debit:
   - (sera|seront|serez) (donc |alors )?(automatiquement |directement )?(prelevee?|debitee?)s?|preleverons|(prelevee?|debitee?)s? automatiquement
   - (avez (choisi|opte pour)|etes (en|au)|avez adhere au) (le )?prelevement|mode de (paiement|reglement)\W{1,3}prelevement
@@ -29,7 +30,7 @@ parking_charge:
   - post-stationnement|fps
 hypothesis:
   - en cas d(e|')|sous peine|passe ce|passee cette
-  - si|sinon|pourr(a|ait|iez|ont|ons|ions|aient)|peu(t|vent) (\w{2,10} )?(entrainer|conduire|donner lieu|etre|faire l'objet)|expos(e|era|erait|ez|eriez|erez)
+  - si|s'il|sinon|pourr(a|ait|iez|ont|ons|ions|aient)|peu(t|vent) (\w{2,10} )?(entrainer|conduire|donner lieu|etre|faire l'objet)|expos(e|era|erait|ez|eriez|erez)
   - risque*|eviter|entrain(e|era|erait)|susceptible|toute? (absence|retard|fausse|somme|dossier)|eventuel*|serions|serons|passible|vaut|vaudra
   - envisag*|intention de|projet de|avant (radiation|sanction|suspension|poursuites)
 negation:
@@ -37,13 +38,14 @@ negation:
 hypothesis_suffix:
   - (\w{2,12} ){0,3}(pourr(a|ait|ont)|en cas d(e|')|si vous|eventuel*|est (levee|annulee|abrogee))
 negative_statement:
-  - (ne|n') ?(vous |nous |le |la |les |l')?(?!hesitez|oubliez|tenez|communiquez|repondez|envoyez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
-  - regret*|malheureusement|impossib*|insuffisant*|depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez
+  - (ne|n') ?(vous |nous |le |la |les |l')?(?!depass|exced|hesitez|oubliez|tenez|communiquez|repondez|envoyez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
+  - regret*|malheureusement|impossib*|insuffisant*|(?<!ne )depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez
   - (est|sont|a ete|ont ete|sera|seront|etes) (\w{2,12} ){0,2}(resilie|retire|annule|cloture|exclu|arrete|ajourne|revoque|retenu)e?s?|(resilier|retirer|ajourner|cloturer|mettre un terme a) votre
 good_news:
   - accept(e|ee|ees|ons)|accord(e|ee|ees|ons)|attribuee?s?|attribution|favorable|plaisir|heureu(x|se)|bienvenue|(avez|aurez) droit|(etes|est) admise?|a jour|remplissez les|ouverture de (vos )?droits?|droits? (est|sont) (ouvert|renouvele|maintenu|prolonge)s?|beneficiez d(e|'|u)
   - rien a (faire|payer)|aucune demarche|(non|pas) imposable|(attestation|releve|recapitulatif) (de|des|annuel|fiscale?)|avis (d'impot|de situation|de taxes?|d'echeance)|accus(e|ons) (de )?reception|bien (ete )?(recu|enregistre|pris)e?|est (complet|enregistree?|effective)
   - vous (sera|seront) (verse|rembourse|restitue)e?s?|en votre faveur|vous (recevrez|percevrez) \d{1,5}|titre d'information|conditions (generales|tarifaires)|evolu(e|ent|tion)
+  - positive|verserons
 no_action:
   - rien a faire|aucune (autre )?(demarche|action|formalite)|pas de demarche|sans (aucune )?demarche|n'appelle (pas de|aucune) reponse|titre (purement )?informatif|simple information
 demand:
@@ -55,5 +57,6 @@ decision_taken:
 payout:
   - vous (sera|seront) (\w{4,14} )?(verse|vire|rembourse|restitue|credite)e?s?|(creditee?|viree?|versee?)s? sur votre compte|virement sur votre compte|en votre faveur
   - vous (vers|rembours|restitu|retroced|recredit)(ons|erons)|allons vous (verser|rembourser)
+  - (virement|remboursement) a votre profit|fera l'objet d'un (virement|remboursement)
 nothing_to_pay:
   - (plus )?rien a (payer|regler)|ne (nous )?devez (plus )?rien|(pas|ne constitue pas) une (facture|demande de paiement)|aucun (paiement|reglement) (n'est|ne vous)|(dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
