@@ -96,6 +96,10 @@ def test_repeated_label_is_returned_once():
     }
 
 
+def test_labels_of_a_list_of_people_are_left_out():
+    assert find_dossier_keys(build_page(*["Nom", "Prénom"] * 3)) == {}
+
+
 def test_left_column_wins_when_a_tilt_raises_the_right_column():
     page = build_page("Nom", "Nom")
     page.blocks[0].x, page.blocks[0].y = 0.55, 0.04

@@ -1,7 +1,8 @@
 """Recognises labels that most French forms share, for forms that have no template."""
 
 import re
-from collections.abc import Collection
+from collections import Counter, defaultdict
+from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from functools import cache
 
@@ -15,13 +16,15 @@ from pasapas.language import Language
 from pasapas.recognized_text import RecognizedBlock, RecognizedPage
 from pasapas.text_folding import fold_text
 
-MAX_WORD_COUNT = 10
+MAX_WORD_COUNT = 16
 """A longer line is prose, neither a label nor a heading."""
+MAX_OCCURRENCE_COUNT = 2
+"""A label that is printed more often belongs to a list of other people."""
 MIN_FUZZY_LENGTH = 9
 """Shorter text is one edit away from another French word: nom and non, prénom and pronom."""
 
 _REMARK_PATTERN = re.compile(r"\([^()]*\)")
-_NUMBERING_PATTERN = re.compile(r"^\W*\d{1,2}(\.\d{1,2})?[\s.)-]+")
+_PREFIX_PATTERN = re.compile(r"^\W*(\d{1,2}(\.\d{1,2})?[\s.)-]+)?(votre |vos )?")
 _WORD_PATTERN = re.compile(r"[a-z0-9]+")
 _LOOKALIKE_CHARACTERS = str.maketrans("01l58", "oiisb")
 
@@ -56,23 +59,36 @@ def load_common_labels() -> CommonLabelFile:
 def find_common_labels(page: RecognizedPage) -> list[LabelMatch]:
     """Return the blocks that consist of one common label, from the top of the page down.
 
-    Labels under a heading about a third party are left out. So are repeats of a label, which ask about someone else.
+    Labels that ask about someone else are left out: those under a heading about a third party, and repeats.
     """
+    occurrence_counts = Counter[str]()
+    matches_by_key = defaultdict(list)
+    for match, is_about_user in _scan_labels(page):
+        occurrence_counts[match.dossier_key] += 1
+        if is_about_user:
+            matches_by_key[match.dossier_key].append(match)
+    return [
+        _select_first_match(matches, page)
+        for dossier_key, matches in matches_by_key.items()
+        if occurrence_counts[dossier_key] <= MAX_OCCURRENCE_COUNT
+    ]
+
+
+def _scan_labels(page: RecognizedPage) -> Iterator[tuple[LabelMatch, bool]]:
+    """Yield each label, and whether the headings above it show that it asks about the user."""
     label_file = load_common_labels()
-    matches: dict[str, LabelMatch] = {}
-    is_third_party_section = False
+    is_user_section = True
     for block_index, block in _sort_blocks(page):
         words = _WORD_PATTERN.findall(fold_text(block.text))
         if len(words) > MAX_WORD_COUNT or _is_sentence_fragment(block.text):
             continue
-        label = _find_label(block.text)
         if _has_any_word(words, label_file.third_party_words):
-            is_third_party_section = True
+            is_user_section = False
         elif _has_any_word(words, label_file.user_words):
-            is_third_party_section = False
-        if label is not None and (label.names_third_party or not is_third_party_section):
-            _keep_first_match(matches, LabelMatch(block_index, label.dossier_key, label.explanation), page)
-    return list(matches.values())
+            is_user_section = True
+        if label := _find_label(block.text):
+            match = LabelMatch(block_index, label.dossier_key, label.explanation)
+            yield match, is_user_section or label.names_third_party
 
 
 def _sort_blocks(page: RecognizedPage) -> list[tuple[int, RecognizedBlock]]:
@@ -82,12 +98,11 @@ def _sort_blocks(page: RecognizedPage) -> list[tuple[int, RecognizedBlock]]:
     return indexed_blocks if is_sideways else sorted(indexed_blocks, key=lambda item: (item[1].y, item[1].x))
 
 
-def _keep_first_match(matches: dict[str, LabelMatch], match: LabelMatch, page: RecognizedPage) -> None:
-    """Keep the highest match of each dossier key, or the leftmost of a row: a tilt can raise the second column."""
-    previous = matches.setdefault(match.dossier_key, match)
-    block, previous_block = page.blocks[match.block_index], page.blocks[previous.block_index]
-    if block.x + block.w < previous_block.x and block.y < previous_block.y + 2 * previous_block.h:
-        matches[match.dossier_key] = match
+def _select_first_match(matches: list[LabelMatch], page: RecognizedPage) -> LabelMatch:
+    """Return the higher match, or the left one of a row: a tilt can raise the second column."""
+    higher, lower = page.blocks[matches[0].block_index], page.blocks[matches[-1].block_index]
+    is_same_row = lower.y < higher.y + 2 * higher.h
+    return matches[-1] if is_same_row and lower.x + lower.w < higher.x else matches[0]
 
 
 def _find_label(text: str) -> CommonLabel | None:
@@ -97,8 +112,8 @@ def _find_label(text: str) -> CommonLabel | None:
 
 
 def _normalize_wording(text: str) -> str:
-    """Drop numbering, remarks, punctuation and the answer after a colon, and merge characters that look alike."""
-    label_text, _, _ = _REMARK_PATTERN.sub("", _NUMBERING_PATTERN.sub("", fold_text(text))).partition(":")
+    """Drop numbering, possessives, remarks, punctuation and the answer after a colon. Merge lookalike characters."""
+    label_text, _, _ = _REMARK_PATTERN.sub("", _PREFIX_PATTERN.sub("", fold_text(text))).partition(":")
     return "".join(_WORD_PATTERN.findall(label_text)).translate(_LOOKALIKE_CHARACTERS).replace("rn", "m")
 
 

@@ -6,11 +6,11 @@ user_words: [demandeur, locataire, allocataire, assure, salarie, candidat, etudi
 third_party_words:
   [bailleur, proprietaire, hebergeant, garant, caution, employeur, entreprise, societe, organisme, medecin, vendeur,
    mandataire, representant, tuteur, conjoint, concubin, partenaire, enfant, pere, mere, parent,
-   colocataire, creancier, prevenir]
+   parente, personnes, colocataire, codemandeur, association, travail, creancier, prevenir]
 
 labels:
   - dossier_key: identity.birth_surname
-    wordings: [nom, votre nom, nom de naissance, nom de famille, nom patronymique, nom de jeune fille]
+    wordings: [nom, nom de naissance, nom de famille, nom patronymique, nom de jeune fille]
     explanation:
       en: Your family name, as on your birth certificate.
       fr: Votre nom de famille, tel qu’il figure sur votre acte de naissance.
@@ -20,7 +20,7 @@ labels:
       en: The surname you use every day, such as a married name. Leave it empty if it is your birth name.
       fr: Le nom que vous utilisez au quotidien, par exemple après un mariage. Laissez vide si c’est votre nom de naissance.
   - dossier_key: identity.first_names
-    wordings: [prénom, prénoms, votre prénom, vos prénoms]
+    wordings: [prénom, prénoms]
     explanation:
       en: Your given names, in the same order as in your passport.
       fr: Vos prénoms, dans le même ordre que sur votre passeport.
@@ -35,7 +35,7 @@ labels:
       en: "Your sex, as in your passport: M for male, F for female."
       fr: Votre sexe, comme sur votre passeport (M pour masculin, F pour féminin).
   - dossier_key: identity.birth_date
-    wordings: [date de naissance, votre date de naissance, né le, née le]
+    wordings: [date de naissance, né le, née le]
     explanation:
       en: "Your date of birth: day, month, then year."
       fr: Votre date de naissance, dans l’ordre jour, mois, année.
@@ -50,7 +50,7 @@ labels:
       en: The country where you were born, written in French.
       fr: Le pays de votre naissance, écrit en français.
   - dossier_key: identity.nationality
-    wordings: [nationalité, votre nationalité, nationalité actuelle]
+    wordings: [nationalité, nationalité actuelle]
     explanation:
       en: Your nationality, as in your passport, written in French.
       fr: Votre nationalité, comme sur votre passeport, écrite en français.
@@ -90,7 +90,7 @@ labels:
       en: The number on your driving licence.
       fr: Le numéro inscrit sur votre permis de conduire.
   - dossier_key: address.street
-    wordings: [adresse, votre adresse, adresse actuelle, adresse postale, adresse personnelle, adresse du domicile, numéro et rue, n° et rue]
+    wordings: [adresse, adresse actuelle, adresse postale, adresse personnelle, adresse du domicile, numéro et rue, n° et rue]
     explanation:
       en: The number and street where you live. Add the postcode and town if they have no box of their own.
       fr: Le numéro et la rue de votre domicile. Ajoutez le code postal et la ville s’ils n’ont pas leur propre case.
@@ -145,7 +145,7 @@ labels:
       en: The account holder’s name, as on your bank details (RIB).
       fr: Le nom du titulaire du compte, comme sur votre RIB.
   - dossier_key: tax.number
-    wordings: [numéro fiscal, n° fiscal, votre numéro fiscal]
+    wordings: [numéro fiscal, n° fiscal]
     explanation:
       en: Your French tax number, shown on your tax notice.
       fr: Votre numéro fiscal, indiqué sur votre avis d’impôt.
@@ -155,12 +155,12 @@ labels:
       en: Your reference income, shown on your tax notice for the year that the form asks about.
       fr: Votre revenu fiscal de référence, indiqué sur l’avis d’impôt de l’année demandée.
   - dossier_key: housing.caf_number
-    wordings: [numéro d’allocataire, n° d’allocataire, numéro allocataire, n° allocataire, numéro CAF]
+    wordings: [numéro d’allocataire, n° d’allocataire, numéro allocataire, n° allocataire, numéro CAF, n° de dossier CAF]
     explanation:
       en: Your CAF claimant number, if you have one. It is on every letter from the CAF.
       fr: Votre numéro d’allocataire CAF, si vous en avez un. Il figure sur les courriers de la CAF.
   - dossier_key: employment.occupation
-    wordings: [profession, votre profession, profession actuelle, emploi occupé]
+    wordings: [profession, profession actuelle, emploi occupé]
     explanation:
       en: Your job, written in French.
       fr: Votre métier, écrit en français.
