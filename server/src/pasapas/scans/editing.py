@@ -24,6 +24,8 @@ from pasapas.scans.schemas import UpdateScanRequest
 from pasapas.users.models import User
 from pasapas.users.service import lock_user
 
+MIN_RECEIVED_ON = date(2000, 1, 1)
+
 _FORM_FIELD_NAMES = {"is_year_confirmed"}
 _LETTER_FIELD_NAMES = {"deadline", "received_on", "is_marked_genuine"}
 
@@ -42,12 +44,13 @@ async def update_scan(
     previous_case = await get_case(session, user, previous_case_id, lock=True) if previous_case_id else None
     case = await get_case(session, user, case_id, lock=True) if case_id else None
     scan = await get_scan(session, user, scan_id, lock=True)
+    _check_corrections(scan, request, today)
     previous_deadline, needed_model_call = scan.deadline, scan.needs_model_call
 
     scan.case_id = case_id
     if request.attachment_ids is not None:
         scan.attachments = await build_attachment_links(session, user, request.attachment_ids)
-    await _apply_corrections(session, scan, request, today)
+    await _apply_corrections(session, scan, request)
 
     if (case_id, scan.deadline) != (previous_case_id, previous_deadline):
         if previous_case:
@@ -63,17 +66,22 @@ async def update_scan(
     return scan
 
 
-async def _apply_corrections(session: AsyncSession, scan: Scan, request: UpdateScanRequest, today: date) -> None:
+def _check_corrections(scan: Scan, request: UpdateScanRequest, today: date) -> None:
     for name in sorted(_LETTER_FIELD_NAMES if scan.kind is ScanKind.FORM else _FORM_FIELD_NAMES):
         if getattr(request, name) is not None:
             raise ApiError(ErrorCode.INVALID_REQUEST, f"{to_camel(name)} does not apply to a scan of kind {scan.kind}")
+    # A receipt date in the future would postpone the deadline.
+    if request.received_on and not MIN_RECEIVED_ON <= request.received_on <= today:
+        raise ApiError(ErrorCode.INVALID_REQUEST, f"receivedOn must be between {MIN_RECEIVED_ON} and {today}")
 
+
+async def _apply_corrections(session: AsyncSession, scan: Scan, request: UpdateScanRequest) -> None:
     if scan.form and request.is_year_confirmed is not None:
         [page] = await load_pages(session, scan)
         scan.form = await asyncio.to_thread(_apply_year_answer, scan.form, page, request.is_year_confirmed)
     if scan.letter and request.model_fields_set & _LETTER_FIELD_NAMES:
-        pages = await load_pages(session, scan)
-        scan.letter = await asyncio.to_thread(apply_letter_corrections, scan.letter, pages, request, today)
+        pages, scanned_on = await load_pages(session, scan), get_paris_date(scan.created_at)
+        scan.letter = await asyncio.to_thread(apply_letter_corrections, scan.letter, pages, request, scanned_on)
 
 
 def _apply_year_answer(form: FormResult, page: RecognizedPage, is_year_confirmed: bool) -> FormResult:

@@ -8,7 +8,6 @@ from pasapas.assistant.output import ActionProposal, WriteLetterProposal
 from pasapas.assistant.output_text import clean_output_text
 from pasapas.catalog.loader import load_catalog
 from pasapas.catalog.search.term_mentions import find_term_keys
-from pasapas.errors import ApiError, ErrorCode
 from pasapas.letters.extraction import extract_letter_facts
 from pasapas.letters.facts import SeriousKind
 from pasapas.recognized_text import RecognizedPage
@@ -19,7 +18,6 @@ from pasapas.scans.schemas import UpdateScanRequest
 from pasapas.scans.summary_check import remove_unsupported_sentences
 
 MAX_TERM_COUNT = 6
-MIN_RECEIVED_ON = date(2000, 1, 1)
 
 
 def analyze_letter(pages: list[RecognizedPage], today: date) -> LetterResult:
@@ -44,8 +42,9 @@ def apply_letter_output(
 
 
 def apply_letter_corrections(
-    letter: LetterResult, pages: list[RecognizedPage], request: UpdateScanRequest, today: date
+    letter: LetterResult, pages: list[RecognizedPage], request: UpdateScanRequest, scanned_on: date
 ) -> LetterResult:
+    """The letter is read as of `scanned_on`, so that a date without a year does not move as time passes."""
     letter = letter.model_copy()
     if request.is_marked_genuine is not None:
         letter.is_marked_genuine = request.is_marked_genuine
@@ -53,15 +52,8 @@ def apply_letter_corrections(
         letter.is_deadline_corrected = True
         letter.corrected_deadline = request.deadline
     if "received_on" in request.model_fields_set:
-        _check_received_on(request.received_on, today)
         letter.received_on = request.received_on
-        letter.facts = extract_letter_facts(pages, today, request.received_on)
+        letter.facts = extract_letter_facts(pages, scanned_on, request.received_on)
     if letter.summary:
-        letter.summary = remove_unsupported_sentences(letter.summary, letter, pages, today) or None
+        letter.summary = remove_unsupported_sentences(letter.summary, letter, pages, scanned_on) or None
     return letter
-
-
-def _check_received_on(received_on: date | None, today: date) -> None:
-    """A date in the future would postpone the deadline."""
-    if received_on and not MIN_RECEIVED_ON <= received_on <= today:
-        raise ApiError(ErrorCode.INVALID_REQUEST, f"receivedOn must be between {MIN_RECEIVED_ON} and {today}")
