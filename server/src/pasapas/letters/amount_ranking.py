@@ -4,7 +4,8 @@ from decimal import Decimal
 
 from pasapas.letters.amounts import ClassifiedAmount
 from pasapas.letters.cues import load_cues
-from pasapas.letters.facts import AmountKind, PaymentDirection
+from pasapas.letters.deadlines import DateCandidate
+from pasapas.letters.facts import AmountKind, DateRole, PaymentDirection
 from pasapas.letters.letter_text import Span
 from pasapas.letters.topics import LetterTopics
 
@@ -12,22 +13,50 @@ MAX_AMOUNT_COUNT = 8
 
 _CUES = load_cues("amount_ranking")
 _SANCTION_KINDS = {AmountKind.FINE, AmountKind.PENALTY, AmountKind.FEE}
-_SCORES_BY_LABEL_CUE = {"balance": 4, "total": 3, "sum": 1, "current": 2, "component": -3, "former": -5}
+_LABEL_CUE_NAMES = ("balance", "total", "sum", "current", "component", "former")
+_SCORES = {
+    "announced_payout": 7,
+    "balance": 4,
+    "total": 3,
+    "beside_main_date": 2,
+    "own_direction": 2,
+    "current": 2,
+    "result": 2,
+    "sum": 1,
+    "restated": 1,
+    "monthly_income": -1,
+    "component": -3,
+    "breakdown": -3,
+    "for_information": -4,
+    "instalment": -4,
+    "former": -5,
+    "threat": -7,
+}
 
 
 def rank_amounts(
-    amounts: list[ClassifiedAmount], deadline_span: Span | None, topics: LetterTopics
+    amounts: list[ClassifiedAmount], dates: list[DateCandidate], deadline: DateCandidate | None, topics: LetterTopics
 ) -> list[ClassifiedAmount]:
     """Return the distinct amounts, by decreasing importance. A threatened sanction alone is no amount."""
     if all(_is_threat(amount.mention.span) and amount.kind in _SANCTION_KINDS for amount in amounts):
         return []
     values = [amount.mention.eur for amount in amounts]
+    main_dates = (
+        [deadline] if deadline else [other for other in dates if other.role in (DateRole.DEBIT, DateRole.PAYOUT)]
+    )
+    # Several debit dates are a schedule, whose rows are instalments.
+    main_sentence = (
+        main_dates[0].span.sentence if len(main_dates) == 1 and main_dates[0].role != DateRole.INSTALMENT else None
+    )
 
     def score_amount(index: int) -> int:
         amount = amounts[index]
-        is_with_deadline = deadline_span is not None and deadline_span.sentence == amount.mention.span.sentence
-        is_payout = topics.announces_payout and not deadline_span and amount.direction == PaymentDirection.REFUND
-        return _score_wording(amount) + 2 * is_with_deadline + 7 * is_payout + _score_arithmetic(values, index)
+        score = _score_wording(amount) + _score_arithmetic(values, index)
+        if amount.mention.span.sentence == main_sentence:
+            score += _SCORES["beside_main_date"]
+        if topics.announces_payout and not deadline and amount.direction == PaymentDirection.REFUND:
+            score += _SCORES["announced_payout"]
+        return score
 
     ranked = [amounts[index] for index in sorted(range(len(amounts)), key=score_amount, reverse=True)]
     if topics.is_fine and (rate := _select_fine_rate(amounts)):
@@ -39,19 +68,18 @@ def rank_amounts(
 
 
 def _score_wording(amount: ClassifiedAmount) -> int:
-    label, span = amount.mention.label, amount.mention.span
-    score = sum(value for name, value in _SCORES_BY_LABEL_CUE.items() if _CUES[name].occurs_in(label))
-    if amount.direction == PaymentDirection.INFO:
-        score -= 4
-    elif amount.has_own_direction:
-        score += 2
-    if _CUES["breakdown"].occurs_in(span.before):
-        score -= 3
-    if amount.kind == AmountKind.INSTALMENT or _CUES["rate_suffix"].is_prefix_of(span.after):
-        score -= 4 if amount.direction == PaymentDirection.DUE else 1
-    if _is_threat(span):
-        score -= 7
-    return score
+    span = amount.mention.span
+    is_rate = amount.kind == AmountKind.INSTALMENT or _CUES["rate_suffix"].is_prefix_of(span.after)
+    features = {
+        **{name: _CUES[name].occurs_in(amount.mention.label) for name in _LABEL_CUE_NAMES},
+        "for_information": amount.direction == PaymentDirection.INFO,
+        "own_direction": amount.direction != PaymentDirection.INFO and amount.has_own_direction,
+        "breakdown": _CUES["breakdown"].occurs_in(span.before),
+        "instalment": is_rate and amount.direction == PaymentDirection.DUE,
+        "monthly_income": is_rate and amount.direction != PaymentDirection.DUE,
+        "threat": _is_threat(span),
+    }
+    return sum(_SCORES[name] for name, applies in features.items() if applies)
 
 
 def _is_threat(span: Span) -> bool:
@@ -65,7 +93,8 @@ def _score_arithmetic(values: list[Decimal], index: int) -> int:
     is_sum = sum(earlier) == value or any(value - operand in operands and value != 2 * operand for operand in operands)
     is_difference = any(value + operand in operands and operand != value for operand in operands)
     is_instalment = any(other > value and other % value == 0 for other in values)
-    return 2 * (is_sum or is_difference) + (values.count(value) > 1 and not is_instalment)
+    is_restated = values.count(value) > 1 and not is_instalment
+    return (_SCORES["result"] if is_sum or is_difference else 0) + (_SCORES["restated"] if is_restated else 0)
 
 
 def _select_fine_rate(amounts: list[ClassifiedAmount]) -> ClassifiedAmount | None:

@@ -17,6 +17,7 @@ MAX_AGE_OF_YEARLESS_DATE = timedelta(days=150)
 _MONTH_NAMES = merge_lookalike_letters(
     "janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre"
 ).split()
+_TWO_THOUSAND = r"deux[ -]mil(?:le)?"
 _WEEKDAY = r"(?:(?:lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|(?:lun|mar|mer|jeu|ven|sam|dim)\.?),? )?"
 _NUMERIC_DATE = (
     r"(?<![/.-])(?P<day>\d\d?) ?[/.-] ?(?P<month>\d\d?)(?: ?[/.-] ?(?=\d{4})|[/.-])(?P<year>(?:19|20)?\d\d)"
@@ -31,7 +32,7 @@ _WRITTEN_DATE = (
     r"(?<!mille[ -])(?<!mil[ -])"
     rf"(?P<day>premier|[1l] ?er|1°|[\dol]{{1,2}}|s|{NUMBER_IN_WORDS})(?:[ -]|(?<=\d))"
     rf"(?=(?P<month>[a-z][a-z\d]{{1,8}}[a-z])"
-    rf"(?:[.,]?[ -]?(?P<year>(?:19|2 ?0)\d\d|deux[ -]mille?[ -]{NUMBER_IN_WORDS}))?\b)"
+    rf"(?:[.,]?[ -]?(?P<year>(?:19|2 ?0)\d\d|{_TWO_THOUSAND}[ -]{NUMBER_IN_WORDS}))?\b)"
 )
 _MONTH_END = (
     r"(?:la )?(?P<day>fin) (?:du mois (?:de |d')|de |d'|du (?=mois(?! (?:de|d'|prochain|suivant|qui))))?"
@@ -41,8 +42,8 @@ _DATE_PATTERNS = [
     compile_pattern(rf"\b{_WEEKDAY}{pattern}")
     for pattern in (_NUMERIC_DATE, _SPACED_DATE, _ISO_DATE, _YEARLESS_NUMERIC_DATE, _WRITTEN_DATE, _MONTH_END)
 ]
-_DEED_YEAR_PATTERN = compile_pattern(rf"\bl' ?an (?P<year>20\d\d|deux[ -]mille?[ -]{NUMBER_IN_WORDS}),? (?:et )?le $")
-_THOUSANDS_PATTERN = compile_pattern(r"deux[ -]mille?")
+_DEED_YEAR_PATTERN = compile_pattern(rf"\bl' ?an (?P<year>20\d\d|{_TWO_THOUSAND}[ -]{NUMBER_IN_WORDS}),? (?:et )?le $")
+_THOUSANDS_PATTERN = compile_pattern(_TWO_THOUSAND)
 
 
 @dataclass(frozen=True, slots=True)

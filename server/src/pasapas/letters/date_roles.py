@@ -6,8 +6,7 @@ from pasapas.letters.actions import ACTION_CUES, ANNOUNCEMENTS, READER_ACTIONS, 
 from pasapas.letters.cues import load_cues
 from pasapas.letters.facts import DateRole
 from pasapas.letters.letter_text import Span
-
-MAX_IMPLIED_ACTION_DISTANCE = 140
+from pasapas.letters.tokens import BULLETS
 
 _CUES = load_cues("date_roles")
 
@@ -82,13 +81,15 @@ def _find_implied_role(span: Span, action: Action) -> DateRole | None:
         return role
     if action.agent == Agent.READER or _CUES["time_allowed"].occurs_in(span.sentence):
         return DateRole.REPLY
-    if not _CUES["bare_limit"].pattern.fullmatch(span.before.strip(" :-•*")):
-        return (
-            DateRole.REPLY
-            if _CUES["reader"].occurs_in(span.before) and _CUES["strict_prefix"].is_suffix_of(span.before)
-            else None
-        )
-    previous_action = find_action(span.lead_in[-MAX_IMPLIED_ACTION_DISTANCE:], "")
+    is_strict = _CUES["strict_prefix"].is_suffix_of(span.before)
+    if is_strict and (
+        _CUES["reader"].occurs_in(span.before) or _CUES["consequence"].occurs_in(span.after + span.follow_up)
+    ):
+        return DateRole.REPLY
+    is_list_item = is_strict and span.sentence.startswith(tuple(BULLETS))
+    if not (is_list_item or _CUES["bare_limit"].pattern.fullmatch(span.before.strip(f" :{BULLETS}"))):
+        return None
+    previous_action = find_action(span.lead_in, "")
     return None if previous_action.agent == Agent.OTHER else previous_action.role or DateRole.REPLY
 
 
@@ -141,7 +142,7 @@ def _is_appointment(span: Span, action: Action) -> bool:
             span.after + span.follow_up
         )
         return is_announced or (involves_reader and action.role not in ANNOUNCEMENTS)
-    is_alone = not span.before.strip(" -•*") or _CUES["date_label"].is_suffix_of(span.before)
+    is_alone = not span.before.strip(f" {BULLETS}") or _CUES["date_label"].is_suffix_of(span.before)
     return is_announced and is_alone and not _CUES["amount"].is_prefix_of(span.after)
 
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
-from pasapas.letters.actions import Agent, find_action
+from pasapas.letters.actions import Action, Agent, find_action
 from pasapas.letters.cues import load_cues
 from pasapas.letters.date_mentions import DateMention
 from pasapas.letters.date_roles import classify_date, classify_period
@@ -16,6 +16,7 @@ MAX_STATED_DATE_DISTANCE = timedelta(days=3 * 365)
 """A date further than this from the letter's date has a misread year."""
 MAX_REQUEST_PERIOD_MONTHS = 5
 """A longer period states a general rule, such as a limitation period, and is no request."""
+MAX_TITLE_LENGTH = 40
 
 PAYMENT_ROLES = {DateRole.PAYMENT, DateRole.REDUCED_FINE, DateRole.INSTALMENT}
 RESPONSE_ROLES = {DateRole.REPLY, DateRole.APPOINTMENT}
@@ -106,7 +107,19 @@ def _is_insert(letter: LetterText, candidate: DateCandidate) -> bool:
     """Return whether the date belongs to a notice that the sender adds to all its letters."""
     span, heading = candidate.span, _CUES["insert_heading"]
     is_aside = span.start >= letter.body_end or heading.occurs_in(span.before) or heading.is_suffix_of(span.lead_in)
-    return candidate.role in RESPONSE_ROLES and is_aside and not _CUES["own_request"].occurs_in(span.sentence)
+    is_slogan = span.sentence.rstrip().endswith("!") or _has_unrelated_title(span)
+    return (
+        candidate.role in RESPONSE_ROLES
+        and (is_aside or is_slogan)
+        and not _CUES["own_request"].occurs_in(span.sentence)
+    )
+
+
+def _has_unrelated_title(span: Span) -> bool:
+    """Return whether the sentence opens a topic of its own, as in "Chèque énergie : utilisez-le avant le 31 mars"."""
+    title, _, clause = span.before.partition(":")
+    is_request = find_action(title, "") != Action(None, None) or _CUES["own_title"].occurs_in(title)
+    return len(title) <= MAX_TITLE_LENGTH and not is_request and find_action(clause, "").agent == Agent.READER
 
 
 def _is_option(candidate: DateCandidate) -> bool:

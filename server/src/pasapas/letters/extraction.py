@@ -58,7 +58,7 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
     amount_mentions = find_amount_mentions(letter)
     expects_payment = topics.is_paid_by_debit or _has_payment_deadline(candidates, amount_mentions)
     amounts = classify_amounts(letter, amount_mentions, sender_type, topics, expects_payment)
-    amounts = rank_amounts(amounts, deadline.span if deadline else None, topics)
+    amounts = rank_amounts(amounts, candidates, deadline, topics)
     document_codes = find_requested_document_codes(letter)
 
     return LetterFacts(

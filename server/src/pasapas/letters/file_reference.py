@@ -13,8 +13,10 @@ _CUES = load_cues("file_reference")
 _FILLER_PATTERN = re.compile(r"[:.]|n[°o]?\.?:?|numero")
 _PART_PATTERN = re.compile(r"[A-Z\d/][A-Za-z\d/._-]{0,39}")
 _REFERENCE_PATTERN = re.compile(r"(?!\d\d?[/.]\d\d[/.]\d{4}$)(?=.*\d).{4,40}")
-# Digit counts of the CAF (7), foreigner (9, 10), tax (13) and social security (13, 15) numbers.
-_PERSONAL_NUMBER_PATTERN = re.compile(r"(?<!\d)(?:\d{7}|\d{9,10}|\d{13}|\d{15}|\d{5}2[AB]\d{6,8})(?!\d)")
+# Digit counts of the CAF (7), foreigner (9, 10), tax (13) and social security (13, 15) numbers, or an IBAN.
+_PERSONAL_NUMBER_PATTERN = re.compile(
+    r"(?<!\d)(?:\d{7}|\d{9,10}|\d{13}|\d{15}|\d{5}2[AB]\d{6,8})(?!\d)|^[A-Z]{2}\d{2}\w{11}"
+)
 
 
 def find_file_reference(letter: LetterText) -> str | None:
@@ -22,10 +24,14 @@ def find_file_reference(letter: LetterText) -> str | None:
     for cue_name in ("document_label", "generic_label"):
         for span in letter.find_spans(_CUES[cue_name].pattern):
             value = _read_value(letter, span.end)
-            is_personal = cue_name == "generic_label" and _PERSONAL_NUMBER_PATTERN.search(re.sub(r"[ .]", "", value))
-            if _REFERENCE_PATTERN.fullmatch(value) and not is_personal:
+            if _REFERENCE_PATTERN.fullmatch(value) and not (cue_name == "generic_label" and _is_personal_number(value)):
                 return value
     return None
+
+
+def _is_personal_number(value: str) -> bool:
+    spellings = (value, re.sub(r"[ .]", "", value), re.sub(r"[ ./-]", "", value))
+    return any(_PERSONAL_NUMBER_PATTERN.search(spelling) for spelling in spellings)
 
 
 def _read_value(letter: LetterText, offset: int) -> str:

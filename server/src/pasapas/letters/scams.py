@@ -18,11 +18,14 @@ _DOMAIN_PATTERN = compile_pattern(
     r"(?![\w@-]|\.\w)"
 )
 _PRIVATE_SENDERS = {SenderType.BANK, SenderType.LANDLORD, SenderType.OTHER}
-_FREE_SERVICE_SENDERS = {SenderType.CAF, SenderType.HEALTH_INSURANCE, SenderType.FRANCE_TRAVAIL, SenderType.OFII}
-_STATE_SENDERS = _FREE_SERVICE_SENDERS | {
+_STATE_SENDERS = {
     SenderType.TAX_OFFICE,
+    SenderType.CAF,
+    SenderType.HEALTH_INSURANCE,
     SenderType.PREFECTURE,
+    SenderType.OFII,
     SenderType.URSSAF,
+    SenderType.FRANCE_TRAVAIL,
     SenderType.FINES_AGENCY,
 }
 
@@ -95,9 +98,7 @@ def _find_private_register(letter: LetterText, sender_type: SenderType) -> Span 
 
 def _find_fee_for_free_service(letter: LetterText, sender_type: SenderType) -> Span | None:
     fee_cue_names = ["advance_fee"]
-    if sender_type in _FREE_SERVICE_SENDERS or (
-        sender_type == SenderType.OTHER and _find_claim(letter, "free_service")
-    ):
+    if sender_type in _STATE_SENDERS or (sender_type == SenderType.OTHER and _find_claim(letter, "free_service")):
         fee_cue_names.append("handling_fee")
     if sender_type in (SenderType.OTHER, SenderType.HEALTH_INSURANCE) and _find_claim(letter, "free_service_offer"):
         fee_cue_names.append("charge")

@@ -26,9 +26,9 @@ def find_topics(letter: LetterText, sender_type: SenderType) -> LetterTopics:
     is_withdrawn = _is_stated(letter, _CUES["withdrawal"])
     is_fine = sender_type == SenderType.FINES_AGENCY and not is_withdrawn
     is_overpayment = _is_stated(letter, _CUES["overpayment"]) and not is_withdrawn
-    is_refusal = _is_stated(letter, _CUES["refusal"])
+    is_refusal = _is_stated(letter, _CUES["refusal"]) and not is_withdrawn
     is_bad_news = _is_stated(letter, _CUES["negative_statement"]) and not _is_stated(letter, _CUES["good_news"])
-    is_sanction = _is_stated(letter, _CUES["sanction"])
+    is_sanction = _is_stated(letter, _CUES["sanction"]) and not is_withdrawn
     can_order_removal = sender_type in (SenderType.PREFECTURE, SenderType.OTHER)
     return LetterTopics(
         is_removal_order=can_order_removal and _is_stated(letter, _CUES["removal_order"]),

@@ -21,7 +21,7 @@ appointment:
   - (vous|se) (y )?(presenter|rendre)|presentez-vous|(etes|serez) attendue?|vous attend(ons|s)?|serez (recue?|entendue?)|votre presence|etre presente?|assister|venir|venez
   - vous (recevoir|recevr(a|ai|ons)|rencontrer|accueillir|appeller(a|ai|ons)|telephoner(a|ai|ons))|remise? au guichet|remise de votre
   - visite|examen (medical|civique)|etat des lieux|reunion|session|seance|atelier|journee|jour \d|formation|expertise|conciliation|epreuves?|test|evaluation|controle (medical|a domicile)
-  - se presentera|se rendra|(interviendra|passera|viendra|se deplacera) (dans votre|a votre|chez)|passage d(u|e notre|'un)|(sera|est) (appelee|evoquee|plaidee|renvoyee)
+  - (se|me|nous) (presenter|rendr)(a|ai|ons|ont)|(interviendra|passera|viendra|se deplacera) (dans votre|a votre|chez)|passage d(u|e notre|'un)|(sera|est) (appelee|evoquee|plaidee|renvoyee)
 debit:
   - prelevee?s?|preleverons|prelevements?(?! a la source| sociaux)|debitee?s?|debiterons|retenue?s?|retiendrons
 payout:

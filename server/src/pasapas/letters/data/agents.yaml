@@ -16,6 +16,7 @@ reader:
   # A condition that the reader must meet.
   - sauf(?! erreur)|sous reserve|a (la )?condition|a moins|pourvu que|si vous (ne |n')(?!avez (pas|rien) recu|recevez)\w{2,14}|si vous (payez|reglez)|(nous|me) (parvien(t|nent|ne)|(est|sont) (parvenu|retourne|transmis)e?s?)
 other:
+  - par (l'entreprise|nos (services|soins|equipes)|l'administration|votre (employeur|bailleur|proprietaire|banque|medecin))
   # The future tense.
   - (?<!qui vous )(?<!qui )(sera|seront)(?! (due?s?|exigibles?|necessaires?|a ))|serez (?!tenu|redevable)\w{3,14}|(recev|percev|touche)rez
   - (?<!que nous )(?<!que nous vous )(?!devrons|esperons|considerons)\w{2,12}[edr]rons|\w{2,12}[ed]rai|aura (lieu )?(?=avant|au plus|sous|dans|d'ici)

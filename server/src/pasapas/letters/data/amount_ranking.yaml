@@ -5,7 +5,7 @@ total:
   - (?<!sous.)totale?|totalite|globale?|au total|ttc
   - l'ensemble|cumul*|cela fait|ce qui (porte|fait|represente)
 sum:
-  - somme|montant|s'eleve|devez|trop-percu|indu|soit
+  - somme|montant|s'elev(e|ent)|s'etabli(t|ssent)|devez|trop-percu|indu|soit
 current:
   - nouve(au|lle)|desormais|revise|portee? a|^ a(?= $)|rappel
   - ramenee?
@@ -14,6 +14,7 @@ component:
 former:
   - deja|ancien(ne)?|initiale?|initialement|precedente?|au lieu de|contre|actuel(le)?|auparavant|etait|etant
   - prochaine?|pour memoire|contestez
+  - solde (de votre|du) compte au|solde (anterieur|precedent)
 rate_suffix:
   - (par|/|chaque) ?(mois|jour)|mensuels?|chacune?
 threat:

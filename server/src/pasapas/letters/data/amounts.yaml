@@ -5,6 +5,7 @@ unrelated_notice:
   - garantie? (financiere|des depots)|depots sont garantis
   - sanctionnee? par|sous peine d'(une )?amende|expos(e|ez|eriez) a une (amende|penalite)
   - (des|ces|certaine?s) (societes|sites|officines|intermediaires|courriers|sms)|ils (vous )?(invitent|demandent|reclament)
+  - (un|des|ces) (sms|courriels?|messages?) vous
 # Thresholds, ceilings and the figures that a calculation starts from.
 excluded_prefix:
   - (superieure?|inferieure?|egale?|limitee?|plafonnee?)s? a|(au-dela|au-dessus|en dessous|a partir|moins|plus|dans la limite|maximum|minimum) de|jusqu'a|des que
@@ -14,6 +15,7 @@ excluded_prefix:
   - (vos|de|des|un|les|votre) (revenus?(?! de solidarite)|ressources|salaires?|chiffre d'affaires)( (?!est|s'el|soit|vous|nous)[^ ,€:]{1,15}){0,6} ?\(
   - (un|d'un|votre) revenu( \w{2,12}){0,2} de
   - votre (pret|emprunt) (personnel |immobilier )?(d'un montant )?de|(decouvert autorise|autorisation( de decouvert)?|facilite de caisse|franchise) de
+  - (chiffre d'affaires|revenus|ressources|salaires?|base de (calcul|remboursement)|assiette)( [^ :€]{1,15}){0,4}(?= ?:)|chiffre d'affaires de
 excluded_suffix:
   - (ttc ?)?(/ ?|par |la |l')(min|mn|minute|appel|sms|kwh|m2|m3|jour de retard)|de capital|maximum|d'amende
 payment_slip:

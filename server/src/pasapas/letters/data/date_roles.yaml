@@ -4,7 +4,7 @@ limit_prefix:
   - (dates? )?limites?( (de|d'|du|pour) ?[\w' ]{3,45})?( est)?( fixee| reportee)?( le| au| du)?|date butoir( ... (le|au))?
   - dernier (delai|jour)( [\w' ]{3,35})?|delai( de \w{4,14}| imparti)?|delai ... (expir*|jusqu'|fixe|fin|acheve|termine|reporte) ?(le|au)
   - (avez|laissons|laisse|accordons)( donc| encore)? jusqu'au|passee? (le|la date du)
-  - (inscriptions?|campagne|depots?|candidatures?|actualisation) ... (clos|closes?|clotur*|termin*|s'achev*|fin) le|cloture (des \w{4,14}|de l'instruction)( est| a ete)?( fixee)?( le| au)?
+  - (inscriptions?|campagne|depots?|candidatures?|actualisation)( [^ ]{1,20}){0,12} (clos|closes?|clotur*|termin*|s'achev*|fin) le|cloture (des \w{4,14}|de l'instruction)( est| a ete)?( fixee)?( le| au)?
   - (payer|regler|acquitter|verser) (pour|a) l'echeance du
   - (date limite|delai|echeance) ... (repoussee?|reportee?|prolongee?|prorogee?|avancee?) (au|jusqu'au)
 limit_suffix:
@@ -29,7 +29,7 @@ excluded_suffix:
   - ((?!remplac|et |mais |qui |car |le \d|du |au |celui|celle)[^ ;]{1,15} ){0,9}(est|a ete|etant|doit etre|a du etre) (donc |malheureusement )?(annule|reporte|deplace|decale|avance|remplace|supprime|repousse|renvoye)e?(?! en cas| si )
   - ((a|de) \d\d? ?(h|heures?) ?(\d\d)?,? )?(ne pourra|ne peut|n'aura) (pas )?(etre (maintenu|honore|assure)|avoir lieu|lieu|se tenir)e?
 past_request:
-  - (deviez|devai(t|ent)|etai(t|ent)|etiez|aviez|avions|avai(s|t)|invitais|demandais|auriez du|aurait du|demandions|invitions|invitait|demandait|disposiez)( [^ ,;]{1,20}){0,16}
+  - (deviez|devai(t|ent)|etai(t|ent)(?! pas)|etiez|aviez|avions|avai(s|t)|invitais|demandais|auriez du|aurait du|demandions|invitions|invitait|demandait|disposiez)( [^ ,;]{1,20}){0,16}
   - (bien (recu|transmis|envoye|regle|paye|depose|effectue)|inutile de|ne vous (presentez|deplacez) pas|ne pas (vous|nous)|ne (pourrez|pouvez|sera|seront|pourra) pas),?( [^ ;]{1,20}){0,10} avant (le|la date limite du)
 # Advertising, opening hours and optional services.
 unrelated_notice:
@@ -43,12 +43,14 @@ unrelated_notice:
   - presence n'est pas|(convocation|invitation) ... vous (sera|parviendra)
   - n'hesitez pas|(bilan|examen) (de sante|de prevention|bucco-dentaire)|m'?t dents
   - delibere|ils (vous )?(demandent|invitent|reclament)
+  - (reputee?|consideree? comme) (acceptee?|accordee?)|accord tacite|non-opposition|maintenance|job dating
 # A period that applies only if something else happens.
 general_rule:
   - (toute?|en cas de) (changement|modification|demenagement|perte|vol|sinistre|arret de travail|empechement|grossesse|naissance|reprise|deces|depart|vente|cession)|en cas d'(empechement|absence|arret|indisponibilite|accident|hospitalisation)
   - si vous (ne pouvez|demenagez|changez|reprenez|retrouvez|tombez|quittez|partez|vendez|cessez|constatez|etes malade)|si votre situation (change|evolue)|(lorsque|quand) vous|chaque (annee|changement|arret)
   - retractation|donnees (personnelles|sont conservees)|droits? d'acces|informatique et libertes|rgpd|conserv(ez|er) (ce|cet|cette)|operation non autorisee|date de debit
   - si (votre|la) (reclamation|recours) est rejetee?|en cas de rejet|rejet implicite|implicite de rejet|silence (garde|de l'|du )\w{0,15}|(absence de|sans) reponse ... vau(t|dra) (decision de )?rejet
+  - vous (disposerez|aurez)|(pourrez|devrez) (alors|ensuite)|a l'issue d(e|u) (controle|l'entretien|la (visite|formation))|une fois (votre|le|la|que)
 purpose:
   - pour|afin d(e|')
 reduced_fine:
@@ -57,7 +59,7 @@ instalment:
   - echeancier|mensualites?|plan d'apurement|(premiere?|lere?|lre|\d ?e|\d ?eme|deuxieme|seconde?|troisieme) (echeance|versement|acompte|paiement|reglement)
   - (echeance|versement) (n[°o] ?)?\d(?=\W{1,3}(le |au )?\d)|echeances|versements|delais de paiement|en (\d\d?|deux|trois|quatre|six|dix) fois|echelonn*|etalement
 time_of_day:
-  - (a |de |des |entre |a partir de )?(\d\d?|\w{3,8}(?= heures)) ?(h|heures?|:(?=\d)) ?(\d\d)?
+  - (a |de |des |vers |pour |entre |a partir de )?(\d\d?|\w{3,8}(?= heures)) ?(h|heures?|:(?=\d)) ?(\d\d)?
 date_label:
   - dates?( et (heure|horaire)s?)?|^\W{0,2}les?|quand|jour
 amount:
@@ -97,3 +99,5 @@ appeal_heading:
   - pas d'accord( avec cette decision)?|(voies?|delais?) de recours|contest(er|ez)( cette decision)?|contestations?
 attendance_required:
   - votre (presence|participation) (y )?est|vous y (serez|etes)|vous (devez|devrez) (y assister|etre presente?|comparaitre)|merci d'etre presente?
+consequence:
+  - a defaut|faute de quoi|sans quoi|sans (reponse|retour)|passee? (ce delai|cette date)|sous peine

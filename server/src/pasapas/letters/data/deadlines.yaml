@@ -11,3 +11,5 @@ insert_heading:
 own_request:
   - a defaut|faute d(e|')|sans (reponse|retour)|passee? (ce|cette)|sous peine|coupon|talon|a (nous )?(retourner|renvoyer)|date limite|ci-jointe?
   - convoquee?|convocation|audience|votre (rendez-vous|dossier|demande)|pieces|justificatifs?|vous devez|imperativement
+own_title:
+  - objet|importante?|attention|urgent|rappel|relance|madame|monsieur|action|demarches?|etapes?|faire|delai|documents?|vous|votre|vos|nous|est|sont|p\.?-s|n\.?-b

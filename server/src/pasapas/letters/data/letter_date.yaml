@@ -5,7 +5,7 @@ explicit_label:
 issue_label:
   - (emise?|editee?|etablie?|imprimee?|expediee?|envoyee?|generee?|signifiee?|delivree?|notifiee?|dressee?|datee?)( a [^,]{2,30}?,?)? (le|du)
   - date (de (la )?|du )(facture|facturation|notification|decision|signification|releve|relance|mise en demeure|titre)
-  - (avis( de \w{4,14}| d'\w{4,14})?|facture|notification|courrier|lettre|edition|relance|releve|appel|decision|arrete|ordonnance|acte|mise en demeure)( n[°o] ?[\w/ .–]{1,20}(-\w{1,8}){0,3})? (en date )?du
+  - (avis( de \w{4,14}| d'\w{4,14})?|facture|notification|courrier|lettre|edition|relance|releve|decompte|attestation|convocation|appel|decision|arrete|ordonnance|acte|mise en demeure)( n[°o] ?[\w/ .–]{1,20}(-\w{1,8}){0,3})? (en date )?du
   - situation (arretee )?au|emission|edition|l'an ... le
 earlier_document:
   - votre|vos|notre|nos|vous|nous|suite|vu|par|initiale?|precedente?|jugement|un|une|vertu|titre de|carte|visa|passeport|permis|recepisse

@@ -7,7 +7,7 @@ imitated_name:
   - assurance-maladie|securite-sociale|france-travail|pole-emploi|prefectures?|titres?-(de-)?sejour|crit-air|finances-publiques|tresor-public|service-public|france-connect
   - vignettes?|officiel(le)?s?|cartes?-grises?
 handling_fee:
-  - frais (de |d')(dossier|traitement|gestion|activation|reactivation|renouvellement|fabrication|edition|expedition|envoi|livraison|mise a jour|validation|ouverture|emission|inscription|service|port|regularisation|verification|remplacement|reservation)
+  - frais (de |d')(dossier|traitement|activation|reactivation|renouvellement|fabrication|edition|expedition|envoi|livraison|mise a jour|validation|ouverture|emission|service|port|regularisation|verification|remplacement|reservation)
   - participation (forfaitaire )?aux frais (de |d')(envoi|expedition|fabrication|dossier)
 free_service:
   - carte vitale|(numero|immatriculation) (de|a la) securite sociale|compte (personnel de )?formation|prime d'activite|rendez-vous en prefecture|remboursement d'impot
@@ -59,6 +59,7 @@ money_request:
   - (regl|pay|vers|acquitt|regularis)(ez|er)|paiement|reglement|bancaires?|remboursement|identifi(ez|ants)
 formality:
   - registre|annuaire|repertoire|kbis|bulletin d'(enregistrement|inscription|adhesion)|immatriculation|formalites?|conformite|rgpd|accessibilite|crit'air|vignette|carte (grise|vitale)|titre de sejour|casier judiciaire|demarches administratives
+  - creation de votre (entreprise|societe|activite)|votre (\w{4,10}-)?(entreprise|societe)|(auto|micro)-entrepreneurs?|parution|affichage|numero fiscal|numero de tva
 business:
   - votre (\w{4,10}-)?(entreprise|societe|activite|etablissement|siren|siret|marque)|(des|aux) (entreprises|societes|independants|professionnels)|(auto|micro)-entrepreneurs?
 official_registrar:

@@ -15,11 +15,12 @@ sanction:
   - condamn*|deboute*|injonction de payer|contrainte|saisie-(attribution|administrative|vente)|redressement|proposition de rectification|mise en demeure
   - (prononc|appliqu|inflig|notifi)\w{1,5} ... penalite|penalite (financiere|administrative)|retrait de (votre|points?|\d)|invalidation|ne (vous )?ser(a|ont|ez) plus|fin (de (vos |votre )?(droits?|indemni*)|du versement)
   - ordonnance penale|notification d(e|'un|'une) (jugement|ordonnance)|signification d(e|'un|'une) (jugement|ordonnance|arret)
-# The debt or the fine is cancelled, or is in the reader's favour.
+# The debt, fine or sanction is cancelled, or is in the reader's favour.
 withdrawal:
   - remise totale|(dette|amende|contravention|indu|avis|forfait) ... (est|a ete) (donc |entierement |totalement )?(annulee?|effacee?|soldee?|classee?)
   - en votre faveur|(allons|va) vous rembourser|(?<!consignation )vous ser(a|ez) (donc )?(remboursee?|restituee?)
   - a votre profit|l'excedent
+  - retabli(e|s|es|ssons)?(?= ?[.,]| a compter| depuis)(?<!seront retablis)(?<!sera retabli)|mainlevee|(recours|reclamation|contestation) ... (est|a ete) (acceptee?|admise?|accueillie?)
 automatic_debit:
   - (sera|seront|serez) (donc |alors )?(automatiquement |directement )?(prelevee?|debitee?)s?|preleverons|(prelevee?|debitee?)s? automatiquement
   - (avez (choisi|opte pour)|etes (en|au)|avez adhere au) (le )?prelevement|mode de (paiement|reglement)\W{1,3}prelevement

@@ -1,0 +1,55 @@
+from datetime import date
+from decimal import Decimal
+
+import pytest
+
+from tests.letters.letter_builder import extract_from_body
+
+FINE = "Amende forfaitaire : 135 €\nAmende minorée : 90 € si vous payez dans les 15 jours\nAmende majorée : 375 €"
+
+
+@pytest.mark.parametrize(
+    "printed_amount", ["1 204,50 €", "1.204,50 euros", "1204.50 EUR", "l 2O4,5O €", "1204€50", "1\u202f204,50"]
+)
+def test_reads_amount_spelling(printed_amount):
+    assert extract_from_body(f"Montant à payer : {printed_amount}").amounts[0].eur == Decimal("1204.50")
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_direction"),
+    [
+        ("Vous êtes redevable de 300 €, dont 50 € de majorations.", "due"),
+        ("Sur les 450 € réclamés, vous avez versé 150 €. Il reste 300 € à régler.", "due"),
+        ("Vous paierez trois mensualités de 100 € pour solder votre dette de 300 €.", "due"),
+        ("La somme de 300 € sera prélevée le 25 mars 2027.", "due"),
+        ("Nous vous avons versé à tort 300 €.", "due"),
+        ("Vos acomptes (1 000 €) dépassent l'impôt dû (700 €). Vous serez remboursé de 300 €.", "refund"),
+        ("Le montant mensuel de votre prime d'activité est de 300 €.", "refund"),
+        ("Nous accusons réception de votre règlement de 300 €.", "info"),
+    ],
+)
+def test_main_amount_comes_first_with_direction(body, expected_direction):
+    amount = extract_from_body(body).amounts[0]
+
+    assert (amount.eur, amount.payment_direction) == (300, expected_direction)
+
+
+def test_ignores_figures_in_footer():
+    facts = extract_from_body("Votre dossier est complet.", footer="SA au capital de 50 000 €\nService 0,06 €/min")
+
+    assert facts.amounts == []
+
+
+def test_number_in_previous_cell_is_not_thousands():
+    assert extract_from_body("Total à payer, lot 12    450,00 €").amounts[0].eur == 450
+
+
+def test_fine_rate_goes_with_deadline():
+    facts = extract_from_body(FINE, letterhead="AVIS DE CONTRAVENTION")
+
+    assert (facts.deadline.date, facts.deadline.role) == (date(2027, 3, 16), "reduced_fine")
+    assert (facts.amounts[0].eur, facts.amounts[0].kind) == (90, "reduced_fine")
+
+
+def test_fine_warns_that_payment_ends_appeal():
+    assert extract_from_body(FINE, letterhead="AVIS DE CONTRAVENTION").cautions == ["payment_ends_appeal"]
