@@ -1,0 +1,68 @@
+export const lightColors = {
+  headerBackground: "#0F2A42",
+  heroBackground: "#0F2A42",
+  heroTile: "#233C52",
+  heroTrack: "#44596C",
+  onHeader: "#FFFFFF",
+  onHeaderSecondary: "#C5D0DB",
+  primary: "#D4A843",
+  onPrimary: "#0F2A42",
+  link: "#7A5A0E",
+  primaryContainer: "#FDF8EE",
+  primaryOutline: "#E8D3A0",
+  background: "#F3F4F6",
+  surface: "#FFFFFF",
+  outline: "#E5E7EB",
+  buttonOutline: "#C3C8D1",
+  controlOutline: "#7C8594",
+  text: "#1F2937",
+  textSecondary: "#566070",
+  error: "#C62828",
+  errorContainer: "#FEF2F2",
+  warning: "#92400E",
+  warningContainer: "#FEF0CD",
+  success: "#15703A",
+  successContainer: "#E9F6EE",
+  onStatus: "#FFFFFF",
+  pressed: "rgba(15, 42, 66, 0.12)",
+  backdrop: "rgba(6, 18, 30, 0.6)",
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  ...lightColors,
+  headerBackground: "#111111",
+  onPrimary: "#0A0A0A",
+  link: "#D4A843",
+  primaryContainer: "#252014",
+  primaryOutline: "#5A4A22",
+  background: "#0A0A0A",
+  surface: "#161616",
+  outline: "#2A2A2A",
+  buttonOutline: "#45454B",
+  controlOutline: "#7A7A84",
+  text: "#E5E7EB",
+  textSecondary: "#A1A1AA",
+  error: "#F87171",
+  errorContainer: "#2A1414",
+  warning: "#FBBF24",
+  warningContainer: "#382C0E",
+  success: "#4ADE80",
+  successContainer: "#10261A",
+  onStatus: "#0A0A0A",
+  pressed: "rgba(255, 255, 255, 0.12)",
+  backdrop: "rgba(0, 0, 0, 0.7)",
+};
+
+/** Drawn over photos of paper, which is light in both appearances. */
+export const overlayColors = {
+  ink: "#0F2A42",
+  paper: "#FFFFFF",
+  current: "#D4A843",
+  done: "#15703A",
+  scrim: "rgba(15, 42, 66, 0.18)",
+  highlight: "rgba(212, 168, 67, 0.35)",
+  viewfinder: "#000000",
+};
