@@ -1,0 +1,33 @@
+import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { isAxiosError, isCancel } from "axios";
+
+import { reportError } from "@/lib/errorReporting";
+import { showToast } from "@/lib/store/toastStore";
+
+import { getErrorMessage, isPermanentFailure } from "./errors";
+
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 2;
+
+/** Pass as a mutation's `meta` when its screen shows the failure. Every other failure becomes a toast. */
+export const INLINE_ERROR = { hasInlineError: true };
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      // Unused data stays, since it is what the app shows offline.
+      gcTime: Infinity,
+      retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && !isPermanentFailure(error),
+    },
+    // Offline, a mutation fails at once instead of waiting. Edits that can wait go through the outbox.
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+  mutationCache: new MutationCache({
+    onError(error, _variables, _result, mutation) {
+      if (isCancel(error)) return;
+      if (!isAxiosError(error)) reportError(error);
+      if (!mutation.meta?.hasInlineError) showToast(getErrorMessage(error));
+    },
+  }),
+});

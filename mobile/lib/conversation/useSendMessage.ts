@@ -1,0 +1,61 @@
+import { useMutation, useMutationState } from "@tanstack/react-query";
+import { AxiosError, isAxiosError, isCancel } from "axios";
+
+import { cacheMessage, invalidateCase } from "@/lib/api/cacheUpdates";
+import { getFailureCode } from "@/lib/api/errors";
+import * as api from "@/lib/api/generated";
+import { ASSISTANT_TIMEOUT_MS } from "@/lib/api/httpClient";
+import { INLINE_ERROR } from "@/lib/api/queryClient";
+import {
+  removeUnsentMessages,
+  renewNewCaseId,
+  saveUnsentMessage,
+  type UnsentMessage,
+  useConversationStore,
+} from "@/lib/store/conversationStore";
+import { flushOutbox } from "@/lib/sync/flushOutbox";
+
+const MUTATION_KEY = ["sendMessage"];
+
+async function deliverMessage({ id, caseId, text }: UnsentMessage): Promise<void> {
+  // An entry just marked sensitive must reach the server before the message does.
+  await flushOutbox();
+  if (caseId === useConversationStore.getState().newCaseId) {
+    await api.createCase({ id: caseId });
+    renewNewCaseId();
+  }
+  const { userMessage, assistantMessage } = await api.sendMessage(
+    caseId,
+    { id, text },
+    { timeout: ASSISTANT_TIMEOUT_MS },
+  );
+  cacheMessage(userMessage);
+  cacheMessage(assistantMessage);
+  removeUnsentMessages((message) => message.id === id);
+}
+
+function recordFailure(error: Error, message: UnsentMessage): void {
+  const isStillUnsent = useConversationStore.getState().unsentMessages.some(({ id }) => id === message.id);
+  if (!isStillUnsent || isCancel(error)) return;
+  const isTimeout = isAxiosError(error) && error.code === AxiosError.ECONNABORTED;
+  saveUnsentMessage({ ...message, failureCode: isTimeout ? "assistant_unavailable" : getFailureCode(error) });
+}
+
+/** Sends or retries a message. Its text stays on the phone until the server has answered it. */
+export function useSendMessage(): (message: UnsentMessage) => void {
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    meta: INLINE_ERROR,
+    mutationFn: deliverMessage,
+    onMutate: saveUnsentMessage,
+    onError: recordFailure,
+    onSettled: (_data, _error, { caseId }) => invalidateCase(caseId),
+  }).mutate;
+}
+
+export function useSendingMessageIds(): string[] {
+  return useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: "pending" },
+    select: ({ state }) => (state.variables as UnsentMessage).id,
+  });
+}

@@ -1,0 +1,2 @@
+export const A4_POINTS = { width: 595, height: 842 };
+export const PAGE_MARGIN_POINTS = 56;

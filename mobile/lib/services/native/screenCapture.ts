@@ -1,0 +1,17 @@
+import {
+  allowScreenCaptureAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from "expo-screen-capture";
+import { Platform } from "react-native";
+
+import type { ScreenCapture } from "../types";
+
+export const screenCapture: ScreenCapture = {
+  async prevent(key) {
+    // Android's secure flag also covers the app switcher; iOS needs its own call.
+    if (Platform.OS === "ios") await enableAppSwitcherProtectionAsync();
+    await preventScreenCaptureAsync(key);
+  },
+  allow: allowScreenCaptureAsync,
+};

@@ -1,0 +1,38 @@
+import { invalidateCaseLists, replaceById, updateCachedData } from "@/lib/api/cacheUpdates";
+import * as api from "@/lib/api/generated";
+import { buildCaseQuery, dossierQuery } from "@/lib/api/queries";
+
+import type { DossierEntryEdit, Edit, FieldAnswerEdit, StepEdit } from "./edits";
+
+async function sendStepEdit({ caseId, recordId, body }: StepEdit): Promise<void> {
+  const step = await api.updateStep(recordId, body);
+  updateCachedData(buildCaseQuery(caseId), (data) => data && { ...data, steps: replaceById(data.steps, step) });
+  void invalidateCaseLists();
+}
+
+async function sendFieldAnswerEdit({ caseId, recordId, body }: FieldAnswerEdit): Promise<void> {
+  const answer = await api.saveFieldAnswer(recordId, body);
+  updateCachedData(
+    buildCaseQuery(caseId),
+    (data) => data && { ...data, fieldAnswers: replaceById(data.fieldAnswers, answer) },
+  );
+}
+
+async function sendDossierEntryEdit({ recordId, body, isDeletion }: DossierEntryEdit): Promise<void> {
+  const entry = isDeletion
+    ? await api.deleteDossierEntry(recordId, { updatedAt: body.updatedAt })
+    : await api.saveDossierEntry(recordId, body);
+  updateCachedData(dossierQuery, (entries) => entries && [...entries.filter(({ key }) => key !== entry.key), entry]);
+}
+
+/** Sends `edit` and caches the stored record, which is another device's if that one wrote later. */
+export function sendEdit(edit: Edit): Promise<void> {
+  switch (edit.type) {
+    case "step":
+      return sendStepEdit(edit);
+    case "fieldAnswer":
+      return sendFieldAnswerEdit(edit);
+    case "dossierEntry":
+      return sendDossierEntryEdit(edit);
+  }
+}
