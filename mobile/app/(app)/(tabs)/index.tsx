@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+
+import { CaseCard } from "@/components/home/CaseCard";
+import { FirstCasePrompt } from "@/components/home/FirstCasePrompt";
+import { Greeting } from "@/components/home/Greeting";
+import { HomeActions } from "@/components/home/HomeActions";
+import { NextStepCard } from "@/components/home/NextStepCard";
+import { Content } from "@/components/layout/Content";
+import { ContentList } from "@/components/layout/ContentList";
+import { Screen } from "@/components/layout/Screen";
+import { Column } from "@/components/ui/Flex";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Section } from "@/components/ui/Section";
+import { findNextCase } from "@/lib/cases/caseSelection";
+import { useCaseList } from "@/lib/cases/useCaseList";
+import { usePullToRefresh } from "@/lib/hooks/usePullToRefresh";
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const { query, cases } = useCaseList();
+  const refreshProps = usePullToRefresh();
+  const nextCase = findNextCase(cases ?? []);
+
+  return (
+    <Screen title={t("common.appName")} leading="logo">
+      {cases?.length ? (
+        <ContentList
+          {...refreshProps}
+          data={cases}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <CaseCard summary={item} />}
+          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+          ListHeaderComponent={
+            <Column gap="md">
+              <Greeting />
+              {nextCase && <NextStepCard summary={nextCase} />}
+              <HomeActions />
+              <Section title={t("home.cases")} />
+            </Column>
+          }
+        />
+      ) : (
+        <Content refreshable>
+          <Greeting />
+          {cases ? (
+            <FirstCasePrompt>
+              <HomeActions />
+            </FirstCasePrompt>
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </Content>
+      )}
+    </Screen>
+  );
+}

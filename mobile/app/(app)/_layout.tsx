@@ -1,0 +1,30 @@
+import { Stack } from "expo-router";
+
+import { AccountDataProvider } from "@/components/AccountDataProvider";
+import { TermSheet } from "@/components/terms/TermSheet";
+import { useCasePrefetch } from "@/lib/cases/useCasePrefetch";
+import { useAccountLanguage } from "@/lib/sync/useAccountLanguage";
+import { useLiveUpdates } from "@/lib/sync/useLiveUpdates";
+import { useOutboxSync } from "@/lib/sync/useOutboxSync";
+import { useStackOptions } from "@/lib/theme/useStackOptions";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+/** A component of its own, so that its frequent updates do not re-render the navigator. */
+function BackgroundSync() {
+  useOutboxSync();
+  useLiveUpdates();
+  useAccountLanguage();
+  useCasePrefetch();
+  return null;
+}
+
+export default function SignedInLayout() {
+  return (
+    <AccountDataProvider>
+      <Stack screenOptions={useStackOptions()} />
+      <TermSheet />
+      <BackgroundSync />
+    </AccountDataProvider>
+  );
+}

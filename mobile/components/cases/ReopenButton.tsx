@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/Button";
+import { reopenCase } from "@/lib/api/generated";
+import { useCaseMutation } from "@/lib/cases/useCaseMutation";
+
+export function ReopenButton({ caseId }: { caseId: string }) {
+  const { t } = useTranslation();
+  const reopening = useCaseMutation(() => reopenCase(caseId));
+  return (
+    <Button
+      icon="lock-open-outline"
+      label={t("case.reopen")}
+      loading={reopening.isPending}
+      onPress={reopening.mutate}
+    />
+  );
+}

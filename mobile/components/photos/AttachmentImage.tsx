@@ -1,0 +1,34 @@
+import { Image } from "expo-image";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { getAuthorizationHeader } from "@/lib/api/interceptors";
+import { useServices } from "@/lib/services/ServicesContext";
+
+type Props = { attachmentId: string; onLoad?: (size: { width: number; height: number }) => void; onError: () => void };
+
+export function AttachmentImage({ attachmentId, onLoad, onError }: Props) {
+  const { t } = useTranslation();
+  const { apiUrl } = useServices();
+  const source = useMemo(
+    () => ({
+      uri: `${apiUrl}/attachments/${encodeURIComponent(attachmentId)}`,
+      headers: { Authorization: getAuthorizationHeader() ?? "" },
+    }),
+    [apiUrl, attachmentId],
+  );
+  return (
+    <Image
+      source={source}
+      // The default policy would keep the photo on disk, unencrypted.
+      cachePolicy="memory"
+      contentFit="contain"
+      allowDownscaling={false}
+      accessibilityLabel={t("photos.photo")}
+      onLoad={(event) => onLoad?.(event.source)}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
