@@ -49,3 +49,9 @@ class Case(Base):
         ForeignKey("attachments.id", ondelete="SET NULL"), index=True
     )
     follow_up_on: Mapped[date | None]
+    deadline_at_submission: Mapped[date | None]
+
+    @property
+    def is_deadline_met(self) -> bool:
+        """A submission meets the deadline that the case had then. One that is set later is pending again."""
+        return self.status is CaseStatus.SUBMITTED and self.deadline == self.deadline_at_submission

@@ -21,6 +21,7 @@ def build_case_response(case: Case, language: Language) -> CaseResponse:
         step_count=case.step_count,
         done_step_count=case.done_step_count,
         deadline=case.deadline,
+        is_deadline_met=case.is_deadline_met,
         submitted_on=case.submitted_on,
         submission_reference=case.submission_reference,
         proof_attachment_id=case.proof_attachment_id,

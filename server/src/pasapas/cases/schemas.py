@@ -62,6 +62,7 @@ class CaseResponse(ApiModel):
     step_count: int
     done_step_count: int
     deadline: date | None
+    is_deadline_met: bool
     submitted_on: date | None
     submission_reference: str | None
     proof_attachment_id: UUID | None

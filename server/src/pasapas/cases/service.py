@@ -72,6 +72,9 @@ async def submit_case(
     case = await get_case(session, user, case_id, lock=True)
     if case.status is CaseStatus.CLOSED:
         raise ApiError(ErrorCode.CASE_CLOSED, f"case {case_id} must be reopened before it is submitted")
+    # Correcting only the reference or the proof must not hide a deadline that was set since the submission.
+    if request.submitted_on != case.submitted_on:
+        case.deadline_at_submission = case.deadline
     case.status = CaseStatus.SUBMITTED
     case.submitted_on = request.submitted_on
     case.submission_reference = request.reference or None
