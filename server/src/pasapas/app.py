@@ -33,7 +33,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         build_search_indexes()
         load_form_templates()
         load_common_labels()
-        async with open_database(settings) as session_factory, open_event_bus(settings) as event_bus:
+        async with (
+            open_database(settings) as session_factory,
+            open_event_bus(settings) as event_bus,
+            event_bus.open_subscription(),
+        ):
             with create_celery(settings) as celery:
                 storage = FileStorage(settings.storage_directory)
                 app.state.resources = Resources(settings, services, session_factory, storage, event_bus, celery)

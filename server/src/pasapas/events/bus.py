@@ -23,6 +23,7 @@ REDIS_TIMEOUT_SECONDS = 2
 MAX_REDIS_CONNECTIONS = 10
 RESUBSCRIBE_DELAY_SECONDS = 1
 HEALTH_CHECK_INTERVAL_SECONDS = 15
+CANCELLATION_TIMEOUT_SECONDS = 0.1
 
 EventQueue = asyncio.Queue[ServerEvent]
 
@@ -60,7 +61,18 @@ class EventBus:
             if not self._queues_by_user_id[user_id]:
                 del self._queues_by_user_id[user_id]
 
-    async def run_subscription(self) -> None:
+    @asynccontextmanager
+    async def open_subscription(self) -> AsyncIterator[None]:
+        """Feed this process's queues for the duration of the block."""
+        task = asyncio.create_task(self._run_subscription())
+        try:
+            yield
+        finally:
+            # Repeated because Python 3.11's `wait_for`, which redis-py calls, can swallow a cancellation.
+            while task.cancel():
+                await asyncio.wait([task], timeout=CANCELLATION_TIMEOUT_SECONDS)
+
+    async def _run_subscription(self) -> None:
         while True:
             try:
                 await self._receive_events()
@@ -98,10 +110,4 @@ async def open_event_bus(settings: Settings) -> AsyncIterator[EventBus]:
         retry=Retry(NoBackoff(), retries=1),
     )
     async with Redis.from_pool(pool) as redis:
-        event_bus = EventBus(redis, f"{settings.redis_key_prefix}events")
-        subscription_task = asyncio.create_task(event_bus.run_subscription())
-        try:
-            yield event_bus
-        finally:
-            subscription_task.cancel()
-            await asyncio.wait([subscription_task])
+        yield EventBus(redis, f"{settings.redis_key_prefix}events")
