@@ -43,6 +43,22 @@ def test_pairs_labels_with_values_out_of_order_and_skewed(slope):
     assert extract_from_blocks(blocks).deadline.evidence.quote == "Date limite de paiement 15/04/2027"
 
 
+def rotate_clockwise(rectangle):
+    update = {"x": 1 - rectangle.y - rectangle.h, "y": rectangle.x, "w": rectangle.h, "h": rectangle.w}
+    if isinstance(rectangle, RecognizedBlock):
+        update["words"] = [rotate_clockwise(word) for word in rectangle.words]
+    return rectangle.model_copy(update=update)
+
+
+@pytest.mark.parametrize("quarter_turns", [1, 2, 3])
+def test_reads_rotated_page(quarter_turns):
+    blocks = [build_block("Merci de répondre avant le 15", 0.1, 0.3), build_block("avril 2027.", 0.1, 0.32)]
+    for _ in range(quarter_turns):
+        blocks = [rotate_clockwise(block) for block in blocks]
+
+    assert extract_from_blocks(blocks).deadline.date == date(2027, 4, 15)
+
+
 def test_side_column_does_not_interrupt_sentence():
     body = [
         "Nous avons étudié votre demande avec la plus grande attention.",

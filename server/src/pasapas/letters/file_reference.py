@@ -30,8 +30,10 @@ def find_file_reference(letter: LetterText) -> str | None:
 
 
 def _is_personal_number(value: str) -> bool:
-    spellings = (value, re.sub(r"[ .]", "", value), re.sub(r"[ ./-]", "", value))
-    return any(_PERSONAL_NUMBER_PATTERN.search(spelling) for spelling in spellings)
+    # Hyphens separate the parts of a file reference, but can also group the digits of a long personal number.
+    digit_count = sum(character.isdigit() for character in value)
+    spellings = (value, re.sub(r"[ .]", "", value))
+    return digit_count in (13, 15) or any(_PERSONAL_NUMBER_PATTERN.search(spelling) for spelling in spellings)
 
 
 def _read_value(letter: LetterText, offset: int) -> str:

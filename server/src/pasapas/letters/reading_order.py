@@ -1,61 +1,89 @@
-"""Groups the blocks of a page, which arrive in any order, into rows from top to bottom."""
+"""Groups the blocks of a page, which arrive in any order and at any angle, into rows from top to bottom."""
 
+import math
+from dataclasses import dataclass
 from statistics import median, quantiles
 
 from pasapas.recognized_text import RecognizedBlock, RecognizedPage, Rectangle
 
 MIN_PROSE_LINE_LENGTH = 45
 MIN_PROSE_LINE_COUNT = 4
-MIN_SLOPE_SAMPLE_WIDTH = 0.1
 ROW_TOLERANCE_IN_LINE_HEIGHTS = 0.7
+PARAGRAPH_PITCH_IN_LINE_HEIGHTS = 2.2
 
-Row = list[RecognizedBlock]
+
+@dataclass(frozen=True, slots=True)
+class Row:
+    blocks: list[RecognizedBlock]
+    starts_paragraph: bool
+
+
+@dataclass(frozen=True, slots=True)
+class _UprightLine:
+    """The position of a block in pixels, once the page is rotated so that its text is horizontal."""
+
+    block: RecognizedBlock
+    left: float
+    right: float
+    center_y: float
+    height: float
 
 
 def group_into_rows(page: RecognizedPage) -> list[Row]:
     """Return the rows of `page`, each from left to right. A left side column precedes the body."""
-    blocks = [block for block in page.blocks if block.text.strip()]
-    slope = _estimate_slope(blocks)
-    return [row for column in _split_columns(blocks) if column for row in _group_column(column, slope)]
+    angle = _estimate_text_angle(page)
+    lines = [_rotate_upright(page, block, angle) for block in page.blocks if block.text.strip()]
+    return [row for column in _split_columns(lines) if column for row in _group_column(column)]
 
 
-def _get_center(rectangle: Rectangle) -> tuple[float, float]:
-    return rectangle.x + rectangle.w / 2, rectangle.y + rectangle.h / 2
+def _get_center(page: RecognizedPage, rectangle: Rectangle) -> tuple[float, float]:
+    return (rectangle.x + rectangle.w / 2) * page.width, (rectangle.y + rectangle.h / 2) * page.height
 
 
-def _estimate_slope(blocks: list[RecognizedBlock]) -> float:
-    slopes = []
-    for block in blocks:
-        if block.words:
-            (left_x, left_y), (right_x, right_y) = _get_center(block.words[0]), _get_center(block.words[-1])
-            if right_x - left_x >= MIN_SLOPE_SAMPLE_WIDTH:
-                slopes.append((right_y - left_y) / (right_x - left_x))
-    return median(slopes) if slopes else 0
+def _estimate_text_angle(page: RecognizedPage) -> float:
+    """Return the mean direction from the first word of a line to its last, in radians. It is 0 without words."""
+    total_x = total_y = 0.0
+    for words in (block.words for block in page.blocks if block.words):
+        (first_x, first_y), (last_x, last_y) = _get_center(page, words[0]), _get_center(page, words[-1])
+        total_x += last_x - first_x
+        total_y += last_y - first_y
+    return math.atan2(total_y, total_x)
 
 
-def _split_columns(blocks: list[RecognizedBlock]) -> list[list[RecognizedBlock]]:
-    """Separate the blocks left of the prose, which would otherwise interrupt its sentences."""
-    prose = [block for block in blocks if len(block.text) >= MIN_PROSE_LINE_LENGTH]
+def _rotate_upright(page: RecognizedPage, block: RecognizedBlock, angle: float) -> _UprightLine:
+    cosine, sine = math.cos(angle), math.sin(angle)
+    x, y = _get_center(page, block)
+    center_x = x * cosine + y * sine
+    width = abs(block.w * page.width * cosine) + abs(block.h * page.height * sine)
+    # Skew inflates the box of a whole line far more than those of its words.
+    parts: list[Rectangle] = [*block.words] or [block]
+    is_sideways = abs(sine) > abs(cosine)
+    height = max(part.w * page.width if is_sideways else part.h * page.height for part in parts)
+    return _UprightLine(block, center_x - width / 2, center_x + width / 2, y * cosine - x * sine, height)
+
+
+def _split_columns(lines: list[_UprightLine]) -> list[list[_UprightLine]]:
+    """Separate the lines left of the prose, which would otherwise interrupt its sentences."""
+    prose = [line for line in lines if len(line.block.text) >= MIN_PROSE_LINE_LENGTH]
     if len(prose) < MIN_PROSE_LINE_COUNT:
-        return [blocks]
-    left_margin = quantiles(block.x for block in prose)[0]
-    return [
-        [block for block in blocks if block.x + block.w < left_margin],
-        [block for block in blocks if block.x + block.w >= left_margin],
-    ]
+        return [lines]
+    left_margin = quantiles(line.left for line in prose)[0]
+    return [[line for line in lines if line.right < left_margin], [line for line in lines if line.right >= left_margin]]
 
 
-def _group_column(blocks: list[RecognizedBlock], slope: float) -> list[Row]:
-    def get_deskewed_y(block: RecognizedBlock) -> float:
-        center_x, center_y = _get_center(block)
-        return center_y - slope * center_x
-
-    # Skew inflates a bounding box by its width times the slope.
-    line_height = median(block.h - abs(slope) * block.w for block in blocks)
-    rows: list[Row] = []
-    for block in sorted(blocks, key=get_deskewed_y):
-        if rows and get_deskewed_y(block) - get_deskewed_y(rows[-1][0]) <= line_height * ROW_TOLERANCE_IN_LINE_HEIGHTS:
-            rows[-1].append(block)
+def _group_column(lines: list[_UprightLine]) -> list[Row]:
+    line_height = median(line.height for line in lines)
+    groups: list[list[_UprightLine]] = []
+    for line in sorted(lines, key=lambda line: line.center_y):
+        if groups and line.center_y - groups[-1][0].center_y <= ROW_TOLERANCE_IN_LINE_HEIGHTS * line_height:
+            groups[-1].append(line)
         else:
-            rows.append([block])
-    return [sorted(row, key=lambda block: block.x) for row in rows]
+            groups.append([line])
+
+    rows = []
+    previous_y = -math.inf
+    for group in groups:
+        starts_paragraph = group[0].center_y - previous_y > PARAGRAPH_PITCH_IN_LINE_HEIGHTS * line_height
+        rows.append(Row([line.block for line in sorted(group, key=lambda line: line.left)], starts_paragraph))
+        previous_y = group[0].center_y
+    return rows

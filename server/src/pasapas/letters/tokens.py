@@ -38,15 +38,12 @@ class Token:
 
 def tokenize_page(page: RecognizedPage, page_index: int) -> Iterator[Token]:
     character_count = 0
-    previous_row: Row | None = None
     for row in group_into_rows(page):
-        boundary = Boundary.ROW if previous_row and _is_next_line(previous_row, row) else Boundary.PARAGRAPH
-        for token in _tokenize_row(row, boundary, page_index):
+        for token in _tokenize_row(row, page_index):
             character_count += len(token.normalized) + 1
             if character_count > MAX_CHARACTERS_PER_PAGE:
                 return
             yield token
-        previous_row = row
 
 
 def is_hyphenated(previous: Token, token: Token) -> bool:
@@ -65,36 +62,27 @@ def starts_sentence(previous: Token, token: Token) -> bool:
         return True
     if previous.printed[-1] in ":'’" or _CUES["connector"].pattern.fullmatch(previous.normalized):
         return False
-    is_word = token.normalized[:1].isalpha()
-    follows_prose = len(previous.block.text) >= MIN_PROSE_LINE_LENGTH and not _CELL_SEPARATOR_PATTERN.search(
-        previous.block.text
-    )
-    if token.boundary == Boundary.PARAGRAPH:
-        return not (follows_prose and initial.islower())
-    # A capital letter says nothing in a text that is all in capitals.
-    return (
-        is_word
-        and initial.isupper()
-        and previous.printed[-1] != ","
-        and not (follows_prose and _is_upper_case_pair(previous, token))
-    )
+    if _is_wrapped_prose(previous.block.text, token.block.text):
+        return False
+    is_capitalized_word = initial.isupper() and token.normalized[:1].isalpha()
+    return token.boundary == Boundary.PARAGRAPH or (is_capitalized_word and previous.printed[-1] != ",")
 
 
-def _is_upper_case_pair(previous: Token, token: Token) -> bool:
-    starts_dateline = _CUES["dateline_start"].is_prefix_of(normalize_word(token.block.text[:MIN_PROSE_LINE_LENGTH]))
-    return previous.block.text.isupper() and token.block.text.isupper() and not starts_dateline
+def _is_wrapped_prose(previous_line: str, line: str) -> bool:
+    if len(previous_line) < MIN_PROSE_LINE_LENGTH or _CELL_SEPARATOR_PATTERN.search(previous_line):
+        return False
+    if previous_line.isupper() and line.isupper():
+        return not _CUES["dateline_start"].is_prefix_of(normalize_word(line[:MIN_PROSE_LINE_LENGTH]))
+    return line.lstrip()[:1].islower()
 
 
 def _is_abbreviation(token: Token) -> bool:
     return _CUES["abbreviation"].pattern.fullmatch(token.normalized[:-1]) is not None
 
 
-def _is_next_line(previous_row: Row, row: Row) -> bool:
-    return 0 <= row[0].y - previous_row[0].y <= PARAGRAPH_PITCH_IN_LINE_HEIGHTS * max(previous_row[0].h, row[0].h)
-
-
-def _tokenize_row(row: Row, boundary: Boundary, page_index: int) -> Iterator[Token]:
-    for block in row:
+def _tokenize_row(row: Row, page_index: int) -> Iterator[Token]:
+    boundary = Boundary.PARAGRAPH if row.starts_paragraph else Boundary.ROW
+    for block in row.blocks:
         for cell in _CELL_SEPARATOR_PATTERN.split(block.text):
             for word in cell.split():
                 yield Token(word, normalize_word(word), boundary, page_index, block)

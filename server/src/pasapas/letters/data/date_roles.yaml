@@ -11,7 +11,7 @@ limit_suffix:
   - au plus tard|dernier delai|(delai|terme) de rigueur|date limite(?! d)
 # Words that make the date a time limit only in a sentence that asks the reader to act.
 end_prefix:
-  - jusqu'au|entre le ... et( le)?|du \w{1,8}( ... | )au|(?<!fixe )(?<!fixee )(?<!prevu )(?<!prevue )(?<!vous )(?<!convoque )(?<!convoquee )pour le
+  - jusqu'au|entre le ... et( le)?|du( (?!est |a ete )\S{1,10}){1,4} au|(?<!fixe )(?<!fixee )(?<!prevu )(?<!prevue )(?<!vous )(?<!convoque )(?<!convoquee )pour le
   - (a defaut|faute|sans|en l'absence) ... (au|le|a la date du)
   - si ... (pas|aucune?|rien)( ... | )(le|au|a la date du)
 due_prefix:
@@ -77,7 +77,7 @@ time_allowed:
   - delai ... vous (est|sont|a ete) (\w{4,16} )?(accorde|imparti|laisse|consenti|donne|ouvert)s?|vous (laiss|accord|donn)(e|ons)
 bare_limit:
   - (quand \? )?(avant le|au plus tard( le)?|d'ici le|sous|dans les|dans (le|un) delai d(e|'))
-  - (la |le |ce )?(date limite|date butoir|dernier delai|delai)( [\w' ]{2,40})?
+  - (le |ce )?delai( [\w' ]{2,40})?|.{0,400}(date limite|date butoir|dernier delai).{0,70}
 collection_prefix:
   - (a votre disposition|conservee?|tenue?s?|disponible|vous attend) ... (guichet|accueil|mairie|etude|agence|bureau)( ... | )jusqu'au
 validity_prefix:

@@ -68,5 +68,6 @@ free_service_offer:
   - (obten|renouvel|command|recev|activ|nouvelle|remplac|delivr|fabri)* ... (carte vitale|numero de securite sociale)
 charge:
   - (frais|contribution|participation)( uniques?| obligatoires?| administrati(fs|ve)| aux frais)? (de|s'elev(e|ent) a) \d{1,3}|(facturee?|coute|au tarif de|au prix de) \d{1,3}
+  - pour (recevoir|obtenir|activer|renouveler) ... (payer|regler|verser|payez|reglez) \d{1,3}
 messaging_contact:
   - whats-app|telegram
