@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from pasapas.letters.amounts import ClassifiedAmount
 from pasapas.letters.cues import load_cues
-from pasapas.letters.deadlines import DateCandidate
+from pasapas.letters.deadlines import PAYMENT_ROLES, DateCandidate
 from pasapas.letters.facts import AmountKind, DateRole, PaymentDirection
 from pasapas.letters.letter_text import Span
 from pasapas.letters.topics import LetterTopics
@@ -30,6 +30,7 @@ _SCORES = {
     "for_information": -4,
     "instalment": -4,
     "former": -5,
+    "refund_beside_debt": -5,
     "threat": -7,
 }
 
@@ -54,8 +55,8 @@ def rank_amounts(
         score = _score_wording(amount) + _score_arithmetic(values, index)
         if amount.mention.span.sentence == main_sentence:
             score += _SCORES["beside_main_date"]
-        if topics.announces_payout and not deadline and amount.direction == PaymentDirection.REFUND:
-            score += _SCORES["announced_payout"]
+        if amount.direction == PaymentDirection.REFUND:
+            score += _score_refund(deadline, topics)
         return score
 
     ranked = [amounts[index] for index in sorted(range(len(amounts)), key=score_amount, reverse=True)]
@@ -65,6 +66,12 @@ def rank_amounts(
     for amount in ranked:
         distinct.setdefault(amount.mention.eur, amount)
     return list(distinct.values())[:MAX_AMOUNT_COUNT]
+
+
+def _score_refund(deadline: DateCandidate | None, topics: LetterTopics) -> int:
+    if topics.is_overpayment or (deadline and deadline.role in PAYMENT_ROLES):
+        return _SCORES["refund_beside_debt"]
+    return _SCORES["announced_payout"] if topics.announces_payout else 0
 
 
 def _score_wording(amount: ClassifiedAmount) -> int:
@@ -83,7 +90,8 @@ def _score_wording(amount: ClassifiedAmount) -> int:
 
 
 def _is_threat(span: Span) -> bool:
-    return _CUES["threat"].occurs_in(span.before) and not _CUES["unpaid_sum"].is_suffix_of(span.before)
+    is_conditional = _CUES["threat"].occurs_in(span.before) and not _CUES["unpaid_sum"].is_suffix_of(span.before)
+    return is_conditional or _CUES["threat_suffix"].is_prefix_of(span.after)
 
 
 def _score_arithmetic(values: list[Decimal], index: int) -> int:

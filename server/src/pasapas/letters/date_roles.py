@@ -22,7 +22,7 @@ def classify_date(span: Span) -> DateRole | None:
         return _classify_time_limit(span)
     if _CUES["late_prefix"].is_suffix_of(span.before):
         return _classify_late_consequence(span)
-    if _CUES["collection_prefix"].is_suffix_of(span.before):
+    if _CUES["last_day_prefix"].is_suffix_of(span.before):
         return DateRole.REPLY
     if _CUES["validity_prefix"].is_suffix_of(span.before):
         return _classify_back_reference(span) or DateRole.VALIDITY
@@ -102,6 +102,8 @@ def _refine_payment(span: Span) -> DateRole:
 def _classify_unmarked_date(span: Span, action: Action) -> DateRole | None:
     """Classify a date that has no unambiguous marker such as "avant le"."""
     is_readers_action = action.agent == Agent.READER or (action.agent is None and action.role in READER_ACTIONS)
+    if is_readers_action and _CUES["later_limit"].occurs_in(span.after) and action.role != DateRole.APPOINTMENT:
+        return None
     if is_readers_action and _CUES["end_prefix"].is_suffix_of(span.before):
         return _classify_time_limit(span)
     if _is_appointment(span, action):
@@ -130,7 +132,7 @@ def _classify_back_reference(span: Span) -> DateRole | None:
 
 def _is_appointment(span: Span, action: Action) -> bool:
     has_time = _CUES["time_of_day"].is_prefix_of(span.after or span.follow_up)
-    if _CUES["not_appointment_prefix"].is_suffix_of(span.before):
+    if _CUES["not_appointment_prefix"].is_suffix_of(span.before) or _is_public_event(span):
         return False
     if action.role == DateRole.APPOINTMENT or (
         action.role is None and _CUES["attendance_required"].is_prefix_of(span.follow_up)
@@ -144,6 +146,13 @@ def _is_appointment(span: Span, action: Action) -> bool:
         return is_announced or (involves_reader and action.role not in ANNOUNCEMENTS)
     is_alone = not span.before.strip(f" {BULLETS}") or _CUES["date_label"].is_suffix_of(span.before)
     return is_announced and is_alone and not _CUES["amount"].is_prefix_of(span.after)
+
+
+def _is_public_event(span: Span) -> bool:
+    is_personal = _CUES["reader"].occurs_in(span.sentence) or _CUES["personal_invitation"].occurs_in(
+        span.lead_in + span.sentence + span.follow_up
+    )
+    return _CUES["collective_event"].occurs_in(span.before) and not is_personal
 
 
 def _classify_due_date(span: Span, action: Action) -> DateRole | None:

@@ -124,7 +124,7 @@ def _has_unrelated_title(span: Span) -> bool:
 
 def _is_option(candidate: DateCandidate) -> bool:
     span = candidate.span
-    is_request = find_action(span.before, span.after).agent == Agent.READER or _CUES["own_request"].occurs_in(
-        span.sentence
-    )
-    return candidate.role == DateRole.REPLY and (_CUES["option"].occurs_in(span.sentence) or not is_request)
+    if _CUES["option"].occurs_in(span.sentence):
+        return candidate.role in (DateRole.REPLY, DateRole.PAYMENT)
+    is_request = find_action(span.before, span.after).agent == Agent.READER
+    return candidate.role == DateRole.REPLY and not (is_request or _CUES["own_request"].occurs_in(span.sentence))

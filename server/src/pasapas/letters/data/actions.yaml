@@ -17,7 +17,7 @@ appeal:
   - (tribunal|juge|commission) ... etre saisie?|refuser (ces|cette|la|les)|votre refus|resilier ... sans frais|desaccord|pas d'accord
   - (devant|aupres d(u|e)) (le |la )?(tribunal|juge|cour|commission de recours)(?! ... (le \d|audience))|litige
 appointment:
-  - rendez-vous(?! (sur|dans votre espace))|rdv|convoqu*|convocation|convi(er|ons|ee?)|audience|comparaitre|comparution|entretien|audition|creneau
+  - (?<!sur )(?<!sans )rendez-vous(?! (sur|dans votre espace))|rdv|convoqu*|convocation|convi(er|ons|ee?)|audience|comparaitre|comparution|entretien|audition|creneau
   - (vous|se) (y )?(presenter|rendre)|presentez-vous|(etes|serez) attendue?|vous attend(ons|s)?|serez (recue?|entendue?)|votre presence|etre presente?|assister|venir|venez
   - vous (recevoir|recevr(a|ai|ons)|rencontrer|accueillir|appeller(a|ai|ons)|telephoner(a|ai|ons))|remise? au guichet|remise de votre
   - visite|examen (medical|civique)|etat des lieux|reunion|session|seance|atelier|journee|jour \d|formation|expertise|conciliation|epreuves?|test|evaluation|controle (medical|a domicile)

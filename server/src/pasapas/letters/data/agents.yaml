@@ -8,6 +8,7 @@ reader:
   - vous disposez|vous avez(?= (donc |encore )?(jusqu|\d|$))|payables?|vous (regl|pay|vers|adress|retourn|acquitt|rembours)erez
   - (est|reste) (donc )?(imperatif|indispensable|necessaire|obligatoire|important|urgent|requis)e?s?|que vous ([\w']{2,5} ){0,2}\w{2,14}iez|dans l'attente d(e|u) (votre|vos|ce|ces|reglement|paiement)
   - de votre part|nous (faut|faudrait|manque)|souhait(ons|erions|e|erais) (recevoir|obtenir|connaitre)|pourriez-vous|pouvez-vous
+  - date (limite|butoir)
   # An imperative.
   - (?<!vous )(?<!vous ne )(?<!vous n['])(?<!vous le )(?<!vous nous )(?<!vous en )(?<!vous l['])(?!rendez|assez|retrouvez|consultez|conservez|gardez|parlez|avez|sachez|notez|comptez|\w{2,12}erez)\w{3,14}ez|dites|faites
   # A failure to act.
@@ -24,8 +25,12 @@ other:
   - (nous|je) (allons|vais|nous engageons|m'engage|nous efforcons|devons|devrions|prevoyons|repondons|traitons)|(va|vont) (vous |etre )\w{3,14}|s'engagent?|s'engage|est tenue? de|a qui un delai
   - devrai(t|ent)|devriez (le |la |les )?recevoir|(doi(t|vent)|devr(a|ont)) vous|dispos(e|ent|ons) d(e|')|pourr(a|ait|ont) intervenir|silence|comptez
   - (administration|service|commission|caisse|prefet|prefecture|mediateur|bailleur|proprietaire|banque|tribunal|employeur|defendeur) (doit|devra|a(?= (jusqu|$)))
-  - (absence de|sans|defaut de) (reponse|nouvelles?) (de (notre|l'administration|la|nos|sa)|du)|vous (n'avez (pas|rien|toujours pas) recu|ne recevez (pas|rien))|(?<!si vous )(ne |n')\w{3,12}ez (aucune?|rien)|delibere
-  - (est|sont) (generalement|habituellement|en general|en principe|en moyenne|normalement)|vous (est|sont) (adresse|envoye|verse|notifie|delivre|rembourse)e?s?|recoit|repond|(est|sont) (apporte|traite|instruit|examine|expedie|rendu|donne|prevu|estime|livre|delivre|effectue|restitue|rembourse|envoye|disponible|en cours|programme)e?s?|intervient
+  - (absence de|sans|defaut de) (reponse|nouvelles?) (de (notre|l'administration|la|nos|sa)|du)|vous (n'avez (pas|rien|toujours pas) (recu|de (nouvelles?|reponse)|obtenu|eu)|ne recevez (pas|rien))|(?<!si vous )(ne |n')\w{3,12}ez (aucune?|rien)|delibere
+  - (est|sont) (generalement|habituellement|en general|en principe|en moyenne|normalement)|vous (est|sont) (adresse|envoye|verse|notifie|delivre|rembourse)e?s?|recoit|repond|intervient
+  # A statement in the present tense.
+  - (est|sont|reste|restent) (apporte|traite|instruit|examine|expedie|rendu|donne|prevu|livre|delivre|effectue|restitue|rembourse|envoye|programme)e?s?
+  - (est|sont|reste|restent) (disponible|accessible|possible|en cours|confirme|enregistre|accepte|pris|assure|gratuit|applicable|credite|visible)e?s?
+  - nous (?!av|somm|exig|souhait|esper|attend|compt|accept|demand|rest)\w{2,12}ons|demande a (votre|l'|la|son)|etes (exoneree?|dispensee?|couverte?|assuree?)|previsionnel(le)?|estimee?|indicati(f|ve)
   # A state that lasts until the date.
   - (est|sont|reste|restent|demeure|demeurent) (\w{4,12} )?(valables?|valides?|maintenue?s?|couverte?s?|garantie?s?|attribuee?s?|renouvelee?s?|versee?s?|suspendue?s?)|(autorise|permet)|beneficiez(?! d'un delai)|avez droit
 unless_reader_acts:

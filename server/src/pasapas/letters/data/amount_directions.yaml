@@ -8,6 +8,7 @@ due:
   - virer|condamner au paiement
   - (nous|devez|a) (reverser|restituer la somme)|retard de|debitrice
   - nous (adresser|envoyer|faire parvenir)|pas (encore )?recu (votre|le) (paiement|reglement|versement|loyer)|n'avez pas (paye|regle|verse|acquitte)|solde [\w ']{0,20}(?= [-]$)
+  - du nous parvenir|(pas|toujours pas) (ete )?(parvenue?|reglee?|payee?|acquittee?|honoree?)s?
 refund:
   - (sera|seront|va etre|vous est|vous sont|vous a ete) (\w{4,16} )?(versee?|viree?|remboursee?|creditee?|restituee?|accordee?|attribuee?)s?
   - vous (verserons|versons|rembourserons|remboursons|restituerons|restitue|restituons|verser|rembourser|restituer|devons|dois)|serez remboursee?

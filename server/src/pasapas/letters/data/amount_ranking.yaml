@@ -11,10 +11,12 @@ current:
   - ramenee?
 component:
   - dont|y compris|outre|bruts?|sous-total|ht|tva|principal|majoration de|frais de (rejet|relance)|journali(er|ere)
+  - \d{1,3} \w{3,12} (a|x)(?= $)|unitaire
 former:
   - deja|ancien(ne)?|initiale?|initialement|precedente?|au lieu de|contre|actuel(le)?|auparavant|etait|etant
   - prochaine?|pour memoire|contestez
   - solde (de votre|du) compte au|solde (anterieur|precedent)
+  - pass* de(?= $)|pour rappel|pour un loyer|sur la base
 rate_suffix:
   - (par|/|chaque) ?(mois|jour)|mensuels?|chacune?
 threat:
@@ -33,3 +35,5 @@ unpaid_sum:
   - (reglement|paiement|versement|regularisation)( integral)? (de|des)( (la|cette) somme de)?
 breakdown:
   - (€|euros?|eur),? ?(\((?![^)]{0,200}\))|dont|correspondant|comprenant|se decompos*|ainsi (reparti|detaill|compos)*|composee?)\w{0,20}
+threat_suffix:
+  - ([^ €]{1,15} ){0,4}(s'appliquer?a? (par|a tout|en cas)|est encourue|pourr(a|ait|ont) (vous )?etre (appliqu|factur|reclam|prononc)*|en cas d(e retard|e non|'absence|'oubli)|serai(t|ent))

@@ -6,6 +6,7 @@ unrelated_notice:
   - sanctionnee? par|sous peine d'(une )?amende|expos(e|ez|eriez) a une (amende|penalite)
   - (des|ces|certaine?s) (societes|sites|officines|intermediaires|courriers|sms)|ils (vous )?(invitent|demandent|reclament)
   - (un|des|ces) (sms|courriels?|messages?) vous
+  - bon a savoir|astuce|info(?= ?:)|cout (de l'|d'un )appel|en cas de (perte|vol)|photomaton
 # Thresholds, ceilings and the figures that a calculation starts from.
 excluded_prefix:
   - (superieure?|inferieure?|egale?|limitee?|plafonnee?)s? a|(au-dela|au-dessus|en dessous|a partir|moins|plus|dans la limite|maximum|minimum) de|jusqu'a|des que
@@ -17,7 +18,7 @@ excluded_prefix:
   - votre (pret|emprunt) (personnel |immobilier )?(d'un montant )?de|(decouvert autorise|autorisation( de decouvert)?|facilite de caisse|franchise) de
   - (chiffre d'affaires|revenus|ressources|salaires?|base de (calcul|remboursement)|assiette)( [^ :€]{1,15}){0,4}(?= ?:)|chiffre d'affaires de
 excluded_suffix:
-  - (ttc ?)?(/ ?|par |la |l')(min|mn|minute|appel|sms|kwh|m2|m3|jour de retard)|de capital|maximum|d'amende
+  - (ttc ?)?(/ ?|par |la |l')(min|mn|minute|appel|sms|km|kwh|m2|m3|jour de retard)|de capital|maximum|d'amende
 payment_slip:
   - a (payer|regler)|total|(montant|somme|solde|reste|restant) due?|^\W{0,3}montant
 generic_label:
@@ -34,5 +35,6 @@ refund_follow_up:
 due_suffix:
   - ([^ €]{1,15} ){0,7}(a tort|en trop|indument|par erreur|alors qu'(il|elle)s? n'|(reste|restent|demeure|demeurent|est|sont) (due?s?|impayee?s?|a (payer|regler|votre charge))|doi(t|vent) (nous )?etre (regle|paye|verse|rembourse|adresse)e?s?|ser(a|ont) (preleve|debite|retenu)e?s?)
   - ([^ €]{1,15} ){0,3}(vous incombe|(est|sont) mise?s? a votre charge)
+  - ([^ €]{1,15} ){0,3}ser(a|ont) recuperee?s?
 net_amount:
   - net (a payer|paye)|(montant|total) (net )?(paye|regle)

@@ -5,6 +5,7 @@ past_event:
 option:
   - si vous (le )?(souhaitez|desirez|preferez|ne pouvez|voulez)|en cas d'(empechement|indisponibilite)|en cas de difficultes?
   - (pouvez|possible de|pour) ... (modifier|changer|reporter|deplacer|annuler)|(pouvez|pourrez) (egalement|aussi|des a present|desormais)|possibilite de
+  - en cas d'impossibilite|pouvez (demander|solliciter)
 insert_heading:
   - bon a savoir|a noter|info(rmation)?s? pratiques?|info(?= ?:)|actualites?|nouveau(te)?(?= ?[:!])|astuce|en bref|agenda|pour information|pensez (aussi|egalement)|pensez-y
 # Signs that a sentence outside the body still belongs to the letter's own request.

@@ -6,14 +6,16 @@ imitated_name:
   - \w{0,12}(ameli(?!e|or)|impot|antai(?!n|s)|urssaf|amende|cartevitale|critair)\w{0,12}|gouv|caf|cpam|ants|anef|ofii|dgfip|cpf|secu|fisc|fiscal|vitale
   - assurance-maladie|securite-sociale|france-travail|pole-emploi|prefectures?|titres?-(de-)?sejour|crit-air|finances-publiques|tresor-public|service-public|france-connect
   - vignettes?|officiel(le)?s?|cartes?-grises?
+  - sejour|naturalisation
 handling_fee:
   - frais (de |d')(dossier|traitement|activation|reactivation|renouvellement|fabrication|edition|expedition|envoi|livraison|mise a jour|validation|ouverture|emission|service|port|regularisation|verification|remplacement|reservation)
   - participation (forfaitaire )?aux frais (de |d')(envoi|expedition|fabrication|dossier)
 free_service:
-  - carte vitale|(numero|immatriculation) (de|a la) securite sociale|compte (personnel de )?formation|prime d'activite|rendez-vous en prefecture|remboursement d'impot
+  - carte vitale|(numero|immatriculation) (de|a la) securite sociale|compte (personnel de )?formation|prime d'activite|(rendez-vous|dossier) en prefecture|remboursement d'impot
 advance_fee:
   - frais de (deblocage|liberation|deverrouillage)|frais de regularisation ... (sejour|oqtf)|(debloquer|liberer) (votre|vos|le|les|ce) (versement|remboursement|fonds|gain|prime|aide)s? ... (regl|pay|acquitt|vers)(er|ez)
   - (rendez-vous|creneau|traitement) (prioritaire|garanti|accelere|express)|frais de reservation ... (rendez-vous|creneau)
+  - accelerer (votre|le traitement|l'instruction) ... (frais|regl(er|ez)|pay(er|ez))
 register:
   - (inscription|enregistrement|referencement|publication|insertion|parution|figurer|inscrire) ... (registre(?! du commerce| de l'etat| d'etat)|annuaire|repertoire(?! sirene| des metiers)|base de donnees)
   - (registre|annuaire|repertoire|index) (\w{3,14} ){0,2}(des|du) (\w{4,6}-)?(entreprises|societes|entrepreneurs|independants|professionnels|marques)|annuaire (professionnel|national|en ligne)|registre prive|affichages? obligatoires?

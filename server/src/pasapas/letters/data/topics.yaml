@@ -6,6 +6,7 @@ overpayment:
   - trop-(percus?|verses?)|indus?|indument|(percue?|versee?|recue?|payee?|remboursee?|reglee?)s?( ... | )(a tort|en trop|deux fois)
   - (recu|percu) ... (alors que|au lieu de)|n'aviez (pas|plus) droit|droits? ... vous nous devez
   - n'etai(t|ent) pas due?s?|(verse|paye|rembourse)e?s? par erreur|notification de dette
+  - recuperee? (par retenues?|sur vos)
 refusal:
   - refus(e|ee|ees|es|ons)?|(de|dois|devons) (vous |la |le )?refuser|rejet(?! d(e|u) (votre )?(prelevement|cheque))|(demande|recours|reclamation|requete|candidature) ... rejetee?|rejet(te|er|ons)|defavorable|irrecevable
   - (ne|n') ?(\w{2,10} ){1,3}(pas )?(\w{2,10} ){0,3}(suite favorable|favorablement|faire droit|accorder|attribuer|accordee?|attribuee?|acceptee?|retenue|satisfaite|indemnisee?|beneficier|pretendre)
@@ -27,6 +28,7 @@ automatic_debit:
   - (titulaire|beneficiez|disposez) d'un contrat de (prelevement|mensualisation)|prelevements? (\w{4,12} )?(aura lieu|auront lieu|interviendr(a|ont)|ser(a|ont) (effectue|presente|opere)s?)|etes mensualisee?|fera l'objet d'un prelevement
 manual_payment:
   - impayee?s?|rejetee?|mise en demeure|(devez|merci de|veuillez|prions de|demandons de|invitons a) (le |la |nous )?(payer|regler|rembourser|verser|regulariser)
+  - (payez|reglez|remboursez) (\d{1,5}|la somme|cette somme|ce montant|avant|sous)
 parking_charge:
   - post-stationnement|fps
 hypothesis:
@@ -34,12 +36,13 @@ hypothesis:
   - si|s'il|sinon|pourr(a|ait|iez|ont|ons|ions|aient)|peu(t|vent) (\w{2,10} )?(entrainer|conduire|donner lieu|etre|faire l'objet)|expos(e|era|erait|ez|eriez|erez)
   - risque*|eviter|entrain(e|era|erait)|susceptible|toute? (absence|retard|fausse|somme|dossier)|eventuel*|serions|serons|passible|vaut|vaudra
   - envisag*|intention de|projet de|avant (radiation|sanction|suspension|poursuites)
+  - en (payant|optant|choisissant|adherant)|(avec|grace a|optez pour) (le prelevement|la mensualisation|le paiement en ligne)|paiement (en ligne|par internet)
 negation:
   - (pas|aucune?|ni|sans)( \w{1,10}| d'une?){0,3}|levee de (la|votre)|annul\w{1,5} (de )?(la |votre |l')?
 hypothesis_suffix:
   - (\w{2,12} ){0,3}(pourr(a|ait|ont)|en cas d(e|')|si vous|eventuel*|est (levee|annulee|abrogee))
 negative_statement:
-  - (ne|n') ?(vous |nous |le |la |les |l')?(?!depass|exced|hesitez|oubliez|tenez|communiquez|repondez|envoyez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
+  - (ne|n') ?(vous |nous |le |la |les |l')?(?!depass|exced|necessit|appelle|constitue|suspend|vaut|change|demand|hesitez|oubliez|tenez|communiquez|repondez|envoyez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
   - regret*|malheureusement|impossib*|insuffisant*|(?<!ne )depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez
   - (est|sont|a ete|ont ete|sera|seront|etes) (\w{2,12} ){0,2}(resilie|retire|annule|cloture|exclu|arrete|ajourne|revoque|retenu)e?s?|(resilier|retirer|ajourner|cloturer|mettre un terme a) votre
 good_news:
@@ -47,10 +50,14 @@ good_news:
   - rien a (faire|payer)|aucune demarche|(non|pas) imposable|(attestation|releve|recapitulatif) (de|des|annuel|fiscale?)|avis (d'impot|de situation|de taxes?|d'echeance)|accus(e|ons) (de )?reception|bien (ete )?(recu|enregistre|pris)e?|est (complet|enregistree?|effective)
   - vous (sera|seront) (verse|rembourse|restitue)e?s?|en votre faveur|vous (recevrez|percevrez) \d{1,5}|titre d'information|conditions (generales|tarifaires)|evolu(e|ent|tion)
   - positive|verserons
+  - vous (est|sont) (due|versee?)s?|toucherez
+  - (est|a ete|avons) (bien )?prise? en compte|inchangee?s?|pas modifiee?s?
 no_action:
-  - rien a faire|aucune (autre )?(demarche|action|formalite)|pas de demarche|sans (aucune )?demarche|n'appelle (pas de|aucune) reponse|titre (purement )?informatif|simple information
+  - rien a faire|aucune (demarche|action|formalite)(?! n'a )|pas de demarche|sans (aucune )?demarche|n'appelle (pas de|aucune) reponse|titre (purement )?informatif|simple information
+  - ne (necessite|demande|requiert) (pas de|aucune) (reponse|demarche|action)|(pas besoin|inutile) de (nous )?repondre
 demand:
   - (vous )?(devez|devrez)|(merci de|veuillez|prions de|demandons de|invitons a)(?! agreer| croire| recevoir| trouver| conserver| noter| votre)|convoquee?|rendez-vous (est|aura)|doi(t|vent) nous
+  - (est|sont) (attendue?s?|a (retourner|renvoyer|fournir|transmettre))|rendez-vous (du|le)|vous presenter
 condition:
   - a defaut|faute d(e|')|en l'absence|sans (reponse|nouvelle|reglement|paiement|regularisation|retour|ces|cette|ce)s?
 decision_taken:
@@ -59,5 +66,6 @@ payout:
   - vous (sera|seront) (\w{4,14} )?(verse|vire|rembourse|restitue|credite)e?s?|(creditee?|viree?|versee?)s? sur votre compte|virement sur votre compte|en votre faveur
   - vous (vers|rembours|restitu|retroced|recredit)(ons|erons)|allons vous (verser|rembourser)
   - (virement|remboursement) a votre profit|fera l'objet d'un (virement|remboursement)
+  - (montant|total) (pris en charge|rembourse)
 nothing_to_pay:
   - (plus )?rien a (payer|regler)|ne (nous )?devez (plus )?rien|(pas|ne constitue pas) une (facture|demande de paiement)|aucun (paiement|reglement) (n'est|ne vous)|(dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
