@@ -5,8 +5,8 @@ import asyncio
 import pytest
 
 from tests.scans.api_calls import patch_scan, scan_letter, update_scan
-from tests.scans.pages import DOCUMENT_REQUEST_LETTER
-from tests.support.api_calls import create_case, get_case
+from tests.scans.pages import DOCUMENT_REQUEST_LETTER, OVERPAYMENT_LETTER
+from tests.support.api_calls import create_case, get_case, put_submission
 
 
 @pytest.fixture
@@ -78,13 +78,34 @@ async def test_correction_keeps_an_earlier_deadline_that_the_user_set(client, ca
     assert await get_case_deadline(client, case) == "2027-01-20"
 
 
-async def test_postponed_letter_gives_way_to_another_letter(client, case):
+async def test_postponed_deadline_falls_back_to_an_earlier_letter(client, case):
     await scan_letter(client, caseId=case["id"])
     earlier_scan = await scan_letter(client, DOCUMENT_REQUEST_LETTER, caseId=case["id"])
 
     await update_scan(client, earlier_scan, deadline="2027-03-01")
 
     assert await get_case_deadline(client, case) == "2027-02-15"
+
+
+async def test_letter_replaces_an_earlier_deadline_that_a_submission_met(client, case):
+    await set_case_deadline(client, case, "2027-01-20")
+    await put_submission(client, case)
+
+    await scan_letter(client, caseId=case["id"])
+
+    case = await get_case(client, case)
+    assert (case["deadline"], case["isDeadlineMet"]) == ("2027-02-15", False)
+
+
+async def test_cleared_deadline_falls_back_to_a_pending_letter_and_skips_a_met_one(client, case):
+    await scan_letter(client, DOCUMENT_REQUEST_LETTER, caseId=case["id"])
+    await put_submission(client, case)
+    await scan_letter(client, OVERPAYMENT_LETTER, caseId=case["id"])
+    scan = await scan_letter(client, caseId=case["id"])
+
+    await update_scan(client, scan, deadline=None)
+
+    assert await get_case_deadline(client, case) == "2027-03-04"
 
 
 async def test_repeated_save_does_not_restore_a_deadline_that_the_user_cleared(client, case):

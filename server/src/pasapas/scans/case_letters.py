@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pasapas.assistant.context import SavedLetter
-from pasapas.cases.models import Case
+from pasapas.cases.models import Case, CaseStatus
 from pasapas.language import Language
 from pasapas.scans.letter_wording import get_letter_summary
 from pasapas.scans.models import Scan, ScanKind
@@ -16,7 +16,9 @@ CONTEXT_LETTER_COUNT = 3
 
 def apply_letter_deadline(case: Case, deadline: date | None, today: date) -> None:
     """Set the deadline of the locked `case`. A pending one is replaced only by an earlier one that is also pending."""
-    if deadline and (case.deadline is None or case.deadline < today or today <= deadline < case.deadline):
+    if deadline is None:
+        return
+    if case.deadline is None or case.deadline < today or case.is_deadline_met or today <= deadline < case.deadline:
         case.deadline = deadline
 
 
@@ -25,7 +27,9 @@ async def withdraw_letter_deadline(session: AsyncSession, case: Case, deadline: 
     if deadline is None or case.deadline != deadline:
         return
     letters = await session.scalars(select(Scan.letter).where(Scan.case_id == case.id))
-    deadlines = [letter.deadline for letter in letters if letter and letter.deadline and letter.deadline >= today]
+    deadlines = {letter.deadline for letter in letters if letter and letter.deadline and letter.deadline >= today}
+    if case.status is CaseStatus.SUBMITTED:
+        deadlines -= {case.deadline_at_submission}
     case.deadline = min(deadlines, default=None)
 
 
