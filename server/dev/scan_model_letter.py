@@ -4,7 +4,7 @@ from dev.scan_model_wording import get_phrase
 from pasapas.api_model import ApiModel
 from pasapas.assistant.output import OpenFormLensProposal, StartProcedureProposal, WriteLetterProposal
 from pasapas.language import Language
-from pasapas.letters.facts import PaymentDirection, RequestKind, SenderType, SeriousKind
+from pasapas.letters.facts import Caution, PaymentDirection, RequestKind, SenderType, SeriousKind
 from pasapas.scans.letter_prompt import FactsEntry, LetterReference, LetterUserData
 from pasapas.scans.model_output import LetterActionProposal, LetterOutput
 from pasapas.text_folding import fold_text
@@ -15,7 +15,6 @@ _ACTION_RULES: list[tuple[SenderType | None, RequestKind, list[str], list[str]]]
     (SenderType.CAF, RequestKind.OVERPAYMENT, [], ["caf_overpayment_dispute", "caf_overpayment_waiver"]),
     (SenderType.TAX_OFFICE, RequestKind.PAYMENT, ["tax_payment_plan"], []),
     (SenderType.HEALTH_INSURANCE, RequestKind.DOCUMENTS, ["health_insurance"], ["cover_letter"]),
-    (None, RequestKind.FINE, ["traffic_fine"], []),
     (None, RequestKind.DOCUMENTS, [], ["cover_letter"]),
     (None, RequestKind.REFUSAL, [], ["informal_appeal"]),
 ]
@@ -59,7 +58,8 @@ def _describe_next_step(facts: FactsEntry, language: Language) -> str:
         return get_phrase(language, "step.serious")
     if facts.deadline is None:
         return get_phrase(language, "step.no_deadline")
-    return get_phrase(language, f"step.{facts.request_kind}", "step.other").format(deadline=facts.deadline)
+    step = Caution.PAYMENT_ENDS_APPEAL if Caution.PAYMENT_ENDS_APPEAL in facts.cautions else facts.request_kind
+    return get_phrase(language, f"step.{step}", "step.other").format(deadline=facts.deadline)
 
 
 def _select_actions(letter: LetterUserData) -> list[LetterActionProposal]:
@@ -74,6 +74,9 @@ def _select_actions(letter: LetterUserData) -> list[LetterActionProposal]:
 
 
 def _find_action_codes(facts: FactsEntry) -> tuple[list[str], list[str]]:
+    # A parking charge is a fine without this caution, and the traffic fine guide does not apply to it.
+    if Caution.PAYMENT_ENDS_APPEAL in facts.cautions:
+        return ["traffic_fine"], []
     for sender_type, request_kind, procedure_codes, template_codes in _ACTION_RULES:
         if sender_type in (None, facts.sender_type) and request_kind == facts.request_kind:
             return procedure_codes, template_codes

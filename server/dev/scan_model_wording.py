@@ -39,7 +39,8 @@ _PHRASES = {
     "amount": (" of €{eur}", " de {eur}\u00a0€"),
     "step.documents": ("Send them by {deadline}.", "Envoyez-les au plus tard le {deadline}."),
     "step.payment": ("Pay by {deadline}.", "Payez au plus tard le {deadline}."),
-    "step.fine": (
+    "step.fine": ("Payment is due by {deadline}.", "Le paiement est attendu au plus tard le {deadline}."),
+    "step.payment_ends_appeal": (
         "Decide by {deadline}: once you pay, you can no longer contest it.",
         "Décidez au plus tard le {deadline} : une fois l’amende payée, vous ne pouvez plus la contester.",
     ),
@@ -47,7 +48,7 @@ _PHRASES = {
         "If you disagree, contest it by {deadline}.",
         "Si vous n’êtes pas d’accord, contestez au plus tard le {deadline}.",
     ),
-    "step.appointment": ("Your next date is {deadline}.", "Votre prochaine date est le {deadline}."),
+    "step.appointment": ("The date to remember is {deadline}.", "La date à retenir est le {deadline}."),
     "step.other": ("You have until {deadline} to respond.", "Vous avez jusqu’au {deadline} pour répondre."),
     "step.no_deadline": (
         "No deadline was found, so check the letter and keep it with your papers.",

@@ -43,6 +43,19 @@ async def test_actions_fit_the_letter(client, lines, expected_codes):
     assert [payload.get("procedureCode") or payload["letterTemplateCode"] for payload in payloads] == expected_codes
 
 
+async def test_parking_charge_gets_no_traffic_fine_advice(client):
+    lines = [
+        FINE_LETTER[0],
+        "Avis de paiement du forfait de post-stationnement",
+        "Vous devez payer 50 € avant le 28/02/2027.",
+    ]
+
+    scan = await scan_letter(client, lines)
+
+    assert scan["summary"] == "You have received a fine of €50. Payment is due by 28/02/2027."
+    assert scan["actions"] == []
+
+
 async def test_lines_that_look_like_labels_become_boxes(client):
     scan = await scan_unknown_form(client)
 
