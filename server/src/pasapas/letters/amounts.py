@@ -100,7 +100,7 @@ def _find_direction(mention: AmountMention, is_debt: bool) -> PaymentDirection |
         return PaymentDirection.REFUND
     if _CUES["due_suffix"].is_prefix_of(span.after):
         return PaymentDirection.DUE
-    if direction is None and not _CUES["generic_label"].occurs_in(span.before):
+    if direction is None and not _CUES["generic_label"].occurs_in(span.before + span.after):
         return PaymentDirection.DUE if is_debt else None
     if direction is None and is_debt:
         return PaymentDirection.DUE

@@ -6,7 +6,7 @@ A phrase is a regular expression over whole words, in lower case and without acc
 
 import re
 from collections.abc import Mapping
-from functools import cached_property
+from functools import cache, cached_property
 from importlib.resources import files
 
 import yaml
@@ -41,6 +41,7 @@ class Cue:
         return self._suffix_pattern.search(text, max(0, len(text) - MAX_SUFFIX_LENGTH)) is not None
 
 
+@cache
 def load_cues(file_stem: str) -> dict[str, Cue]:
     source = (files("pasapas.letters") / "data" / f"{file_stem}.yaml").read_text(encoding="utf-8")
     return {name: Cue(phrases) for name, phrases in yaml.safe_load(source).items()}

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from pasapas.letters.actions import ACTION_CUES, ANNOUNCEMENTS, READER_ACTIONS, Action, Agent, find_action, find_role
+from pasapas.letters.appointments import is_appointment
 from pasapas.letters.cues import load_cues
 from pasapas.letters.facts import DateRole
 from pasapas.letters.letter_text import Span
@@ -106,7 +107,7 @@ def _classify_unmarked_date(span: Span, action: Action) -> DateRole | None:
         return None
     if is_readers_action and _CUES["end_prefix"].is_suffix_of(span.before):
         return _classify_time_limit(span)
-    if _is_appointment(span, action):
+    if is_appointment(span, action):
         return DateRole.APPOINTMENT
     if role := _classify_back_reference(span):
         return role
@@ -128,31 +129,6 @@ def _classify_back_reference(span: Span) -> DateRole | None:
     request = replace(span, before=before, after=after, sentence=before + after)
     is_request = find_action(before, after).agent == Agent.READER and not _is_irrelevant(request)
     return _classify_time_limit(request) if is_request else None
-
-
-def _is_appointment(span: Span, action: Action) -> bool:
-    has_time = _CUES["time_of_day"].is_prefix_of(span.after or span.follow_up)
-    if _CUES["not_appointment_prefix"].is_suffix_of(span.before) or _is_public_event(span):
-        return False
-    if action.role == DateRole.APPOINTMENT or (
-        action.role is None and _CUES["attendance_required"].is_prefix_of(span.follow_up)
-    ):
-        return True
-    is_announced = ACTION_CUES[DateRole.APPOINTMENT].occurs_in(span.lead_in + span.sentence)
-    if has_time:
-        involves_reader = _CUES["reader"].occurs_in(span.sentence) or _CUES["attendance"].occurs_in(
-            span.after + span.follow_up
-        )
-        return is_announced or (involves_reader and action.role not in ANNOUNCEMENTS)
-    is_alone = not span.before.strip(f" {BULLETS}") or _CUES["date_label"].is_suffix_of(span.before)
-    return is_announced and is_alone and not _CUES["amount"].is_prefix_of(span.after)
-
-
-def _is_public_event(span: Span) -> bool:
-    is_personal = _CUES["reader"].occurs_in(span.sentence) or _CUES["personal_invitation"].occurs_in(
-        span.lead_in + span.sentence + span.follow_up
-    )
-    return _CUES["collective_event"].occurs_in(span.before) and not is_personal
 
 
 def _classify_due_date(span: Span, action: Action) -> DateRole | None:

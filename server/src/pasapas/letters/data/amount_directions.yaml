@@ -22,6 +22,7 @@ refund:
   - credit(ons|erons)|vous (est|sont|reste) due?s?
   - (la|cette) (prime|allocation|aide)(?! d'assurance| annuelle)
   - nous vers(ons|erons)|a votre profit
+  - nous (vous )?avons (vire|credite)
 # Money that goes back: from the reader if the letter claims a debt, to the reader otherwise.
 repayment:
   - remboursements?|virement|versement

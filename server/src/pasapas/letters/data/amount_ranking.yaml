@@ -12,6 +12,7 @@ current:
 component:
   - dont|y compris|outre|bruts?|sous-total|ht|tva|principal|majoration de|frais de (rejet|relance)|journali(er|ere)
   - \d{1,3} \w{3,12} (a|x)(?= $)|unitaire
+# An earlier or later figure, given for comparison.
 former:
   - deja|ancien(ne)?|initiale?|initialement|precedente?|au lieu de|contre|actuel(le)?|auparavant|etait|etant
   - prochaine?|pour memoire|contestez

@@ -22,13 +22,14 @@ not_appointment_prefix:
   - a (compter|partir) du|jusqu'au|des le|apres le
 excluded_prefix:
   - (loi|decret|arrete|ordonnance|circulaire|jugement|courrier|lettre|demande|decision|avis|facture)( n[°o] ?\S{1,15})? (en date )?du
-  - nee? le|naissance|depuis le|(mise?s?|mises) en recouvrement( le| du| au)?|effet( le| au| du)?|en vigueur( le| au)?
+  - nee? le|naissance|depuis le|(mise?s?|mises) en recouvrement( le| du| au)?|(date d'|prise d'|prend* |avec |a )effet( le| au| du)?|en vigueur( le| au)?
   - initialement( \w{4,10})?( le| au| pour le)?|au lieu du|(?<!par )(celui|celle) (du|prevue? le)|remplace (?!par)[\w' -]{2,40} du|annul(er|ons|ation) ... du|ancienne date
   - periode du( ... au)?|(a|ont|avez) ete ... le|infraction( le| du)?|constatee le
   - et non( pas| plus)? (le|du|au)|(d'abord|precedemment|a l'origine) \w{4,10} (le|au|pour le)|au plus tot( le)?|annul(er|ons|ation) ... (prevue?|fixee?) (le|au)
 excluded_suffix:
   - ((?!remplac|et |mais |qui |car |le \d|du |au |celui|celle)[^ ;]{1,15} ){0,9}(est|a ete|etant|doit etre|a du etre) (donc |malheureusement )?(annule|reporte|deplace|decale|avance|remplace|supprime|repousse|renvoye|prolonge|proroge)e?(?! en cas| si )
   - ((a|de) \d\d? ?(h|heures?) ?(\d\d)?,? )?(ne pourra|ne peut|n'aura) (pas )?(etre (maintenu|honore|assure)|avoir lieu|lieu|se tenir)e?
+# A time limit of an earlier letter, or one before which the reader must not act.
 past_request:
   - (deviez|devai(t|ent)|etai(t|ent)(?! pas)|etiez|aviez|avions|avai(s|t)|invitais|demandais|auriez du|aurait du|demandions|invitions|invitait|demandait|disposiez)( (?!demandons|invitons|prions|merci|veuillez|devez|doit|mais)[^ ,;]{1,20}){0,16}
   - (bien (recu|transmis|envoye|regle|paye|depose|effectue)|inutile de|ne vous (presentez|deplacez) pas|ne pas (vous|nous)|ne (pourrez|pouvez|sera|seront|pourra) pas),?( [^ ;]{1,20}){0,10} avant (le|la date limite du)
@@ -78,6 +79,7 @@ reader:
 time_allowed:
   - vous disposez|vous avez (donc |encore )?(jusqu|un delai|\d{1,3}|\w{2,9} (jours|mois|semaines?))|beneficiez d'un delai|il vous reste
   - delai ... vous (est|sont|a ete) (\w{4,16} )?(accorde|imparti|laisse|consenti|donne|ouvert)s?|vous (laiss|accord|donn)(e|ons)
+# The whole text before a date that names neither an agent nor an action.
 bare_limit:
   - (quand \? )?(avant le|au plus tard( le)?|d'ici le|sous|dans les|dans (le|un) delai d(e|'))
   - (le |ce )?delai( [\w' ]{2,40})?|.{0,400}(date limite|date butoir|dernier delai).{0,70}
@@ -94,6 +96,7 @@ payout_schedule:
 late_prefix:
   - (apres|au-dela|posterieurement) (le|du|au)
   - (passe|a l'expiration d'|au-dela d') ?(le|un) delai d(e|')
+# What a reader who acts late incurs.
 loss:
   - rejete*|refuse*|irrecevables?|classe*|major*|penalites?|poursuites|caduc*|caduque|perd*|annule*|resilie*|detruit*|(pas|plus) (etre )?(pris|accepte|examine|traite|recevable)*
 strict_prefix:

@@ -4,6 +4,7 @@ limit_prefix:
   - (disposez|avez|beneficiez|reste|accordons|laissons|laisse|accorde)( \w{3,12})?( de| d)?
   - (payables?|paiement|reglement) a
   - (paiement|reglement|reponse|contestation|recours|minoree?)(?= ?:)
+  - (contest*|recours|reclamations?) ... pendant
 limit_suffix:
   - pour (payer|regler|contester|repondre|regulariser|nous|faire|former|saisir)
   - (a compter|a partir|a dater) d(e|u)|(apres|suivant) (la date|la reception|reception|l'envoi|la notification)

@@ -59,6 +59,7 @@ readers_address:
   - votre (adresse|courriel|e-mail|mail|messagerie)|(envoyee?|adressee?) a
 money_request:
   - (regl|pay|vers|acquitt|regularis)(ez|er)|paiement|reglement|bancaires?|remboursement|identifi(ez|ants)
+# Formalities that private companies imitate.
 formality:
   - registre|annuaire|repertoire|kbis|bulletin d'(enregistrement|inscription|adhesion)|immatriculation|formalites?|conformite|rgpd|accessibilite|crit'air|vignette|carte (grise|vitale)|titre de sejour|casier judiciaire|demarches administratives
   - creation de votre (entreprise|societe|activite)|votre (\w{4,10}-)?(entreprise|societe)|(auto|micro)-entrepreneurs?|parution|affichage|numero fiscal|numero de tva

@@ -41,6 +41,7 @@ negation:
   - (pas|aucune?|ni|sans)( \w{1,10}| d'une?){0,3}|levee de (la|votre)|annul\w{1,5} (de )?(la |votre |l')?
 hypothesis_suffix:
   - (\w{2,12} ){0,3}(pourr(a|ait|ont)|en cas d(e|')|si vous|eventuel*|est (levee|annulee|abrogee))
+# A negative statement makes a decision adverse, unless the letter also has good or neutral news.
 negative_statement:
   - (ne|n') ?(vous |nous |le |la |les |l')?(?!depass|exced|necessit|appelle|constitue|suspend|vaut|change|demand|hesitez|oubliez|tenez|communiquez|repondez|envoyez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
   - regret*|malheureusement|impossib*|insuffisant*|(?<!ne )depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez

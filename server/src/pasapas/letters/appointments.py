@@ -1,0 +1,34 @@
+"""Decides whether a date is one on which the reader must attend."""
+
+from pasapas.letters.actions import ACTION_CUES, ANNOUNCEMENTS, Action
+from pasapas.letters.cues import load_cues
+from pasapas.letters.facts import DateRole
+from pasapas.letters.letter_text import Span
+from pasapas.letters.tokens import BULLETS
+
+_CUES = load_cues("date_roles")
+
+
+def is_appointment(span: Span, action: Action) -> bool:
+    has_time = _CUES["time_of_day"].is_prefix_of(span.after or span.follow_up)
+    if _CUES["not_appointment_prefix"].is_suffix_of(span.before) or _is_public_event(span):
+        return False
+    if action.role == DateRole.APPOINTMENT or (
+        action.role is None and _CUES["attendance_required"].is_prefix_of(span.follow_up)
+    ):
+        return True
+    is_announced = ACTION_CUES[DateRole.APPOINTMENT].occurs_in(span.lead_in + span.sentence)
+    if has_time:
+        involves_reader = _CUES["reader"].occurs_in(span.sentence) or _CUES["attendance"].occurs_in(
+            span.after + span.follow_up
+        )
+        return is_announced or (involves_reader and action.role not in ANNOUNCEMENTS)
+    is_alone = not span.before.strip(f" {BULLETS}") or _CUES["date_label"].is_suffix_of(span.before)
+    return is_announced and is_alone and not _CUES["amount"].is_prefix_of(span.after)
+
+
+def _is_public_event(span: Span) -> bool:
+    is_personal = _CUES["reader"].occurs_in(span.sentence) or _CUES["personal_invitation"].occurs_in(
+        span.lead_in + span.sentence + span.follow_up
+    )
+    return _CUES["collective_event"].occurs_in(span.before) and not is_personal
