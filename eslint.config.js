@@ -2,7 +2,14 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 module.exports = defineConfig([
-  globalIgnores(["server/", "**/dist/", "**/.expo/", "mobile/lib/api/generated/", "mobile/e2e/output/"]),
+  globalIgnores([
+    "server/",
+    "**/dist/",
+    "**/.expo/",
+    "mobile/lib/api/generated/",
+    "mobile/dev/public/",
+    "mobile/e2e/output/",
+  ]),
   expoConfig,
   {
     settings: { "import/resolver": { typescript: { project: "mobile" } } },

@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import { AccountDataProvider } from "@/components/AccountDataProvider";
 import { TermSheet } from "@/components/terms/TermSheet";
 import { useCasePrefetch } from "@/lib/cases/useCasePrefetch";
+import { useReminderSync } from "@/lib/deadlines/useReminderSync";
 import { useAccountLanguage } from "@/lib/sync/useAccountLanguage";
 import { useLiveUpdates } from "@/lib/sync/useLiveUpdates";
 import { useOutboxSync } from "@/lib/sync/useOutboxSync";
@@ -16,6 +17,7 @@ function BackgroundSync() {
   useLiveUpdates();
   useAccountLanguage();
   useCasePrefetch();
+  useReminderSync();
   return null;
 }
 

@@ -7,7 +7,13 @@ import { isAwaitingUser } from "@/lib/cases/caseSelection";
 import { useCaseDeletion } from "@/lib/cases/useCaseDeletion";
 import { useCaseMutation } from "@/lib/cases/useCaseMutation";
 
-export function CaseMenu({ caseDetail }: { caseDetail: CaseDetailResponse }) {
+export function CaseMenu({
+  caseDetail,
+  hasPapersLink = false,
+}: {
+  caseDetail: CaseDetailResponse;
+  hasPapersLink?: boolean;
+}) {
   const { t } = useTranslation();
   const { id, status, stepCount } = caseDetail;
   const closure = useCaseMutation(() => closeCase(id));
@@ -19,6 +25,11 @@ export function CaseMenu({ caseDetail }: { caseDetail: CaseDetailResponse }) {
     <Menu
       title={t("case.menu")}
       items={[
+        hasPapersLink && {
+          icon: "documents-outline",
+          label: t("case.papers"),
+          onPress: () => router.push(`/cases/${id}/steps`),
+        },
         { icon: "create-outline", label: t("case.edit"), onPress: () => router.push(`/cases/${id}/edit`) },
         isAwaitingUser(caseDetail)
           ? { icon: "paper-plane-outline", label: t("case.markSubmitted"), onPress: () => router.push(submissionPath) }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { Row } from "@/components/ui/Flex";
+import { LinkRow } from "@/components/ui/LinkRow";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
@@ -22,7 +22,7 @@ export function SubmissionCard({ summary }: { summary: CaseResponse }) {
       {followUpOn !== null && (
         <Text variant="detail">{t("submission.followUpOn", { date: formatNumericDate(followUpOn) })}</Text>
       )}
-      <Row gap="lg" wrap>
+      <LinkRow>
         {proofAttachmentId !== null && (
           <TextLink
             icon="image-outline"
@@ -35,7 +35,7 @@ export function SubmissionCard({ summary }: { summary: CaseResponse }) {
           label={t("common.edit")}
           onPress={() => router.push(`/cases/${id}/submission`)}
         />
-      </Row>
+      </LinkRow>
     </Notice>
   );
 }

@@ -9,6 +9,8 @@ import { spacing, TOUCH_TARGET_SIZE } from "@/lib/theme/metrics";
 import { fontFamilies } from "@/lib/theme/typography";
 import { createStylesHook, useColors } from "@/lib/theme/useColors";
 
+import { DictationButton } from "./DictationButton";
+
 const MAX_MESSAGE_LENGTH = 2000;
 const COUNTER_THRESHOLD = 1800;
 
@@ -43,6 +45,7 @@ export function Composer({ caseId, disabled, onSend }: Props) {
           onChangeText={(value) => setDraft(caseId, value)}
           style={[styles.input, draft === "" && styles.emptyInput]}
         />
+        <DictationButton caseId={caseId} />
         <IconButton
           icon="send"
           label={t("chat.send")}

@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ValueRow } from "@/components/fields/ValueRow";
 import { Icon } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { DossierGroup } from "@/lib/api/generated";
 import { useCatalog } from "@/lib/catalog/catalog";
+import { listDocumentPages, listStoredDocumentTypes } from "@/lib/documents/storedDocument";
 import { useDossier } from "@/lib/dossier/dossier";
 import type { EntryContent } from "@/lib/dossier/dossierEdits";
 import { listGroupEntries } from "@/lib/dossier/entryList";
@@ -39,15 +41,27 @@ function EntryRow({ entry }: { entry: EntryContent }) {
 export function DossierGroupSection({ group }: { group: DossierGroup }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const entries = listGroupEntries(useDossier(), useCatalog(), group);
+  const catalog = useCatalog();
+  const dossier = useDossier();
+  const entries = listGroupEntries(dossier, catalog, group);
+  const documentTypes = listStoredDocumentTypes(dossier, catalog).filter((type) => type.group === group);
   return (
     <Section title={t(`dossier.groups.${group}`)} icon={GROUP_ICONS[group]}>
       <ListGroup>
         {entries.map((entry) => (
           <EntryRow key={entry.key} entry={entry} />
         ))}
+        {documentTypes.map(({ code, name }) => (
+          <ListRow
+            key={code}
+            title={name}
+            subtitle={t("capture.pageCount", { count: listDocumentPages(dossier, code).length })}
+            leading={<Icon name="document-attach-outline" color="link" />}
+            onPress={() => router.push(`/documents/${code}`)}
+          />
+        ))}
       </ListGroup>
-      {entries.length === 0 && (
+      {entries.length + documentTypes.length === 0 && (
         <Touchable
           onPress={() => router.push({ pathname: "/entries/new", params: { group } })}
           style={styles.addButton}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { type FilledField, findFieldProblem, formatValue, isFilledByUser } from "@/lib/fields/fieldValue";
+import { type FilledField, findFieldProblem, formatValue, getBoxCode, isFilledByUser } from "@/lib/fields/fieldValue";
 import { joinDetails } from "@/lib/formatting";
 
 import { ValueRow } from "./ValueRow";
@@ -9,10 +9,9 @@ export function AnswerRow({ field, onEdit }: { field: FilledField; onEdit: () =>
   const { t } = useTranslation();
   const { definition, value } = field;
   const problem = findFieldProblem(field);
-  const boxCode = definition.options.find((option) => option.value === value)?.boxCode ?? definition.boxCode;
   return (
     <ValueRow
-      label={joinDetails(boxCode, definition.officialLabel)}
+      label={joinDetails(getBoxCode(field), definition.officialLabel)}
       value={formatValue(definition, value)}
       placeholder={
         problem

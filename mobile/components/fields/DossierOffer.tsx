@@ -4,18 +4,18 @@ import { TextLink } from "@/components/ui/TextLink";
 import { useCatalog } from "@/lib/catalog/catalog";
 import { useDossier } from "@/lib/dossier/dossier";
 import { saveDossierValue } from "@/lib/dossier/dossierEdits";
-import type { FilledField } from "@/lib/fields/fieldValue";
 import { showToast } from "@/lib/store/toastStore";
 import { validateValue } from "@/lib/validation/validateValue";
 
-/** Offers to keep a new answer for other forms. Nothing enters the dossier without this tap. */
-export function DossierOffer({ field }: { field: FilledField }) {
+/** Offers to keep a new answer for other forms. An answer enters the dossier only through this tap. */
+export function DossierOffer({ dossierKey, text }: { dossierKey: string | null; text: string }) {
   const { t } = useTranslation();
   const dossier = useDossier();
-  const definition = useCatalog().dossierKeys.get(field.definition.dossierKey);
-  const { status, value } = validateValue(field.definition.valueType, field.value);
-  if (!definition || definition.parts.length > 0 || status === "invalid" || value === dossier.values[definition.key])
-    return null;
+  const definition = useCatalog().dossierKeys.get(dossierKey);
+  if (!definition || definition.parts.length > 0) return null;
+
+  const { status, value } = validateValue(definition.valueType, text);
+  if (status === "invalid" || value === dossier.values[definition.key]) return null;
   return (
     <TextLink
       icon="folder-open-outline"

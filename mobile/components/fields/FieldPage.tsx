@@ -67,7 +67,7 @@ export function FieldPage({ field, caseId, isSaved, onChange }: Props) {
             value={field.value}
             onChange={onChange}
           />
-          <DossierOffer field={field} />
+          <DossierOffer dossierKey={definition.dossierKey} text={field.value} />
         </Card>
       ) : (
         <Notice tone="neutral" text={t(`fields.filledBy.${definition.filledBy}`)} />

@@ -33,7 +33,12 @@ export function HomeActions() {
       />
       <Row wrap align="stretch">
         {LENSES.map(({ name, icon, path }) => (
-          <Touchable key={name} disabled onPress={() => router.push(path)} style={[styles.lens, styles.disabled]}>
+          <Touchable
+            key={name}
+            disabled={!isOnline}
+            onPress={() => router.push(path)}
+            style={[styles.lens, !isOnline && styles.disabled]}
+          >
             <IconTile icon={icon} />
             <Column fill>
               <Text variant="detailStrong">{t(`${name}.title`)}</Text>

@@ -6,9 +6,15 @@ import { StyleSheet } from "react-native";
 import { getAuthorizationHeader } from "@/lib/api/interceptors";
 import { useServices } from "@/lib/services/ServicesContext";
 
-type Props = { attachmentId: string; onLoad?: (size: { width: number; height: number }) => void; onError: () => void };
+type Props = {
+  attachmentId: string;
+  /** The file on the phone, shown until the upload ends. */
+  localUri?: string;
+  onLoad?: (size: { width: number; height: number }) => void;
+  onError: () => void;
+};
 
-export function AttachmentImage({ attachmentId, onLoad, onError }: Props) {
+export function AttachmentImage({ attachmentId, localUri, onLoad, onError }: Props) {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
   const source = useMemo(
@@ -20,7 +26,7 @@ export function AttachmentImage({ attachmentId, onLoad, onError }: Props) {
   );
   return (
     <Image
-      source={source}
+      source={localUri ?? source}
       // The default policy would keep the photo on disk, unencrypted.
       cachePolicy="memory"
       contentFit="contain"

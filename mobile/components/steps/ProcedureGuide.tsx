@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 import { CaseMenu } from "@/components/cases/CaseMenu";
 import { ReopenButton } from "@/components/cases/ReopenButton";
 import { SubmissionCard } from "@/components/cases/SubmissionCard";
+import { ChecklistRow } from "@/components/documents/ChecklistRow";
 import { FollowUpAdvice } from "@/components/guides/FollowUpAdvice";
 import { Content } from "@/components/layout/Content";
 import { Footer } from "@/components/layout/Footer";
 import { Screen } from "@/components/layout/Screen";
+import { ScanList } from "@/components/scans/ScanList";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
@@ -16,6 +18,7 @@ import { listCaseFields } from "@/lib/cases/caseFields";
 import { useCatalog } from "@/lib/catalog/catalog";
 import { useDossier } from "@/lib/dossier/dossier";
 
+import { CaseTools } from "./CaseTools";
 import { ProgressCard } from "./ProgressCard";
 import { NextStep, StepRow } from "./StepCards";
 import { VariantQuestion } from "./VariantQuestion";
@@ -62,6 +65,9 @@ export function ProcedureGuide({ caseDetail }: { caseDetail: CaseDetailResponse 
             <StepRow key={step.id} step={step} />
           ),
         )}
+        <ChecklistRow caseDetail={caseDetail} />
+        <ScanList caseId={id} />
+        <CaseTools caseDetail={caseDetail} />
       </Content>
       {status === "ready" && (
         <Footer>

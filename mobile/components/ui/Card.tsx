@@ -41,5 +41,5 @@ const useStyles = createStylesHook((colors) => ({
   plain: { backgroundColor: colors.surface, borderColor: colors.outline },
   highlighted: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   hero: { backgroundColor: colors.heroBackground, borderColor: colors.heroBackground },
-  error: { backgroundColor: colors.errorContainer },
+  error: { backgroundColor: colors.errorContainer, borderColor: colors.errorOutline },
 }));

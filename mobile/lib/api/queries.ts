@@ -53,6 +53,25 @@ export const openCasesQuery = queryOptions({
   queryFn: () => fetchAllPages((params) => api.listCases({ ...params, openOnly: true })),
 });
 
+export const arrivalPlanQuery = queryOptions({
+  queryKey: [...CASE_LISTS_KEY, "plan"],
+  queryFn: () => api.getArrivalPlan(),
+});
+
+export const SCANS_KEY = ["scans"];
+export const SCAN_LISTS_KEY = [...SCANS_KEY, "lists"];
+
+export function buildScanQuery(scanId: string) {
+  return queryOptions({ queryKey: [...SCANS_KEY, scanId], queryFn: () => api.getScan(scanId) });
+}
+
+export function buildScanListQuery(caseId: string | null) {
+  return queryOptions({
+    queryKey: [...SCAN_LISTS_KEY, caseId],
+    queryFn: () => fetchAllPages((params) => api.listScans({ ...params, caseId })),
+  });
+}
+
 export function buildCaseQuery(caseId: string) {
   return queryOptions({ queryKey: ["case", caseId], queryFn: () => api.getCase(caseId) });
 }

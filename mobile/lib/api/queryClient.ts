@@ -12,6 +12,16 @@ const MAX_RETRY_COUNT = 2;
 /** Pass as a mutation's `meta` when its screen shows the failure. Every other failure becomes a toast. */
 export const INLINE_ERROR = { hasInlineError: true };
 
+/** A failed request is expected on a phone. Any other error is a defect. */
+export function reportUnexpectedError(error: unknown): void {
+  if (!isAxiosError(error)) reportError(error);
+}
+
+export function showFailure(error: unknown): void {
+  reportUnexpectedError(error);
+  if (!isCancel(error)) showToast(getErrorMessage(error));
+}
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -25,9 +35,8 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError(error, _variables, _result, mutation) {
-      if (isCancel(error)) return;
-      if (!isAxiosError(error)) reportError(error);
-      if (!mutation.meta?.hasInlineError) showToast(getErrorMessage(error));
+      if (mutation.meta?.hasInlineError) reportUnexpectedError(error);
+      else showFailure(error);
     },
   }),
 });

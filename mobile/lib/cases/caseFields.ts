@@ -19,7 +19,10 @@ export function getEnteredValue({ value, confirmed }: FieldAnswerResponse): stri
 }
 
 /** The values that conditions are tested on. A case's own answers outrank the dossier. */
-export function collectKnownValues(answers: FieldAnswerResponse[], dossier: Dossier): KnownValues {
+export function collectKnownValues(
+  answers: Pick<FieldAnswerResponse, "dossierKey" | "value">[],
+  dossier: Dossier,
+): KnownValues {
   const values = { ...dossier.values };
   for (const { dossierKey, value } of answers) {
     if (dossierKey && value) values[dossierKey] = value;

@@ -8,6 +8,7 @@ import { queryClient } from "@/lib/api/queryClient";
 import { requestConfirmation } from "@/lib/store/confirmationStore";
 import { removeUnsentMessages } from "@/lib/store/conversationStore";
 import { setDraft } from "@/lib/store/draftStore";
+import { useLetterDraftStore } from "@/lib/store/letterDraftStore";
 import { removeEdits } from "@/lib/store/outboxStore";
 import { isEditOfCase } from "@/lib/sync/edits";
 
@@ -19,6 +20,7 @@ export function useCaseDeletion(caseId: string): () => void {
       removeEdits((edit) => isEditOfCase(edit, caseId));
       removeUnsentMessages((message) => message.caseId === caseId);
       setDraft(caseId, "");
+      useLetterDraftStore.setState({ [caseId]: undefined });
       router.dismissTo("/");
       await invalidateCaseLists();
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(caseId) });

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 
-import type { CatalogResponse } from "@/lib/api/generated";
+import type { CatalogResponse, Procedure, Topic } from "@/lib/api/generated";
 
 function indexRecords<T>(records: T[], getKey: (record: T) => string): ReadonlyMap<string | null | undefined, T> {
   return new Map(records.map((record) => [getKey(record), record]));
@@ -27,6 +27,10 @@ export type Catalog = ReturnType<typeof indexCatalog>;
 /** Skips references that the cached catalog does not know yet. */
 export function pickRecords<T>(index: ReadonlyMap<string | null | undefined, T>, keys: string[]): T[] {
   return keys.flatMap((key) => index.get(key) ?? []);
+}
+
+export function listTopicProcedures(catalog: Catalog, topic: Topic): Procedure[] {
+  return [...catalog.procedures.values()].filter((procedure) => procedure.topic === topic);
 }
 
 export const CatalogContext = createContext<Catalog | null>(null);

@@ -7,21 +7,25 @@ import { openProcedure } from "@/lib/cases/openProcedure";
 import { useCatalog } from "@/lib/catalog/catalog";
 import { useDossier } from "@/lib/dossier/dossier";
 import { saveDossierValue } from "@/lib/dossier/dossierEdits";
+import { updateLetterDraft } from "@/lib/store/letterDraftStore";
 
 export type Action = MessageResponse["actions"][number];
 
-type ActionOrigin = { caseId: string; messageId?: string };
+type ActionOrigin = { caseId: string; messageId?: string; scanId?: string };
 
 /** Returns the function that carries out an action card of a reply or a letter. */
 export function useActionRunner() {
   const catalog = useCatalog();
   const dossier = useDossier();
 
-  return async function runAction({ type, payload }: Action, { caseId, messageId }: ActionOrigin): Promise<void> {
+  return async function runAction(
+    { type, payload }: Action,
+    { caseId, messageId, scanId }: ActionOrigin,
+  ): Promise<void> {
     switch (type) {
       case "start_procedure": {
         const { procedureCode } = payload;
-        return openProcedure(procedureCode ? { procedureCode } : { messageId }, { preferredCaseId: caseId });
+        return openProcedure(procedureCode ? { procedureCode } : { messageId }, caseId);
       }
       case "add_to_dossier": {
         const definition = catalog.dossierKeys.get(payload.dossierKey);
@@ -37,6 +41,7 @@ export function useActionRunner() {
       case "open_form_lens":
         return router.push({ pathname: "/form-lens", params: { caseId } });
       case "write_letter":
+        if (scanId) updateLetterDraft(caseId, payload.letterTemplateCode, { scanId });
         return router.push(`/cases/${caseId}/letters/${payload.letterTemplateCode}`);
     }
   };

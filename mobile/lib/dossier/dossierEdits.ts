@@ -27,10 +27,8 @@ export function getEntryContent(dossier: Dossier, { key, group, label, sensitive
   return { key, group, value: "", sensitive, attachmentId: null, ...dossier.entries.get(key), label };
 }
 
-/** Sets the value of a registry key, and keeps the entry's photo and sensitivity. */
+/** Sets the value of a registry key, and keeps its photo and sensitivity. An entry left empty is deleted. */
 export function saveDossierValue(dossier: Dossier, definition: DossierKey, text: string): void {
-  saveEntry(dossier, {
-    ...getEntryContent(dossier, definition),
-    value: validateValue(definition.valueType, text).value,
-  });
+  const entry = { ...getEntryContent(dossier, definition), value: validateValue(definition.valueType, text).value };
+  enqueueEntry(dossier, entry, text.trim() === "" && !entry.attachmentId);
 }

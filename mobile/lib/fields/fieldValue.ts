@@ -44,6 +44,11 @@ export function findFieldProblem({ definition, value }: FilledField): "missing" 
   return isUsableValue(definition.valueType, value) ? null : "invalid";
 }
 
+/** A choice may have one box code per option. */
+export function getBoxCode({ definition, value }: FilledField): string | null {
+  return definition.options.find((option) => option.value === value)?.boxCode ?? definition.boxCode;
+}
+
 /** The value as the user reads it: a choice's label rather than its code. */
 export function formatValue({ valueType, options = [] }: ValueFormat, value: string): string {
   if (valueType === "boolean" && (value === "yes" || value === "no")) return t(`common.${value}`);

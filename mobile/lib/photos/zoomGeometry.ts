@@ -32,6 +32,15 @@ export function getFocusZoom({ x, y, w, h }: Region, content: Size, viewport: Si
   return clampZoom({ scale, ...offset }, content, viewport);
 }
 
+export function getBoundingRegion(regions: Region[]): Region | undefined {
+  if (regions.length === 0) return undefined;
+  const left = Math.min(...regions.map(({ x }) => x));
+  const top = Math.min(...regions.map(({ y }) => y));
+  const right = Math.max(...regions.map(({ x, w }) => x + w));
+  const bottom = Math.max(...regions.map(({ y, h }) => y + h));
+  return { x: left, y: top, w: right - left, h: bottom - top };
+}
+
 /** Where `region` lies once its image is turned clockwise by `quarterTurns`. */
 export function rotateRegion({ x, y, w, h }: Region, quarterTurns: number): Region {
   return quarterTurns === 0 ? { x, y, w, h } : rotateRegion({ x: 1 - y - h, y: x, w: h, h: w }, quarterTurns - 1);

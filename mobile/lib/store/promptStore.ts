@@ -1,4 +1,8 @@
 import { createUserStore } from "./createUserStore";
 
-/** Offers that are made only once. */
-export const usePromptStore = createUserStore("prompts", { isPlanOfferDismissed: false, hasAskedForReminders: false });
+/** Offers that the user has answered or waved away on this phone. */
+export const usePromptStore = createUserStore("prompts", {
+  isPlanOfferDismissed: false,
+  hasAskedForReminders: false,
+  dismissedPlanKeys: [] as string[],
+});

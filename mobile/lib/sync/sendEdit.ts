@@ -1,8 +1,9 @@
 import { invalidateCaseLists, replaceById, updateCachedData } from "@/lib/api/cacheUpdates";
 import * as api from "@/lib/api/generated";
-import { buildCaseQuery, dossierQuery } from "@/lib/api/queries";
+import { arrivalPlanQuery, buildCaseQuery, buildScanQuery, dossierQuery } from "@/lib/api/queries";
+import { queryClient } from "@/lib/api/queryClient";
 
-import type { DossierEntryEdit, Edit, FieldAnswerEdit, StepEdit } from "./edits";
+import type { DossierEntryEdit, Edit, FieldAnswerEdit, ScanBoxEdit, StepEdit } from "./edits";
 
 async function sendStepEdit({ caseId, recordId, body }: StepEdit): Promise<void> {
   const step = await api.updateStep(recordId, body);
@@ -23,6 +24,12 @@ async function sendDossierEntryEdit({ recordId, body, isDeletion }: DossierEntry
     ? await api.deleteDossierEntry(recordId, { updatedAt: body.updatedAt })
     : await api.saveDossierEntry(recordId, body);
   updateCachedData(dossierQuery, (entries) => entries && [...entries.filter(({ key }) => key !== entry.key), entry]);
+  void queryClient.invalidateQueries(arrivalPlanQuery);
+}
+
+async function sendScanBoxEdit({ scanId, boxNumber, body }: ScanBoxEdit): Promise<void> {
+  const scan = await api.saveScanBox(scanId, boxNumber, body);
+  updateCachedData(buildScanQuery(scanId), () => scan);
 }
 
 /** Sends `edit` and caches the stored record, which is another device's if that one wrote later. */
@@ -34,5 +41,7 @@ export function sendEdit(edit: Edit): Promise<void> {
       return sendFieldAnswerEdit(edit);
     case "dossierEntry":
       return sendDossierEntryEdit(edit);
+    case "scanBox":
+      return sendScanBoxEdit(edit);
   }
 }

@@ -20,7 +20,9 @@ function listStaleQueryKeys({ type, caseId }: ServerEvent): QueryKey[] | null {
     case "messages_changed":
       return caseId ? [queries.buildMessagesQuery(caseId).queryKey] : null;
     case "dossier_changed":
-      return [queries.dossierQuery.queryKey];
+      return [queries.dossierQuery.queryKey, queries.arrivalPlanQuery.queryKey];
+    case "scans_changed":
+      return [queries.SCANS_KEY];
     case "user_changed":
       return [queries.userQuery.queryKey];
     case "archive_changed":

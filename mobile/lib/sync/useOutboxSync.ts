@@ -1,7 +1,6 @@
-import { isAxiosError } from "axios";
 import { useEffect } from "react";
 
-import { reportError } from "@/lib/errorReporting";
+import { reportUnexpectedError } from "@/lib/api/queryClient";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
 import { useOutboxStore } from "@/lib/store/outboxStore";
 
@@ -22,7 +21,7 @@ export function useOutboxSync(): void {
 
     function attemptFlush() {
       flushOutbox().catch((error) => {
-        if (!isAxiosError(error)) reportError(error);
+        reportUnexpectedError(error);
         if (isActive) timer = setTimeout(attemptFlush, RETRY_DELAY_MS);
       });
     }

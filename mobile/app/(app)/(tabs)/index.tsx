@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { SearchButton } from "@/components/guides/SearchButton";
 import { CaseCard } from "@/components/home/CaseCard";
 import { FirstCasePrompt } from "@/components/home/FirstCasePrompt";
 import { Greeting } from "@/components/home/Greeting";
@@ -8,6 +9,8 @@ import { NextStepCard } from "@/components/home/NextStepCard";
 import { Content } from "@/components/layout/Content";
 import { ContentList } from "@/components/layout/ContentList";
 import { Screen } from "@/components/layout/Screen";
+import { PlanOffer } from "@/components/plan/PlanOffer";
+import { ScanList } from "@/components/scans/ScanList";
 import { Column } from "@/components/ui/Flex";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Section } from "@/components/ui/Section";
@@ -20,9 +23,16 @@ export default function HomeScreen() {
   const { query, cases } = useCaseList();
   const refreshProps = usePullToRefresh();
   const nextCase = findNextCase(cases ?? []);
+  const entryPoints = (
+    <>
+      <HomeActions />
+      <PlanOffer skippable />
+      <ScanList caseId={null} />
+    </>
+  );
 
   return (
-    <Screen title={t("common.appName")} leading="logo">
+    <Screen title={t("common.appName")} leading="logo" actions={<SearchButton />}>
       {cases?.length ? (
         <ContentList
           {...refreshProps}
@@ -34,7 +44,7 @@ export default function HomeScreen() {
             <Column gap="md">
               <Greeting />
               {nextCase && <NextStepCard summary={nextCase} />}
-              <HomeActions />
+              {entryPoints}
               <Section title={t("home.cases")} />
             </Column>
           }
@@ -42,13 +52,7 @@ export default function HomeScreen() {
       ) : (
         <Content refreshable>
           <Greeting />
-          {cases ? (
-            <FirstCasePrompt>
-              <HomeActions />
-            </FirstCasePrompt>
-          ) : (
-            <QueryFallback query={query} />
-          )}
+          {cases ? <FirstCasePrompt>{entryPoints}</FirstCasePrompt> : <QueryFallback query={query} />}
         </Content>
       )}
     </Screen>

@@ -1,6 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { t } from "i18next";
 
+import { createSerialQueue } from "@/lib/serialQueue";
+
 import type { ReminderScheduler } from "../types";
 
 const CHANNEL_ID = "deadlines";
@@ -22,6 +24,8 @@ async function createChannel(): Promise<void> {
   });
 }
 
+const enqueueReplacement = createSerialQueue();
+
 export const reminderScheduler: ReminderScheduler = {
   async getPermission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -32,16 +36,17 @@ export const reminderScheduler: ReminderScheduler = {
     await createChannel();
     await Notifications.requestPermissionsAsync();
   },
-  async replaceReminders(reminders) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    if (reminders.length > 0) await createChannel();
-    for (const { date, title, body } of reminders) {
-      await Notifications.scheduleNotificationAsync({
-        content: { title, body },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
-      });
-    }
-  },
+  replaceReminders: (reminders) =>
+    enqueueReplacement(async () => {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      if (reminders.length > 0) await createChannel();
+      for (const { date, title, body } of reminders) {
+        await Notifications.scheduleNotificationAsync({
+          content: { title, body },
+          trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+        });
+      }
+    }),
   addOpenListener(listener) {
     function handleResponse() {
       Notifications.clearLastNotificationResponse();

@@ -11,6 +11,7 @@ import { Thread } from "@/components/chat/Thread";
 import { Content } from "@/components/layout/Content";
 import { Footer } from "@/components/layout/Footer";
 import { Screen } from "@/components/layout/Screen";
+import { ScanList } from "@/components/scans/ScanList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -33,7 +34,7 @@ export default function ConversationScreen() {
     <Screen
       title={caseDetail?.title ?? t("home.newConversation")}
       subtitle={caseDetail && t(`case.status.${caseDetail.status}`)}
-      actions={caseDetail && <CaseMenu caseDetail={caseDetail} />}
+      actions={caseDetail && <CaseMenu caseDetail={caseDetail} hasPapersLink />}
     >
       {caseDetail && <CaseProgressBar summary={caseDetail} />}
       {messages.length > 0 ? (
@@ -44,6 +45,7 @@ export default function ConversationScreen() {
         />
       ) : (
         <Content>
+          {!isNewCase && <ScanList caseId={caseId} />}
           {isNewCase || query.data ? (
             <>
               <EmptyState icon="chatbubbles-outline" title={t(`chat.${promptKind}.title`)} text={t("chat.emptyText")} />

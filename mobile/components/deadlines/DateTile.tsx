@@ -1,0 +1,25 @@
+import { StyleSheet } from "react-native";
+
+import { Column } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { formatDate } from "@/lib/formatting";
+import { useLanguage } from "@/lib/hooks/useLanguage";
+import type { ColorName } from "@/lib/theme/colors";
+
+export function DateTile({ date, color = "text" }: { date: string; color?: ColorName }) {
+  const language = useLanguage();
+  return (
+    <Column align="center" aria-hidden style={styles.tile}>
+      <Text variant="title" color={color}>
+        {formatDate(date, "d", language)}
+      </Text>
+      <Text variant="label" color={color}>
+        {formatDate(date, "MMM", language)}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { minWidth: 40 },
+});

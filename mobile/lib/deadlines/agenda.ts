@@ -1,0 +1,61 @@
+import type { ArrivalPlanItem, CaseResponse } from "@/lib/api/generated";
+import { getPendingDeadline, isAwaitingUser } from "@/lib/cases/caseSelection";
+import type { Catalog } from "@/lib/catalog/catalog";
+import type { Dossier } from "@/lib/dossier/dossier";
+import { parseTypedDate } from "@/lib/validation/validateValue";
+
+export type AgendaItem = {
+  kind: "deadline" | "followUp" | "plan" | "expiry";
+  date: string;
+  title: string;
+  path: string;
+};
+
+type UndatedItem = Omit<AgendaItem, "date"> & { date: string | null };
+
+function listCaseItems(summary: CaseResponse): UndatedItem[] {
+  const item = { title: summary.title, path: `/cases/${summary.id}/steps` };
+  return [
+    { ...item, kind: "deadline", date: getPendingDeadline(summary) },
+    { ...item, kind: "followUp", date: summary.followUpOn },
+  ];
+}
+
+/** A plan's date gives way to its case once that case is finished or has a deadline of its own. */
+function isCoveredByCase({ caseId, caseStatus }: ArrivalPlanItem, openCases: CaseResponse[]): boolean {
+  if (caseStatus === null) return false;
+  return (
+    !isAwaitingUser({ status: caseStatus }) || openCases.some(({ id, deadline }) => id === caseId && deadline !== null)
+  );
+}
+
+function listExpiryItems(catalog: Catalog, dossier: Dossier): UndatedItem[] {
+  return [...catalog.dossierKeys.values()]
+    .filter(({ isExpiryDate }) => isExpiryDate)
+    .map(({ key, label }) => ({
+      kind: "expiry",
+      date: parseTypedDate(dossier.values[key] ?? ""),
+      title: label,
+      path: `/entries/edit?entryKey=${key}`,
+    }));
+}
+
+/** Every date that the user must keep in mind, earliest first. */
+export function buildAgenda(
+  openCases: CaseResponse[],
+  planItems: ArrivalPlanItem[],
+  catalog: Catalog,
+  dossier: Dossier,
+): AgendaItem[] {
+  const plannedItems = planItems
+    .filter((item) => !isCoveredByCase(item, openCases))
+    .map(({ deadline, procedureCode, reason }): UndatedItem => ({
+      kind: "plan",
+      date: deadline,
+      title: catalog.procedures.get(procedureCode)?.title ?? reason,
+      path: "/plan",
+    }));
+  return [...openCases.flatMap(listCaseItems), ...plannedItems, ...listExpiryItems(catalog, dossier)]
+    .filter((item): item is AgendaItem => item.date !== null)
+    .sort((first, second) => first.date.localeCompare(second.date));
+}

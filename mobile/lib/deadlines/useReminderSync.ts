@@ -1,0 +1,34 @@
+import { focusManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { reportError } from "@/lib/errorReporting";
+import { useServices } from "@/lib/services/ServicesContext";
+import { usePromptStore } from "@/lib/store/promptStore";
+
+import { refreshReminderPermission, requestReminderPermission, useReminderPermissionStore } from "./reminderPermission";
+import { buildReminders } from "./reminders";
+import { useAgenda } from "./useAgenda";
+
+/** Keeps the phone's reminders in step with the agenda, and asks for permission when the first date appears. */
+export function useReminderSync(): void {
+  const { t } = useTranslation();
+  const { reminderScheduler } = useServices();
+  const { agenda } = useAgenda();
+  const { permission } = useReminderPermissionStore();
+
+  useEffect(() => {
+    const refreshPermission = () => void refreshReminderPermission(reminderScheduler).catch(reportError);
+    refreshPermission();
+    return focusManager.subscribe(refreshPermission);
+  }, [reminderScheduler]);
+
+  useEffect(() => {
+    if (!agenda) return;
+    if (permission === "granted") {
+      reminderScheduler.replaceReminders(buildReminders(agenda, new Date(), t)).catch(reportError);
+    } else if (permission === "undetermined" && agenda.length > 0 && !usePromptStore.getState().hasAskedForReminders) {
+      requestReminderPermission(reminderScheduler).catch(reportError);
+    }
+  }, [agenda, permission, reminderScheduler, t]);
+}

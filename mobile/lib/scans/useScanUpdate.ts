@@ -1,0 +1,17 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { updateScan, type UpdateScanRequest } from "@/lib/api/generated";
+import { ASSISTANT_TIMEOUT_MS } from "@/lib/api/httpClient";
+import { flushOutbox } from "@/lib/sync/flushOutbox";
+
+import { cacheScan } from "./scanCache";
+
+/** For changes after which the server may send the scan's text to the model again. */
+export function useScanUpdate(scanId: string) {
+  return useMutation({
+    async mutationFn(change: UpdateScanRequest) {
+      await flushOutbox();
+      cacheScan(await updateScan(scanId, change, { timeout: ASSISTANT_TIMEOUT_MS }));
+    },
+  });
+}
