@@ -9,7 +9,7 @@ from pasapas.letters.letter_text import MAX_MENTION_COUNT, LetterText, Span
 from pasapas.letters.normalization import DIGITS_BY_LOOKALIKE, compile_pattern
 
 _AMOUNT_PATTERN = compile_pattern(
-    r"(?<![\w/])(?<!\d[.,])(?P<euros>(?:\d{1,3}|l)(?:[ .]\d{3}){1,2}|\d{1,7})(?:(?:[.,€]|, | ,)(?P<cents>\d\d?))?"
+    r"(?<![\w/])(?<!\d[.,])(?P<euros>(?:\d{1,3}|l)(?:[ .]\d{3}){1,3}|\d{1,7})(?:(?:[.,€]|, | ,)(?P<cents>\d\d?))?"
     r"(?: ?(?P<currency>€|euros?\b|eur\b|(?:(?<= )|(?<=,\d\d))e\b(?![-']))|(?![\w/%]|[.,]\d| ?%))"
 )
 _CURRENCY_LABEL_PATTERN = compile_pattern(r"\b(?:montant|somme|total|solde|a payer|a regler|euros|eur)\b|€")

@@ -8,6 +8,8 @@ from pasapas.letters.facts import AmountKind, PaymentDirection, SenderType
 from pasapas.letters.letter_text import LetterText
 from pasapas.letters.topics import LetterTopics
 
+MAX_PERSONAL_AMOUNT_EUR = 1_000_000
+
 _CUES = load_cues("amounts")
 _DIRECTIONS = load_cues("amount_directions")
 _KINDS = load_cues("amount_kinds")
@@ -82,7 +84,7 @@ def _find_kind(
 
 def _is_relevant(letter: LetterText, mention: AmountMention) -> bool:
     span = mention.span
-    if not mention.eur or _CUES["unrelated_notice"].occurs_in(span.sentence):
+    if not 0 < mention.eur < MAX_PERSONAL_AMOUNT_EUR or _CUES["unrelated_notice"].occurs_in(span.sentence):
         return False
     if _CUES["excluded_prefix"].is_suffix_of(span.before) or _CUES["excluded_suffix"].is_prefix_of(span.after):
         return False

@@ -10,9 +10,9 @@ from pasapas.letters.normalization import compile_pattern
 MAX_POSTDATING = timedelta(days=7)
 
 _CUES = load_cues("letter_date")
-_DATELINE_PATTERN = compile_pattern(
-    r"(?:(?:[^ ]{1,30} ){0,9}[^ ]{1,30}[,.] ?le|(?:[a-z'-]{1,30} ){0,3}le|[a-z' -]{2,30},) ?:? ?"
-)
+_DATELINE_PATTERN = compile_pattern(r"(?:(?:[^ ]{1,30} ){0,9}[^ ]{1,30}[,.] ?le|le|[a-z' -]{2,30},) ?:? ?")
+# Without its comma, "Lyon le" looks like "Visa validé le".
+_UNPUNCTUATED_DATELINE_PATTERN = compile_pattern(r"(?:[a-z'-]{1,30} ){1,3}le ")
 
 
 def find_letter_date(letter: LetterText, mentions: list[DateMention], today: date) -> date | None:
@@ -22,6 +22,7 @@ def find_letter_date(letter: LetterText, mentions: list[DateMention], today: dat
 
 
 def _score_mention(letter: LetterText, mention: DateMention) -> int:
+    """Return the confidence that `mention` is the letter's date, from 0 (excluded) to 4."""
     span = mention.span
     cell_start, cell_end = letter.get_bounds(letter.cell_starts, span.start)
     prefix, suffix = letter.text[cell_start : span.start], letter.text[span.end : cell_end].strip(" .,")
@@ -40,4 +41,5 @@ def _score_mention(letter: LetterText, mention: DateMention) -> int:
         return 0
     if _CUES["plain_label"].is_suffix_of(span.before):
         return 2 if is_outside_body or not _CUES["other_event"].occurs_in(span.lead_in[-80:]) else 0
-    return 1 if is_outside_body and not suffix and (not prefix or prefix.endswith("- ")) else 0
+    has_no_label = not prefix or prefix.endswith("- ") or _UNPUNCTUATED_DATELINE_PATTERN.fullmatch(prefix)
+    return 1 if is_outside_body and has_no_label and not suffix else 0

@@ -83,7 +83,10 @@ class LetterText:
         for row_start, row_end in pairwise(self.row_starts):
             if _CUES["salutation"].is_prefix_of(self.text[row_start:row_end].rstrip()):
                 return row_start
-        return min(MAX_HEADER_LENGTH, len(self.text) // 3)
+        first_statement = _CUES["first_statement"].pattern.search(self.text, 0, MAX_HEADER_LENGTH)
+        if first_statement:
+            return self.get_bounds(self.row_starts, first_statement.start())[0]
+        return min(MAX_HEADER_LENGTH, len(self.text) // 2)
 
     def _find_body_end(self) -> int:
         """Return the offset of the closing formula, or else of the signature."""

@@ -40,7 +40,7 @@ def find_scam_reasons(letter: LetterText, sender_type: SenderType, has_amount: b
         ScamReason.FEE_FOR_FREE_SERVICE: _find_fee_for_free_service(letter, sender_type) if has_amount else None,
         ScamReason.PRIVATE_REGISTER: _find_private_register(letter, sender_type) if has_amount else None,
         ScamReason.COMMERCIAL_SMALL_PRINT: _find_small_print(letter, sender_type) if has_amount else None,
-        ScamReason.CARD_DETAILS_REQUEST: _find_claim(letter, "card_details_request"),
+        ScamReason.CARD_DETAILS_REQUEST: _find_card_details_request(letter),
         ScamReason.UNUSUAL_PAYMENT_METHOD: _find_claim(letter, "untraceable_payment") or foreign_account,
         ScamReason.PREMIUM_RATE_NUMBER: premium_number if is_state_sender else None,
     }
@@ -54,9 +54,13 @@ def _is_warning(span: Span) -> bool:
     return _CUES["warning"].occurs_in(span.sentence) or _CUES["warning_heading"].occurs_in(span.lead_in[-160:])
 
 
+def _list_claims(letter: LetterText, cue_name: str) -> list[Span]:
+    """Return the occurrences of a cue that are not part of a warning about scams."""
+    return [span for span in letter.find_spans(_CUES[cue_name].pattern) if not _is_warning(span)]
+
+
 def _find_claim(letter: LetterText, cue_name: str) -> Span | None:
-    """Return the first occurrence of a cue that is not part of a warning about scams."""
-    return next((span for span in letter.find_spans(_CUES[cue_name].pattern) if not _is_warning(span)), None)
+    return next(iter(_list_claims(letter, cue_name)), None)
 
 
 def _find_lookalike_address(letter: LetterText, is_state_sender: bool) -> Span | None:
@@ -102,7 +106,16 @@ def _find_fee_for_free_service(letter: LetterText, sender_type: SenderType) -> S
         fee_cue_names.append("handling_fee")
     if sender_type in (SenderType.OTHER, SenderType.HEALTH_INSURANCE) and _find_claim(letter, "free_service_offer"):
         fee_cue_names.append("charge")
-    return next(filter(None, (_find_claim(letter, cue_name) for cue_name in fee_cue_names)), None)
+    claims = (span for cue_name in fee_cue_names for span in _list_claims(letter, cue_name))
+    return next((span for span in claims if _CUES["price"].occurs_in(span.sentence + span.follow_up)), None)
+
+
+def _find_card_details_request(letter: LetterText) -> Span | None:
+    """Return a request for card details, unless it describes a payment on an official site."""
+    for span in _list_claims(letter, "card_details_request"):
+        if not any(_is_official_domain(match[0]) for match in _DOMAIN_PATTERN.finditer(span.sentence)):
+            return span
+    return None
 
 
 def _find_foreign_account(letter: LetterText) -> Span | None:

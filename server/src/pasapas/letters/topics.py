@@ -50,7 +50,10 @@ def is_parking_charge(letter: LetterText) -> bool:
 
 def _is_stated(letter: LetterText, cue: Cue) -> bool:
     return any(
-        span.start < letter.body_end and not _is_hypothetical(span) and not _CUES["negation"].is_suffix_of(span.before)
+        span.start < letter.body_end
+        and not _is_hypothetical(span)
+        and not _CUES["legal_notice"].occurs_in(span.sentence)
+        and not _CUES["negation"].is_suffix_of(span.before)
         for span in letter.find_spans(cue.pattern)
     )
 

@@ -7,6 +7,7 @@ unrelated_notice:
   - (des|ces|certaine?s) (societes|sites|officines|intermediaires|courriers|sms)|ils (vous )?(invitent|demandent|reclament)
   - (un|des|ces) (sms|courriels?|messages?) vous
   - bon a savoir|astuce|info(?= ?:)|cout (de l'|d'un )appel|en cas de (perte|vol)|photomaton
+  - (demarche|service|procedure)s? (est|sont) (\w{4,12} )?gratuite?s?|ne payez pas de|mefiez*
 # Thresholds, ceilings and the figures that a calculation starts from.
 excluded_prefix:
   - (superieure?|inferieure?|egale?|limitee?|plafonnee?)s? a|(au-dela|au-dessus|en dessous|a partir|moins|plus|dans la limite|maximum|minimum) de|jusqu'a|des que
@@ -19,6 +20,7 @@ excluded_prefix:
   - (chiffre d'affaires|revenus|ressources|salaires?|base de (calcul|remboursement)|assiette)( [^ :€]{1,15}){0,4}(?= ?:)|chiffre d'affaires de
 excluded_suffix:
   - (ttc ?)?(/ ?|par |la |l')(min|mn|minute|appel|sms|km|kwh|m2|m3|jour de retard)|de capital|maximum|d'amende
+  - par (boite|acte|consultation|transport|operation)|pour (une personne|un couple)
 payment_slip:
   - a (payer|regler)|total|(montant|somme|solde|reste|restant) due?|^\W{0,3}montant
 generic_label:

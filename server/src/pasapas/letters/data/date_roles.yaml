@@ -47,14 +47,16 @@ unrelated_notice:
   - delibere|ils (vous )?(demandent|invitent|reclament)
   - (reputee?|consideree? comme) (acceptee?|accordee?)|accord tacite|non-opposition|maintenance|job dating
   - permanences?|horaires d'(ete|ouverture)|vous accueill(e|ent|era|eront) (uniquement|desormais|du|dans ses nouveaux)
+  - participez|sondage|votre avis (nous|compte)|passez (au|a la)|pensez a vous inscrire|collecte (de|des)|don du sang|(guichet|accueil|agence|bureaux?) ... transferee?s?
 # A period that applies only if something else happens.
 general_rule:
-  - (toute?|en cas de) (changement|modification|demenagement|perte|vol|sinistre|arret de travail|empechement|grossesse|naissance|reprise|deces|depart|vente|cession)|en cas d'(empechement|impossibilite|absence|arret|indisponibilite|accident|hospitalisation)
+  - (toute?|un|chaque|en cas de) (changement|modification|demenagement|perte|vol|sinistre|arret de travail|empechement|grossesse|naissance|reprise|deces|depart|vente|cession)|en cas d'(empechement|impossibilite|absence|arret|indisponibilite|accident|hospitalisation)
   - si vous (ne pouvez|demenagez|changez|reprenez|retrouvez|tombez|quittez|partez|vendez|cessez|constatez|etes malade)|si votre situation (change|evolue)|(lorsque|quand) vous|chaque (annee|changement|arret)
   - retractation|donnees (personnelles|sont conservees)|droits? d'acces|informatique et libertes|rgpd|conserv(ez|er) (ce|cet|cette)|operation non autorisee|date de debit
   - si (votre|la) (reclamation|recours) est rejetee?|en cas de rejet|rejet implicite|implicite de rejet|silence (garde|de l'|du )\w{0,15}|(absence de|sans) reponse ... vau(t|dra) (decision de )?rejet
   - vous (disposerez|aurez)|(pourrez|devrez) (alors|ensuite)|a l'issue d(e|u) (controle|l'entretien|la (visite|formation))|une fois (votre|le|la|que)
   - prevoyez un delai|vous recevrez ... (faudra|devrez)|considerer ... (rejetee?|refusee?)|reputee? rejetee?
+  - reponse aux|(sont|est) detruite?s?
 purpose:
   - pour|afin d(e|')
 reduced_fine:

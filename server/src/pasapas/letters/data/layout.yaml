@@ -17,3 +17,5 @@ signature:
   - (pour )?(le |la |l'|votre )(maire|direct(eur|rice|ion)|prefete?|greffiere?|comptable|responsable|conseillere?|correspondante?|caisse|caf|inspect(eur|rice)|controleu(r|se)|agent|equipe|service|chef(fe)?|adjointe?|gestionnaire|technicien(ne)?)( (?!vous|est|a |sera)[^\d :]{1,20}){0,6}
 dateline_start:
   - le|l'an|[\w' -]{2,30}, le
+first_statement:
+  - (?<!pour )(?<!rendez[-])(vous|nous|je) (?!contacter|ecrire|joindre|rencontrer|appeler)\w{2,14}|votre (\w{2,14} ){1,3}(est|a ete|sera)

@@ -9,11 +9,13 @@ issue_label:
   - situation (arretee )?au|emission|edition|l'an ... le
 earlier_document:
   - votre|vos|notre|nos|vous|nous|suite|vu|par|initiale?|precedente?|jugement|un|une|vertu|titre de|carte|visa|passeport|permis|recepisse
+  - cerfa|modele|version|imprime n[°o]
 plain_label:
   - date
 other_event:
   - nee?|naissance|loi|decret|infraction|constatee?|commise?|recouvrement|limite|echeance|avant|tard|depuis|jusqu'au
   - rendez-vous|audience|convoquee?|valable|validite|expir*|effet|entree?|arrivee?|recue?|deposee?|signee?|rendue?
   - prelev*|versee?|payee?|payer|regler|exigible|vous|sera|periode|delivree?|soins|faits
+  - validee?|verifiee?|inscrite?|enregistree?|creee?|creation|declaree?|homologue|relevee|echue?|mise? a jour
 time_of_day:
   - (a |de )?\d\d? ?(h|heures?|:) ?(\d\d)?|heure|horaire

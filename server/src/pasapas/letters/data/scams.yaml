@@ -22,13 +22,15 @@ register:
 unofficial_disclaimer:
   - (sans (aucun )?(lien|rapport)|aucun lien|non affiliee?|(pas|nullement|aucunement|ni) (affiliee?|liee?|rattachee?|mandatee?)|(independante?|distincte?)(?= (de|des|du) )|n'emane (pas|d'aucune?)|n'est (affiliee?|liee?|rattachee?|mandatee?|agreee?)|ne (depend|releve) (pas|d'aucune?)) ... (administrations?|etat|publics?|publiques?|officiel*|insee|inpi|greffes?|urssaf|rcs|prefectures?|caf|assurance maladie|gouvernement*)
   - (document|registre|service|site|organisme|annuaire) (prive )?non officiel|(pas|aucun|sans) (un |de )?(document|caractere|organisme|valeur) officiel*
-  - (offre|inscription|prestation|insertion|publication) (commerciale |publicitaire )(et )?(facultative|non obligatoire)|(pas|non) une facture
+  - (offre|inscription|prestation|insertion|publication) (commerciale |publicitaire )(et )?(facultative|non obligatoire)
   - (n'est|ne sommes|n'etant) (pas|ni|en aucun cas) une? (organisme|service|administration|site|document) (public|officiel|gouvernemental|administratif|de l'etat)|n'est pas une administration
+  - offre ... (pas|non) une facture|pas une facture,? mais
 optional_offer:
   - facultati(f|ve)|non obligatoire|(pas|aucun|sans) (de )?(caractere )?obligat*|offre (commerciale|publicitaire|de service)|(societe|entreprise|organisme|annuaire|registre|service) (de droit )?privee?|a (but|caractere|des fins) (publicitaire|commercial)*|vaut (commande|acceptation)
   - (proposition|sollicitation|prospection|demarche) commerciale|(document|courrier) (publicitaire|commercial)|aucune obligation
   - optionnel(le)?
   - societe commerciale|n'emane pas
+  - (pas|non) une facture
 card_details_request:
   - (communiqu|indiqu|renseign|saisi|confirm|transmett|r?envoy|adress|entr|fourni|retourn|donn|complet|inscri|rappel|prepar)\w{1,5} ... (cryptogramme|cvv|code (confidentiel|secret|pin) de (votre|la) carte|code ... recu par sms|(numeros?|coordonnees|informations|donnees) de (votre )?carte (bancaire|de credit|bleue))
   - (communiqu|transmett|envoy|retourn|renvoy|remett)\w{1,5} ... (votre|vos|son) (mot de passe|codes? (confidentiel|secret|pin|d'acces)s?|identifiants bancaires)
@@ -49,6 +51,7 @@ warning:
   - (des|ces|certaine?s|de nombreu(x|ses)|aucune?) (\w{3,12} )?(societes?|offres|organismes prives|sites|officines|intermediaires?|entreprises privees|courriers|sollicitations|demarcheurs)|en aucun cas ... (demand|reclam)*|(demand|reclam)* en aucun cas
   - ils (vous )?(invitent|demandent|reclament|renvoient|proposent)|circulent|ne provien(t|nent) pas
   - (un|des|ces|ce|par) (sms|courriels?|e?-mails?|appels?|messages?) (\w{2,12} ){0,2}vous (demand|invit|reclam|propos|annonc|inform)*|(on|il|quelqu'un) vous (demande|invite|reclame|propose)|si vous recevez|supprimez
+  - (?<!vous )(ne |n')\w{3,12}ez (pas|aucune?|rien)|(demarche|service|procedure)s? (est|sont) (\w{4,12} )?gratuite?s?|seule?s? (le |les |l')?(sites?|adresses?)|(sites|adresses) (comme|tel(le)?s que|du type)
 warning_heading:
   - arnaques?|escro*|hameconnage|phishing|mefiez*|(sms|courriels?|messages|sites?|courriers|mails) frauduleux|faux (sites?|sms|courriers?|courriels?|conseillers?)
   - circulent
@@ -74,3 +77,5 @@ charge:
   - pour (recevoir|obtenir|activer|renouveler) ... (payer|regler|verser|payez|reglez) \d{1,3}
 messaging_contact:
   - whats-app|telegram
+price:
+  - \d{1,6} ?(€|euros?|eur|e)

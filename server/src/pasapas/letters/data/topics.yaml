@@ -43,11 +43,11 @@ hypothesis_suffix:
   - (\w{2,12} ){0,3}(pourr(a|ait|ont)|en cas d(e|')|si vous|eventuel*|est (levee|annulee|abrogee))
 # A negative statement makes a decision adverse, unless the letter also has good or neutral news.
 negative_statement:
-  - (ne|n') ?(vous |nous |le |la |les |l')?(?!depass|exced|necessit|appelle|constitue|suspend|vaut|change|demand|hesitez|oubliez|tenez|communiquez|repondez|envoyez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
+  - (ne|n') ?(vous |nous |le |la |les |l')?(?!depass|exced|necessit|appelle|constitue|suspend|vaut|change|demand|hesitez|oubliez|tenez|communiquez|repondez|envoyez|donnez|cliquez)\w{1,14} (donc |toutefois |malheureusement )?(pas|plus|pu)|ne (peu(t|x|vent)|puis|pouvons|pouvez)
   - regret*|malheureusement|impossib*|insuffisant*|(?<!ne )depass(e|ent)|dimin(ue|ution)|reduite?|baisse|interromp*|maint(enons|iens)|dette|nous devez
   - (est|sont|a ete|ont ete|sera|seront|etes) (\w{2,12} ){0,2}(resilie|retire|annule|cloture|exclu|arrete|ajourne|revoque|retenu)e?s?|(resilier|retirer|ajourner|cloturer|mettre un terme a) votre
 good_news:
-  - accept(e|ee|ees|ons)|accord(e|ee|ees|ons)|attribuee?s?|attribution|favorable|plaisir|heureu(x|se)|bienvenue|(avez|aurez) droit|(etes|est) admise?|a jour|remplissez les|ouverture de (vos )?droits?|droits? (est|sont) (ouvert|renouvele|maintenu|prolonge)s?|beneficiez d(e|'|u)
+  - accept(e|ee|ees|ons)|accord(e|ee|ees|ons)|attribuee?s?|attribution|favorable|plaisir|heureu(x|se)|bienvenue|(avez|aurez) droit|(etes|est) admise?|(est|etes|sont) a jour|remplissez les|ouverture de (vos )?droits?|droits? (est|sont) (ouvert|renouvele|maintenu|prolonge)s?|beneficiez d(e|'|u)
   - rien a (faire|payer)|aucune demarche|(non|pas) imposable|(attestation|releve|recapitulatif) (de|des|annuel|fiscale?)|avis (d'impot|de situation|de taxes?|d'echeance)|accus(e|ons) (de )?reception|bien (ete )?(recu|enregistre|pris)e?|est (complet|enregistree?|effective)
   - vous (sera|seront) (verse|rembourse|restitue)e?s?|en votre faveur|vous (recevrez|percevrez) \d{1,5}|titre d'information|conditions (generales|tarifaires)|evolu(e|ent|tion)
   - positive|verserons
@@ -69,4 +69,7 @@ payout:
   - (virement|remboursement) a votre profit|fera l'objet d'un (virement|remboursement)
   - (montant|total) (pris en charge|rembourse)
 nothing_to_pay:
-  - (plus )?rien a (payer|regler)|ne (nous )?devez (plus )?rien|(pas|ne constitue pas) une (facture|demande de paiement)|aucun (paiement|reglement) (n'est|ne vous)|(dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
+  - (plus )?rien a (payer|regler)|ne (nous )?devez (plus )?rien|(releve|recapitulatif) ... pas une facture|pas une demande de paiement|aucun (paiement|reglement) (n'est|ne vous)|(dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
+legal_notice:
+  - toute (decision|somme)|(les|des) sommes ... peuvent|(recours|reclamation|contestation) (ne |n')(est pas suspensi*|dispense|suspend|a pas d'effet)|droits? d'(acces|opposition)|genere automatiquement|pas de signature|(en dessous de|inferieure?s a) \d{1,3}
+  - pas une facture|sites?|nos agents|les cheques
