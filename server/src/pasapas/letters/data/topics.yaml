@@ -72,4 +72,4 @@ nothing_to_pay:
   - (plus )?rien a (payer|regler)|ne (nous )?devez (plus )?rien|(releve|recapitulatif) ... pas une facture|pas une demande de paiement|aucun (paiement|reglement) (n'est|ne vous)|(dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
 legal_notice:
   - toute (decision|somme)|(les|des) sommes ... peuvent|(recours|reclamation|contestation) (ne |n')(est pas suspensi*|dispense|suspend|a pas d'effet)|droits? d'(acces|opposition)|genere automatiquement|pas de signature|(en dessous de|inferieure?s a) \d{1,3}
-  - pas une facture|sites?|nos agents|les cheques
+  - sites?|nos agents|les cheques
