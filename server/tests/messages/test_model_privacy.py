@@ -63,6 +63,16 @@ async def test_invalid_answer_to_an_iban_field_is_withheld(client, assistant_mod
     assert "13M026" not in assistant_model.get_sent_text()
 
 
+async def test_value_in_the_history_stays_withheld_after_its_entry_is_replaced(client, case, assistant_model):
+    await save_entry(client, "housing.caf_number", "7654321", sensitive=True)
+    await send_message(client, case, "Is 7654321 right?")
+    await save_entry(client, "housing.caf_number", "1112223", sensitive=True)
+
+    await send_message(client, case)
+
+    assert "7654321" not in assistant_model.get_sent_text()
+
+
 async def test_answer_stays_withheld_after_its_sensitive_entry_is_deleted(client, assistant_model):
     case = await create_started_case(client)
     await save_entry(client, "address.city", "Quimper", sensitive=True)

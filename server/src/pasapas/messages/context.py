@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pasapas.assistant.context import AnswerState, CaseState, ConversationContext, HistoryMessage, StepState
@@ -55,7 +55,7 @@ async def _load_case_state(session: AsyncSession, case: Case) -> CaseState:
 async def _load_history(session: AsyncSession, case: Case) -> list[HistoryMessage]:
     """Return the latest answered messages and their replies, oldest first."""
     query = (
-        select(Message.role, Message.text)
+        select(Message.role, func.coalesce(Message.redacted_text, Message.text))
         .where(Message.case_id == case.id, Message.reply_due_at.is_(None))
         .order_by(Message.sequence_number.desc())
         .limit(HISTORY_MESSAGE_COUNT)

@@ -30,6 +30,8 @@ class Message(Base):
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     role: Mapped[MessageRole]
     text: Mapped[str] = mapped_column(EncryptedText)
+    redacted_text: Mapped[str | None] = mapped_column(EncryptedText)
+    """A user's message as history for the model. It keeps a value hidden after its dossier entry is changed."""
     created_at: Mapped[datetime]
     reply_due_at: Mapped[datetime | None]
     """Set while a user's message has no reply. Once it passes, the message has failed, even if the API was killed."""

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pasapas.assistant.conversation import generate_reply
+from pasapas.assistant.redaction import redact_sensitive_values
 from pasapas.cases.service import get_case
 from pasapas.dependencies import Resources
 from pasapas.events.schemas import EventType, ServerEvent
@@ -34,6 +35,7 @@ async def send_message(
     if user_message.get_status(now) is MessageStatus.SENT:
         return user_message, await exchange.get_assistant_message(session, user_message)
     context = await load_conversation_context(session, user, case, request.text, now)
+    user_message.redacted_text = redact_sensitive_values(request.text, context.sensitive_values)
     await reserve_model_call(session, user, now)
     await session.commit()
 
