@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +16,10 @@ from pasapas.pagination import decode_cursor, split_page
 from pasapas.users.models import User
 
 _SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+
+# Built once, since every request about a case runs one of them.
+_CASE_QUERY = select(Case).where(Case.id == bindparam("case_id"), Case.user_id == bindparam("user_id"))
+_LOCKING_CASE_QUERY = _CASE_QUERY.with_for_update().execution_options(populate_existing=True)
 
 
 async def list_cases(
@@ -32,10 +36,7 @@ async def list_cases(
 
 async def get_case(session: AsyncSession, user: User, case_id: UUID, *, lock: bool = False) -> Case:
     """Return the user's case. Every write to a case or to its steps, answers or messages locks it first."""
-    query = select(Case).where(Case.id == case_id, Case.user_id == user.id)
-    if lock:
-        query = query.with_for_update().execution_options(populate_existing=True)
-    case = await session.scalar(query)
+    case = await session.scalar(_LOCKING_CASE_QUERY if lock else _CASE_QUERY, {"case_id": case_id, "user_id": user.id})
     if case is None:
         raise NotFoundError("case", case_id)
     return case

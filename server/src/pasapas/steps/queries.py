@@ -1,17 +1,19 @@
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pasapas.cases.models import Case
 from pasapas.steps.models import FieldAnswer, Step
 
+# Built once, since most requests about a case run both.
+_STEPS_QUERY = select(Step).where(Step.case_id == bindparam("case_id")).order_by(Step.index)
+_ANSWERS_QUERY = select(FieldAnswer).where(FieldAnswer.case_id == bindparam("case_id")).order_by(FieldAnswer.index)
+
 
 async def list_steps(session: AsyncSession, case: Case) -> Sequence[Step]:
-    query = select(Step).where(Step.case_id == case.id).order_by(Step.index)
-    return (await session.scalars(query)).all()
+    return (await session.scalars(_STEPS_QUERY, {"case_id": case.id})).all()
 
 
 async def list_field_answers(session: AsyncSession, case: Case) -> Sequence[FieldAnswer]:
-    query = select(FieldAnswer).where(FieldAnswer.case_id == case.id).order_by(FieldAnswer.index)
-    return (await session.scalars(query)).all()
+    return (await session.scalars(_ANSWERS_QUERY, {"case_id": case.id})).all()
