@@ -41,6 +41,8 @@ async def run_job(job: Job, settings: Settings, services: Services) -> None:
 def create_worker(settings: Settings, services: Services) -> Celery:
     """Return a Celery application with one task per `Job`."""
     celery = create_celery(settings)
+    # By default a worker exits after 100 failed connections to Redis.
+    celery.conf.broker_connection_max_retries = None
 
     def register_task(job: Job) -> None:
         @celery.task(name=job.value, shared=False)
