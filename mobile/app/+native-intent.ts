@@ -1,4 +1,4 @@
-/** Android also hands Google's sign-in redirect to the router, which has no such route. */
-export function redirectSystemPath({ path }: { path: string }): string {
-  return path.includes("oauthredirect") ? "/" : path;
+/** Android also hands Google's sign-in redirect to the router, which has no such route and must stay where it is. */
+export function redirectSystemPath({ path }: { path: string }): string | null {
+  return path.includes("oauthredirect") ? null : path;
 }

@@ -14,9 +14,9 @@ import { TextCard } from "@/components/ui/TextCard";
 import { TextLink } from "@/components/ui/TextLink";
 import { copyText } from "@/lib/deviceActions";
 import { useReveal } from "@/lib/hooks/useReveal";
+import { spellInput } from "@/lib/letters/composeLetter";
 import { useLetter } from "@/lib/letters/useLetter";
 import { updateLetterDraft } from "@/lib/store/letterDraftStore";
-import { validateValue } from "@/lib/validation/validateValue";
 
 import { LetterBodyEditor } from "./LetterBodyEditor";
 import { LetterText } from "./LetterText";
@@ -32,7 +32,7 @@ export function LetterPreview({ caseId, template }: LetterScreenProps) {
   const body = draft.editedBody ?? letter.paragraphs.map(({ french }) => french).join("\n\n");
   const sensitiveValues = inputs
     .filter(({ isSensitive, value }) => isSensitive && value.trim() !== "")
-    .map(({ valueType, value }) => validateValue(valueType, value).value);
+    .flatMap((input) => Object.values(spellInput(input)));
   const maskedValues = isRevealed ? [] : sensitiveValues;
 
   function startEditing() {

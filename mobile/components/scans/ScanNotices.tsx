@@ -9,7 +9,7 @@ import { showFailure } from "@/lib/api/queryClient";
 import { cacheScan } from "@/lib/scans/scanCache";
 import { uploadScanPhotos, useScanUploadStore } from "@/lib/scans/scanPhotos";
 import { useServices } from "@/lib/services/ServicesContext";
-import { flushOutbox } from "@/lib/sync/flushOutbox";
+import { flushBeforeModelCall } from "@/lib/sync/flushOutbox";
 
 /** The parts of a scan that failed, each with Retry. */
 export function ScanNotices({ scan }: { scan: ScanResponse }) {
@@ -18,7 +18,7 @@ export function ScanNotices({ scan }: { scan: ScanResponse }) {
   const upload = useScanUploadStore((uploads) => uploads[scan.id]);
   const analysis = useMutation({
     async mutationFn() {
-      await flushOutbox();
+      await flushBeforeModelCall();
       cacheScan(await retryScanAnalysis(scan.id, { timeout: ASSISTANT_TIMEOUT_MS }));
     },
   });

@@ -5,11 +5,15 @@ import { cacheCase } from "@/lib/api/cacheUpdates";
 import * as api from "@/lib/api/generated";
 import { arrivalPlanQuery, openCasesQuery } from "@/lib/api/queries";
 import { queryClient } from "@/lib/api/queryClient";
+import { useSessionStore } from "@/lib/store/sessionStore";
 import { flushOutbox } from "@/lib/sync/flushOutbox";
 
 import { findResumableCase } from "./caseSelection";
 
 const FRESH_FETCH = { staleTime: 0, networkMode: "always", retry: false } as const;
+
+/** Ids of the cases whose start failed midway, so that a retry leaves no empty case behind. */
+const unstartedCaseIds = new Map<string, string>();
 
 async function findOrStartCase(request: api.StartProcedureRequest, preferredCaseId?: string): Promise<string> {
   // The server picks the steps from the dossier, so it needs the latest answers.
@@ -24,9 +28,13 @@ async function findOrStartCase(request: api.StartProcedureRequest, preferredCase
   const emptyCase = openCases.find(({ id, stepCount }) => id === preferredCaseId && stepCount === 0);
   const plan = await queryClient.fetchQuery({ ...arrivalPlanQuery, ...FRESH_FETCH });
   const plannedDeadline = plan.items.find(({ procedureCode }) => procedureCode === request.procedureCode)?.deadline;
-  const { id, deadline } = emptyCase ?? (await api.createCase({ id: randomUUID() }));
+  const attemptKey = JSON.stringify([useSessionStore.getState().session?.userId, request]);
+  const newCaseId = unstartedCaseIds.get(attemptKey) ?? randomUUID();
+  unstartedCaseIds.set(attemptKey, newCaseId);
+  const { id, deadline } = emptyCase ?? (await api.createCase({ id: newCaseId }));
   if (plannedDeadline && !deadline) await api.updateCase(id, { deadline: plannedDeadline });
   cacheCase(await api.startProcedure(id, request));
+  unstartedCaseIds.delete(attemptKey);
   return id;
 }
 

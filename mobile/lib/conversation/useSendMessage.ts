@@ -13,13 +13,12 @@ import {
   type UnsentMessage,
   useConversationStore,
 } from "@/lib/store/conversationStore";
-import { flushOutbox } from "@/lib/sync/flushOutbox";
+import { flushBeforeModelCall } from "@/lib/sync/flushOutbox";
 
 const MUTATION_KEY = ["sendMessage"];
 
 async function deliverMessage({ id, caseId, text }: UnsentMessage): Promise<void> {
-  // An entry just marked sensitive must reach the server before the message does.
-  await flushOutbox();
+  await flushBeforeModelCall();
   if (caseId === useConversationStore.getState().newCaseId) {
     await api.createCase({ id: caseId });
     renewNewCaseId();

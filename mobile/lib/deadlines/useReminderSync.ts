@@ -1,4 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
+import { router } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,6 +17,8 @@ export function useReminderSync(): void {
   const { reminderScheduler } = useServices();
   const { agenda } = useAgenda();
   const { permission } = useReminderPermissionStore();
+
+  useEffect(() => reminderScheduler.addOpenListener(() => router.dismissTo("/deadlines")), [reminderScheduler]);
 
   useEffect(() => {
     const refreshPermission = () => void refreshReminderPermission(reminderScheduler).catch(reportError);

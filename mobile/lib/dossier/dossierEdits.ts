@@ -27,8 +27,8 @@ export function getEntryContent(dossier: Dossier, { key, group, label, sensitive
   return { key, group, value: "", sensitive, attachmentId: null, ...dossier.entries.get(key), label };
 }
 
-/** Sets the value of a registry key, and keeps its photo and sensitivity. An entry left empty is deleted. */
+/** Sets the value of a registry key, and keeps its photo and sensitivity. An entry left with nothing to keep is deleted. */
 export function saveDossierValue(dossier: Dossier, definition: DossierKey, text: string): void {
   const entry = { ...getEntryContent(dossier, definition), value: validateValue(definition.valueType, text).value };
-  enqueueEntry(dossier, entry, text.trim() === "" && !entry.attachmentId);
+  enqueueEntry(dossier, entry, text.trim() === "" && !entry.attachmentId && entry.sensitive === definition.sensitive);
 }

@@ -24,7 +24,7 @@ function spellDate(isoDate: string): LetterPassage {
   };
 }
 
-function spellInput({ value, valueType, suggestions }: FilledInput): LetterPassage {
+export function spellInput({ value, valueType, suggestions }: FilledInput): LetterPassage {
   const isoDate = valueType === "date" && parseTypedDate(value);
   if (isoDate) return spellDate(isoDate);
   const canonicalValue = validateValue(valueType, value).value.trim();

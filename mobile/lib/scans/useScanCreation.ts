@@ -5,7 +5,7 @@ import { createScan, type ScanKind } from "@/lib/api/generated";
 import { ASSISTANT_TIMEOUT_MS } from "@/lib/api/httpClient";
 import { INLINE_ERROR } from "@/lib/api/queryClient";
 import { useCatalog } from "@/lib/catalog/catalog";
-import { flushOutbox } from "@/lib/sync/flushOutbox";
+import { flushBeforeModelCall } from "@/lib/sync/flushOutbox";
 
 import { cacheScan } from "./scanCache";
 import { findCaseIdForForm, saveScanToCase } from "./scanSaving";
@@ -22,8 +22,7 @@ export function useScanCreation(kind: ScanKind, caseId: string | undefined) {
       const id = scanIdsByPages.get(capturedPages) ?? randomUUID();
       scanIdsByPages.set(capturedPages, id);
       const pages = capturedPages.map(({ width, height, blocks }) => ({ width, height, blocks }));
-      // An entry just marked sensitive must reach the server before the text does.
-      await flushOutbox();
+      await flushBeforeModelCall();
       const scan = await createScan({ id, kind, caseId, pages }, { timeout: ASSISTANT_TIMEOUT_MS });
       cacheScan(scan);
       if (kind === "form" && !scan.caseId)

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import { updateScan, type UpdateScanRequest } from "@/lib/api/generated";
 import { ASSISTANT_TIMEOUT_MS } from "@/lib/api/httpClient";
-import { flushOutbox } from "@/lib/sync/flushOutbox";
+import { flushBeforeModelCall } from "@/lib/sync/flushOutbox";
 
 import { cacheScan } from "./scanCache";
 
@@ -10,7 +10,7 @@ import { cacheScan } from "./scanCache";
 export function useScanUpdate(scanId: string) {
   return useMutation({
     async mutationFn(change: UpdateScanRequest) {
-      await flushOutbox();
+      await flushBeforeModelCall();
       cacheScan(await updateScan(scanId, change, { timeout: ASSISTANT_TIMEOUT_MS }));
     },
   });

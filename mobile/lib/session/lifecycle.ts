@@ -5,8 +5,10 @@ import type { Services } from "@/lib/services/types";
 import { encryptedStorage } from "@/lib/storage/encryptedStorage";
 import { QUERY_ROW_PREFIX, restoreQueries } from "@/lib/storage/queryPersistence";
 import { setStorageUser, userStorage } from "@/lib/storage/userStorage";
+import { closeConfirmation } from "@/lib/store/confirmationStore";
 import { renewNewCaseId, useConversationStore } from "@/lib/store/conversationStore";
 import { type Session, useSessionStore } from "@/lib/store/sessionStore";
+import { closeTermSheet } from "@/lib/store/termSheetStore";
 import { loadUserStores, resetUserStores } from "@/lib/store/userStores";
 
 const TOKEN_KEYCHAIN_KEY = "session-token";
@@ -24,6 +26,8 @@ function deactivateSession(): void {
   useSessionStore.setState({ session: null });
   resetUserStores();
   queryClient.clear();
+  closeConfirmation();
+  closeTermSheet();
 }
 
 export async function startSession({ keychain }: Services, session: Session): Promise<void> {

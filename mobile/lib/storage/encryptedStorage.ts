@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { toByteArray } from "base64-js";
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
 
+import { reportError } from "@/lib/errorReporting";
 import { createSerialQueue } from "@/lib/serialQueue";
 import type { Keychain } from "@/lib/services/types";
 
@@ -36,7 +38,16 @@ async function removeRows(isSelected: (key: string) => boolean): Promise<void> {
 async function readRow(key: string): Promise<string | null> {
   const ciphertext = await AsyncStorage.getItem(key);
   if (ciphertext === null) return null;
-  return new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), getEncryptionKey()));
+  const decryptionKey = getEncryptionKey();
+  try {
+    // Android's `fromCombined` takes bytes only, although its type also allows base64.
+    const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+    return new TextDecoder().decode(await aesDecryptAsync(sealedData, decryptionKey));
+  } catch (error) {
+    // A damaged row cannot be recovered, and must not keep the app from starting.
+    reportError(error);
+    return null;
+  }
 }
 
 async function readRows(prefix: string): Promise<string[]> {

@@ -35,3 +35,11 @@ export function flushOutbox(): Promise<void> {
   const { session } = useSessionStore.getState();
   return enqueueFlush(() => sendPendingEdits(session));
 }
+
+/** Precedes every request that can reach the model: the server redacts only what it knows to be sensitive. */
+export async function flushBeforeModelCall(): Promise<void> {
+  await flushOutbox();
+  if (useOutboxStore.getState().rejectedEdits.some((edit) => edit.type === "dossierEntry" && edit.body.sensitive)) {
+    throw new Error("rejectedEdits holds a sensitive dossier entry that the server would not redact");
+  }
+}

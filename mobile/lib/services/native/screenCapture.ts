@@ -9,9 +9,9 @@ import type { ScreenCapture } from "../types";
 
 export const screenCapture: ScreenCapture = {
   async prevent(key) {
+    await preventScreenCaptureAsync(key);
     // Android's secure flag also covers the app switcher; iOS needs its own call.
     if (Platform.OS === "ios") await enableAppSwitcherProtectionAsync();
-    await preventScreenCaptureAsync(key);
   },
   allow: allowScreenCaptureAsync,
 };
