@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: bailiff_01
+# Fictional, model-labelled letters with sender_type bailiff. The rules are tuned to them.
+- id: bailiff_001
+  sender_type: bailiff
+  letter_date: 2027-02-02
+  deadline: 2027-03-16
+  amount: {eur: 2318.46, direction: due}
+  is_scam: false
+  is_serious: true
   text: |
     SELARL BRUNEAU & CASTAING
     Commissaires de justice associés
@@ -18,14 +24,13 @@
     pourra être demandée au tribunal.
     Vous pouvez saisir le fonds de solidarité pour le logement.
     Article 24 de la loi du 6 juillet 1989
+- id: bailiff_002
   sender_type: bailiff
-  letter_date: 2027-02-02
-  deadline: 2027-03-16
-  amount: {eur: 2318.46, direction: due}
+  letter_date: 2026-10-22
+  deadline: 2026-11-06
+  amount: {eur: 1749.08, direction: due}
   is_scam: false
   is_serious: true
-
-- id: bailiff_02
   text: |
     Maitre Helene R0UVIERE
     Commissaire de justice
@@ -43,14 +48,13 @@
     Vous devez payer, ou former opposition devant le
     tribunal judiciaire, dans les QUINZE JOURS a compter
     de la date du present acte.
+- id: bailiff_003
   sender_type: bailiff
-  letter_date: 2026-10-22
-  deadline: 2026-11-06
-  amount: {eur: 1749.08, direction: due}
+  letter_date: 2027-04-13
+  deadline: 2027-04-23
+  amount: {eur: 612.35, direction: due}
   is_scam: false
   is_serious: true
-
-- id: bailiff_03
   text: |
     ÉTUDE LEMAIRE - DUCROCQ
     Huissiers de justice
@@ -69,14 +73,13 @@
     à 17 h, nous procéderons à la saisie de vos meubles.
     Paiement par carte bancaire, virement ou espèces.
     Tél. 03 53 01 72 40
+- id: bailiff_004
   sender_type: bailiff
-  letter_date: 2027-04-13
-  deadline: 2027-04-23
-  amount: {eur: 612.35, direction: due}
+  letter_date: 2027-06-16
+  deadline: 2027-07-16
+  amount: {eur: 1087.70, direction: due}
   is_scam: false
   is_serious: true
-
-- id: bailiff_04
   text: |
     SCP ANDRIEU, FABRE ET ASSOCIÉS
     Titulaire d'un office de commissaire de justice
@@ -93,14 +96,13 @@
     expire le 16 juillet 2027, devant le juge de l'exécution.
     Une somme à caractère alimentaire reste disponible.
     Coût de l'acte, compris dans ce total : 91,20 €
+- id: bailiff_005
   sender_type: bailiff
-  letter_date: 2027-06-16
-  deadline: 2027-07-16
-  amount: {eur: 1087.70, direction: due}
+  letter_date: 2026-12-15
+  deadline: 2027-01-08
+  amount: {eur: 1440.00, direction: due}
   is_scam: false
   is_serious: true
-
-- id: bailiff_05
   text: |
     SAS JURIS-L0IRE
     Commissaires de justice a Angers
@@ -118,14 +120,13 @@
     Dernier versement : 8 dec. 2027
     Au premier retard, la saisie reprendra sans preavis.
     Me Cormerais
+- id: bailiff_006
   sender_type: bailiff
-  letter_date: 2026-12-15
-  deadline: 2027-01-08
-  amount: {eur: 1440.00, direction: due}
+  letter_date: 2027-09-08
+  deadline: 2027-09-16
+  amount: {eur: 3054.19, direction: due}
   is_scam: false
   is_serious: true
-
-- id: bailiff_06
   text: |
     Maître Olivier SANTONI
     Commissaire de justice
@@ -143,9 +144,230 @@
     Reste à payer : 3 054,19 €
     Faute de paiement dans un délai de huit (8) jours,
     vous pourrez y être contraint par la vente de vos biens.
+- id: bailiff_007
   sender_type: bailiff
-  letter_date: 2027-09-08
-  deadline: 2027-09-16
-  amount: {eur: 3054.19, direction: due}
+  letter_date: 2027-01-14
+  deadline: 2027-02-25
+  amount: {eur: 2318.44, direction: due}
   is_scam: false
   is_serious: true
+  text: |
+    SELARL MARTIN & ASSOCIÉS
+    Commissaires de justice près le tribunal judiciaire de Créteil
+    COMMANDEMENT DE PAYER VISANT LA CLAUSE RÉSOLUTOIRE
+    L'AN DEUX MILLE VINGT-SEPT ET LE QUATORZE JANVIER
+    À la demande de la SCI Les Tilleuls, en vertu d'un bail du 1er mars 2024,
+    je vous fais commandement de payer dans le délai de SIX SEMAINES :
+    Loyers impayés ........ 2 160,00 €
+    Coût de l'acte ........ 158,44 €
+    TOTAL ........ 2 318,44 €
+- id: bailiff_008
+  sender_type: bailiff
+  letter_date: 2026-06-09
+  deadline: 2026-06-17
+  amount: {eur: 489.30, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    Étude Lefort, huissiers de justice
+    Rouen, le 9 juin 2026
+    Dossier : 26-04471 / URSSAF Normandie
+
+    Madame,
+    Nous sommes chargés de recouvrer la somme de 489,30 €. À défaut de paiement sous 8 jours,
+    nous procéderons à la saisie de vos comptes.
+- id: bailiff_009
+  sender_type: bailiff
+  letter_date: 2027-04-20
+  deadline: 2027-05-20
+  amount: {eur: 1864.02, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SCP BERTIN - NOËL
+    Commissaires de Justice Associés
+    DÉNONCIATION DE SAISIE-ATTRIBUTION
+    Acte signifié le 20 avril 2027
+    En vertu d'un jugement rendu le 12 novembre 2026, une saisie a été pratiquée le 15 avril 2027
+    entre les mains de la Banque Postale pour la somme de 1 864,02 €.
+    Une somme à caractère alimentaire de 646,52 € est laissée à votre disposition.
+    Les contestations doivent être soulevées, à peine d'irrecevabilité, dans le délai d'un mois
+    qui suit la signification du présent acte, ce délai expirant le 20 mai 2027.
+- id: bailiff_010
+  sender_type: bailiff
+  letter_date: 2026-10-06
+  deadline: 2026-12-03
+  amount: {eur: 3420.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    Maître Claire DUVAL, Commissaire de justice
+    ASSIGNATION DEVANT LE JUGE DES CONTENTIEUX DE LA PROTECTION
+    L'an deux mille vingt-six, le six octobre
+    J'ai donné assignation à M. Ionescu d'avoir à comparaître le
+    JEUDI TROIS DÉCEMBRE DEUX MILLE VINGT-SIX À NEUF HEURES
+    Un commandement du 2 juin 2026 d'avoir à payer 1 710 € dans les six semaines est resté sans effet.
+    Il est demandé au juge de le condamner au paiement de la somme de 3 420 € d'arriérés, outre 800 € au
+    titre de l'article 700.
+- id: bailiff_011
+  sender_type: bailiff
+  letter_date: 2027-05-14
+  deadline: 2027-07-14
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    SAS ACTA JURIS - commissaires de justice
+    COMMANDEMENT DE QUITTER LES LIEUX
+    Le 14 mai 2027
+    En vertu d'un jugement du 2 mars 2027, je vous fais commandement de libérer les lieux au plus tard le
+    14 juillet 2027.
+    Coût de l'acte : 78,12 € TTC
+- id: bailiff_012
+  sender_type: bailiff
+  letter_date: 2027-10-05
+  deadline: 2027-11-05
+  amount: {eur: 1377.91, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    ÉTUDE ROCHE & VIDAL
+    Commissaires de Justice
+    Ouvert de 9h à 12h - paiement en ligne : www.roche-vidal-justice.fr
+    SIGNIFICATION D'ORDONNANCE D'INJONCTION DE PAYER
+    LE CINQ OCTOBRE DEUX MILLE VINGT-SEPT
+    Je vous remets copie d'une ordonnance rendue le 8 septembre 2027.
+    Principal                 1 420,00
+    Intérêts                     31,17
+    Frais de procédure          126,74
+    Acomptes à déduire          200,00
+    SOLDE À PAYER EN EUROS    1 377,91
+    TRÈS IMPORTANT : l'opposition doit être formée dans le délai d'UN MOIS à compter de la date
+    indiquée en tête du présent acte.
+- id: bailiff_013
+  sender_type: bailiff
+  letter_date: 2026-07-15
+  deadline: 2026-07-30
+  amount: {eur: 3105.60, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    Me Antoine GIRAUD
+    Huissier de Justice
+    Le 15/07/2026
+    SIGNIFICATION DE CONTRAINTE à la requête de l'URSSAF
+    Cotisations 2 890,00 €, majorations 144,00 €, coût 71,60 €, soit un total de 3 105,60 €.
+    Faute de paiement ou d'opposition dans les quinze jours, la contrainte sera exécutée.
+- id: bailiff_014
+  sender_type: bailiff
+  letter_date: 2026-03-12
+  deadline: 2026-03-20
+  amount: {eur: 1542.38, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SCP LAMBERT-FAURE
+    Commissaires de justice associés
+    COMMANDEMENT DE PAYER AUX FINS DE SAISIE-VENTE
+    Date de l'acte : 12 mars 2026
+    Principal : 1 300,00 € ; intérêts : 84,10 € ; frais : 158,28 €
+    Total : 1 542,38 €
+    Faute par vous de payer dans un délai de HUIT JOURS, vous pourrez y être contraint par la saisie de vos
+    meubles. Vous disposerez alors d'un mois pour les vendre à l'amiable.
+- id: bailiff_015
+  sender_type: bailiff
+  letter_date: 2027-08-23
+  deadline: 2027-09-09
+  amount: {eur: 764.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    Office de Me Nadia Benali, commissaire de justice
+    AVIS DE PASSAGE
+    Lyon, le 23 août 2027
+    Je me suis présentée ce jour à votre domicile pour une dette de 764 euros.
+    Je reviendrai le 9 septembre 2027 à 8 heures. Vous êtes invité à être présent.
+- id: bailiff_016
+  sender_type: bailiff
+  letter_date: 2027-02-02
+  deadline: 2027-03-02
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    SELAS JURIS-OUEST
+    Commissaires de justice à Vannes
+    COMMANDEMENT DE JUSTIFIER D'UNE ASSURANCE
+    L'an deux mil vingt-sept et le deux février
+    Il vous est fait commandement d'avoir, dans le délai d'UN MOIS, à justifier d'une assurance des lieux loués.
+- id: bailiff_017
+  sender_type: bailiff
+  letter_date: 2027-06-21
+  deadline: 2027-06-29
+  amount: {eur: 987.15, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SCP MOREL & FABRE
+    Commissaires de justice associés
+    8 place du Palais - 30000 Nîmes
+    Dossier n° 27.06.1182
+    Créancier : Banque du Midi
+    Nîmes, le 21 juin 2027
+    DERNIER AVIS AVANT SAISIE
+
+    Monsieur,
+    En vertu d'une ordonnance du tribunal judiciaire du 9 février 2027, signifiée le 3 mars 2027, vous devez :
+    Principal 850,00 €
+    Intérêts au 21/06/2027 22,75 €
+    Frais 214,40 €
+    Acompte reçu le 05/04/2027 -100,00 €
+    Total restant dû 987,15 €
+    À défaut de règlement sous HUIT JOURS, nous procéderons à la saisie le 6 juillet 2027 à partir de 8h.
+- id: bailiff_018
+  sender_type: bailiff
+  letter_date: 2026-12-08
+  deadline: 2027-01-08
+  amount: {eur: 640.25, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SELARL HUIS-ALLIANCE
+    Commissaires de Justice
+    Dijon, le 8 décembre 2026
+    Objet : accord d'échéancier - dossier 88412
+
+    Madame,
+    Notre client accepte le règlement de votre dette de 640,25 € par versements mensuels de 80 €.
+    Le premier versement devra nous parvenir le 8 janvier 2027, puis le 8 de chaque mois.
+- id: bailiff_019
+  sender_type: bailiff
+  letter_date: 2027-09-27
+  deadline: 2027-11-08
+  amount: {eur: 2764.90, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    Maître Hugo PASQUIER - Commissaire de justice
+    COMMANDEMENT DE PAYER LES LOYERS
+    Signifié le vingt-sept septembre deux mille vingt-sept
+    Loyers de juin à septembre 2027 (4 x 650,00) 2 600,00 €
+    Coût du présent acte 164,90 €
+    Total à régler 2 764,90 €
+    Si vous n'avez pas payé dans les six semaines, le bail sera résilié de plein droit.
+    Vous pouvez à tout moment demander au juge des délais dans la limite de trois ans.
+- id: bailiff_020
+  sender_type: bailiff
+  letter_date: 2026-05-20
+  deadline: 2026-05-30
+  amount: {eur: 415.72, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SELARL ACTES 77 - Commissaires de justice
+    Melun, le 20 mai 2026
+    Réf. 260455 - TÉLÉMOB / M. DIOP
+
+    Monsieur,
+    Mandatés pour recouvrer une facture du 12 décembre 2025, nous vous sommons de régler sous dix jours 415,72 € (principal
+    389,00 €, frais 26,72 €).

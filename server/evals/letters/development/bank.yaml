@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: bank_01
+# Fictional, model-labelled letters with sender_type bank. The rules are tuned to them.
+- id: bank_001
+  sender_type: bank
+  letter_date: 2027-01-25
+  deadline: 2027-03-01
+  amount: null
+  is_scam: false
+  is_serious: false
   text: |
     BANQUE DE L'ESTUAIRE
     Agence Nantes Graslin
@@ -17,14 +23,13 @@
     Nous ne vous demanderons jamais vos codes secrets.
     Votre conseiller, T. Guilbaud
     SA au capital de 84 500 000 € - RCS Nantes 000 214 873
+- id: bank_002
   sender_type: bank
-  letter_date: 2027-01-25
-  deadline: 2027-03-01
-  amount: null
+  letter_date: 2026-10-14
+  deadline: 2026-10-29
+  amount: {eur: 438.17, direction: due}
   is_scam: false
   is_serious: false
-
-- id: bank_02
   text: |
     CREDIT REGI0NAL DES ALPES
     Agence de Chambery
@@ -42,14 +47,13 @@
     commission d'intervention de 8,00 EUR.
     Le directeur d'agence
     Banque cooperative a capital variable
+- id: bank_003
   sender_type: bank
-  letter_date: 2026-10-14
-  deadline: 2026-10-29
-  amount: {eur: 438.17, direction: due}
+  letter_date: 2027-03-03
+  deadline: null
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: bank_03
   text: |
     Banque Solane
     Service clients
@@ -68,14 +72,13 @@
     pour obtenir un code reçu par SMS. Raccrochez.
     Dépôts garantis jusqu'à 100 000 € par client.
     Banque Solane, SA au capital de 12 000 000 euros
+- id: bank_004
   sender_type: bank
-  letter_date: 2027-03-03
-  deadline: null
-  amount: null
+  letter_date: 2027-04-07
+  deadline: 2027-06-07
+  amount: {eur: 1206.44, direction: info}
   is_scam: false
   is_serious: false
-
-- id: bank_04
   text: |
     CAISSE MUTUELLE DU PONANT
     Banque et assurances
@@ -94,14 +97,13 @@
     Sans autre compte, vous pouvez vous adresser
     à la Banque de France.
     Article L. 312-1 du code monétaire et financier
+- id: bank_005
   sender_type: bank
-  letter_date: 2027-04-07
-  deadline: 2027-06-07
-  amount: {eur: 1206.44, direction: info}
+  letter_date: 2026-09-17
+  deadline: 2027-03-17
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: bank_05
   text: |
     BANQUE DE FRANCE
     Eurosystème
@@ -120,14 +122,13 @@
     La banque ouvrira le compte dans les trois jours
     ouvrés suivant la remise de vos pièces.
     Les services bancaires de base sont gratuits.
+- id: bank_006
   sender_type: bank
-  letter_date: 2026-09-17
-  deadline: 2027-03-17
-  amount: null
+  letter_date: 2027-05-19
+  deadline: null
+  amount: {eur: 329.90, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: bank_06
   text: |
     BANQUE 0CCITANE DE CREDIT
     Service monetique
@@ -145,14 +146,13 @@
     Ne communiquez jamais votre cryptogramme.
     Le service reclamations
     Le mediateur peut etre saisi dans un delai d'un an.
+- id: bank_007
   sender_type: bank
-  letter_date: 2027-05-19
-  deadline: null
-  amount: {eur: 329.90, direction: refund}
+  letter_date: 2027-08-09
+  deadline: 2027-08-24
+  amount: {eur: 401.76, direction: due}
   is_scam: false
   is_serious: false
-
-- id: bank_07
   text: |
     Banque du Val de Saône
     Recouvrement amiable
@@ -171,14 +171,13 @@
     Sinon, le capital restant dû de 6.840,12 € pourra
     être exigé et l'incident déclaré à la Banque de France.
     Le chargé de recouvrement
+- id: bank_008
   sender_type: bank
-  letter_date: 2027-08-09
-  deadline: 2027-08-24
-  amount: {eur: 401.76, direction: due}
+  letter_date: 2026-08-25
+  deadline: 2026-09-03
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: bank_08
   text: |
     Banque des Trois Provinces
     Agence Limoges Carnot
@@ -196,9 +195,365 @@
     A tres bientot,
     L'equipe de votre agence
     SA au capital de 31 2O0 000 EUR
+- id: bank_009
   sender_type: bank
-  letter_date: 2026-08-25
-  deadline: 2026-09-03
+  letter_date: 2027-03-23
+  deadline: 2027-04-02
+  amount: {eur: 346.12, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Banque Régionale de l'Ouest
+    Agence Angers Ralliement, 2 place de la Préfecture
+    Angers, le 23 mars 2027
+
+    Monsieur,
+    Votre compte présente un solde débiteur de 346,12 €, au-delà de votre découvert autorisé
+    de 200 €. Nous vous invitons à le régulariser sous 10 jours.
+    Chaque incident donne lieu à une commission de 8 €.
+    Veuillez agréer nos salutations.
+    SA au capital de 58 200 000 € - RCS Angers
+- id: bank_010
+  sender_type: bank
+  letter_date: 2026-10-12
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
+  text: |
+    CRÉDIT DU LITTORAL
+    Le 12 octobre 2026
+
+    Chère cliente,
+    Notre convention de compte évolue le 1er janvier 2027. Aucune démarche n'est nécessaire.
+    Votre nouvelle carte vous sera envoyée avant le 30 novembre 2026.
+    Profitez de 80 € offerts pour tout parrainage avant le 31 décembre 2026 !
+    Ne communiquez jamais votre code confidentiel.
+- id: bank_011
+  sender_type: bank
+  letter_date: 2027-05-03
+  deadline: 2027-06-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'Épargne des Volcans
+    Clermont-Ferrand, le 3 mai 2027
+
+    Madame,
+    La réglementation nous impose d'actualiser votre dossier. Merci de nous remettre d'ici le
+    15 juin votre avis d'imposition et votre titre de séjour, le précédent expirant le 20 mai 2027.
+    Service client : 0 892 70 12 12 (0,35 €/min)
+- id: bank_012
+  sender_type: bank
+  letter_date: 2026-07-07
+  deadline: 2026-09-07
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    LA BANQUE DU CENTRE
+    Lettre recommandée avec AR
+    Tours, le 7 juillet 2026
+
+    Monsieur,
+    Nous n'avons plus convenance à maintenir nos relations. Votre compte sera clôturé à l'issue
+    d'un préavis de deux mois, soit le 7 septembre 2026. D'ici cette date, il vous appartient de
+    nous restituer votre carte et de nous communiquer un nouveau RIB.
+- id: bank_013
+  sender_type: bank
+  letter_date: 2027-02-04
+  deadline: null
+  amount: {eur: 24.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Crédit Mutuel de Colmar
+    Colmar, le 4 février 2027
+    Information préalable sur les frais d'incidents
+
+    Madame,
+    12/01/2027  Commission d'intervention   8,00 €
+    19/01/2027  Commission d'intervention   8,00 €
+    27/01/2027  Commission d'intervention   8,00 €
+    Ces frais, d'un total de 24,00 €, seront débités de votre compte le 22/02/2027.
+    Toute réclamation reçoit une réponse sous 15 jours ouvrables.
+    Vos dépôts sont garantis à hauteur de 100 000 €.
+- id: bank_014
+  sender_type: bank
+  letter_date: 2026-11-02
+  deadline: 2026-11-17
+  amount: {eur: 412.66, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SOFICRÉDIT
+    Service recouvrement
+    Prêt personnel n° 4410 223
+    Le 2 novembre 2026
+
+    Monsieur,
+    Deux échéances de votre prêt sont impayées, pour 412,66 €. À défaut de règlement sous 15 jours,
+    nous prononcerons la déchéance du terme et le capital restant dû, soit 6 830,12 €, deviendra
+    immédiatement exigible.
+    Établissement de crédit agréé par l'ACPR
+- id: bank_015
+  sender_type: bank
+  letter_date: 2027-04-26
+  deadline: 2027-05-26
+  amount: {eur: 650.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE HORIZON
+    Service des incidents - 26/04/2027
+
+    Monsieur,
+    Le chèque n° 0001245 de 650,00 EUR a été rejeté le 23/04/2027, votre solde n'étant que de 112,08 EUR.
+    Des frais de 50,00 EUR ont été perçus.
+    Nous vous laissons un mois pour constituer la provision, après quoi la Banque de France sera avisée.
+- id: bank_016
+  sender_type: bank
+  letter_date: 2026-09-25
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Société Générale
+    Paris, le 25 septembre 2026
+
+    Madame,
+    Nos conditions générales changent au 1er décembre 2026. L'absence de contestation de votre part avant
+    le 1er décembre 2026 vaudra acceptation. Vous pouvez résilier sans frais avant cette date.
+    Sincères salutations
+    Cotisation carte à partir de 2 € par mois. Médiateur : réponse sous 90 jours.
+- id: bank_017
+  sender_type: bank
+  letter_date: 2027-10-18
+  deadline: 2027-10-29
+  amount: {eur: 1215.70, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CIC NORD OUEST
+    Agence de Lens - Votre conseillère : Julie Caron
+    Lens, le 18 octobre 2027
+    Compte n° 00020411801
+
+    Madame,
+    Depuis le 3 septembre, votre compte fonctionne en position débitrice. Au 15 octobre 2027, son solde
+    ressort à -1 215,70 €, pour une autorisation de 400,00 €.
+    Nous vous serions obligés de bien vouloir le recréditer pour le 29 octobre.
+    Sans cela, une inscription au fichier des incidents pourra intervenir dans un délai de 30 jours.
+    Prêt auto à 3,9 % jusqu'au 23 octobre 2027 : parlez-en à votre conseillère.
+    Banque CIC Nord Ouest - SA au capital de 230 000 000 euros - ORIAS 07 008 437
+- id: bank_018
+  sender_type: bank
+  letter_date: 2026-06-26
+  deadline: null
+  amount: {eur: 45.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    BNP PARIBAS
+    Service Relations Clients
+    Le 26 juin 2026
+
+    Monsieur,
+    Vous contestez des frais de 80,00 € prélevés le 2 juin. À titre commercial, nous vous
+    rétrocédons 45,00 €, qui figureront sur votre compte sous 5 jours ouvrés.
+    Si cette réponse ne vous satisfait pas, vous pouvez saisir le médiateur dans un délai d'un an.
+- id: bank_019
+  sender_type: bank
+  letter_date: 2027-12-01
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    La Banque Postale
+    Centre financier d'Orléans
+    Orléans, le 1er décembre 2027
+
+    Madame,
+    Votre carte expire le 31 décembre 2027. La nouvelle vous attend dans ce pli ; vous pouvez utiliser
+    l'ancienne jusqu'au 31 décembre. Une opération non autorisée doit être signalée dans les 13 mois.
+    Plafond de retrait : 500 € sur 7 jours.
+- id: bank_020
+  sender_type: bank
+  letter_date: 2026-04-09
+  deadline: 2026-04-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    LCL
+    Le 9 avril 2026
+
+    Monsieur,
+    Votre chéquier est disponible à votre agence. Sans retrait de votre part d'ici au 30 avril, il sera détruit.
+    Envoi en recommandé possible (tarif en vigueur).
+    Crédit Lyonnais, SA au capital de 2 037 713 591 €
+- id: bank_021
+  sender_type: bank
+  letter_date: 2027-01-15
+  deadline: null
+  amount: {eur: 84.60, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Crédit Agricole Alpes Provence
+    Récapitulatif annuel des frais 2026
+    Le 15 janvier 2027
+    Cotisation carte      48,00 €
+    Tenue de compte       24,00 €
+    Retraits hors réseau  12,60 €
+    Total des frais payés en 2026   84,60 €
+    Ce document vous est adressé à titre d'information.
+- id: bank_022
+  sender_type: bank
+  letter_date: 2027-08-30
+  deadline: 2027-09-29
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE POPULAIRE DU SUD
+    Direction de la conformité
+    Perpignan, le 30 août 2027
+
+    Monsieur,
+    Malgré notre demande du 12 juillet, votre auto-certification de résidence fiscale nous fait toujours défaut.
+    Si elle ne nous était pas remise dans les 30 jours, nous serions tenus d'en aviser l'administration
+    fiscale, qui peut infliger une amende de 1 500 €.
+- id: bank_023
+  sender_type: bank
+  letter_date: 2026-05-15
+  deadline: null
+  amount: {eur: 214.37, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'Epargne Normandie
+    Le 15 mai 2026
+
+    Madame,
+    Les fonds de votre prêt de 5 000 € ont été débloqués le 12 mai. La première mensualité, de 214,37 €, sera
+    prélevée le 5 juin 2026.
+- id: bank_024
+  sender_type: bank
+  letter_date: 2026-12-14
+  deadline: 2027-01-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Banque Populaire Val de France
+    Agence de Blois - 02 54 00 00 00
+    Blois, le 14 décembre 2026
+    Objet : Mise à jour de votre dossier client
+
+    Madame,
+    Cliente depuis le 9 octobre 2024, vous nous aviez remis un titre de séjour qui a expiré le 30 novembre.
+    Conformément à l'article L561-5 du Code monétaire et financier, nous vous remercions de nous transmettre
+    votre nouveau titre avant le 15 janvier 2027.
+    À défaut, vos moyens de paiement pourront être bloqués à partir du 1er février 2027.
+    Votre conseiller
+    OFFRE : 100 € de prime pour toute ouverture d'assurance vie avant le 31/12/2026.
+    Société coopérative à capital variable. Opposition carte : 0 892 705 705 (0,35 €/min).
+- id: bank_025
+  sender_type: bank
+  letter_date: 2027-03-15
+  deadline: null
+  amount: {eur: 130.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SOCIÉTÉ GÉNÉRALE
+    Le 15 mars 2027
+
+    Monsieur,
+    Votre carte Visa Premier, valable jusqu'au 30/04/2027, est renouvelée automatiquement. La cotisation
+    annuelle de 130,00 € sera prélevée le 5 mai 2027.
+    Solde de votre compte au 14/03/2027 : 2 418,09 €
+    Plafond de paiement : 3 000 € sur 30 jours.
+- id: bank_026
+  sender_type: bank
+  letter_date: 2027-06-03
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Crédit Agricole Centre Loire
+    Bourges, le 3 juin 2027
+    Objet : Bienvenue
+
+    Monsieur,
+    Votre compte a été ouvert le 1er juin 2027. Votre carte sera disponible en agence sous 8 jours et votre code vous
+    parviendra séparément avant le 15 juin.
+    Vous disposez d'un délai de rétractation de 14 jours.
+    Votre banque ne vous demandera pas de communiquer votre code confidentiel.
+    Cordialement
+- id: bank_027
+  sender_type: bank
+  letter_date: 2027-07-13
+  deadline: 2027-07-28
+  amount: {eur: 158.40, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CRÉDIT MUTUEL DE BRETAGNE
+    Caisse de Morlaix
+    Morlaix, le 13 juillet 2027
+
+    Monsieur,
+    À ce jour, votre compte n° 0456 est à découvert de 158,40 €, sans autorisation. Un versement couvrant ce montant est
+    requis avant le 28 juillet 2027.
+    La présente lettre vous est facturée 14,50 €, prélevés le 2 août.
+- id: bank_028
+  sender_type: bank
+  letter_date: 2026-08-14
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    BoursoBank
+    Le 14 août 2026
+
+    Bonjour,
+    Le taux de votre Livret A a changé le 1er août 2026 et restera fixe jusqu'au 31 janvier 2027. Les intérêts seront
+    versés le 31 décembre. Le plafond demeure de 22 950 €.
+- id: bank_029
+  sender_type: bank
+  letter_date: 2026-09-07
+  deadline: 2026-09-22
+  amount: {eur: 273.55, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    La Banque Postale
+    Le 7 septembre 2026
+
+    Madame,
+    Au 4 septembre, votre compte courant affichait un solde négatif de 273,55 €, et ce depuis plus de 30 jours.
+    Merci d'effectuer un dépôt dans un délai de 15 jours.
+    Taux débiteur : 16 %. Minimum forfaitaire d'agios : 3 € par trimestre.
+    SA au capital de 6 585 350 218 €
+- id: bank_030
+  sender_type: bank
+  letter_date: 2027-05-19
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CIC Est
+    Strasbourg, le 19 mai 2027
+
+    Monsieur,
+    Votre agence déménagera le 14 juin 2027. Votre nouvelle conseillère prendra contact avec vous avant le 30 juin.
+    Cordialement
+    CIC Est, SA au capital de 225 000 000 €

@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: caf_01
+# Fictional, model-labelled letters with sender_type caf. The rules are tuned to them.
+- id: caf_001
+  sender_type: caf
+  letter_date: 2026-10-06
+  deadline: 2026-10-27
+  amount: null
+  is_scam: false
+  is_serious: false
   text: |
     ALLOCATIONS FAMILIALES
     Caf de la Haute-Garonne
@@ -20,14 +26,13 @@
     caf.fr, rubrique Mon Compte
     La loi 78-17 du 6 janvier 1978 vous garantit un droit
     d'accès aux données qui vous concernent.
+- id: caf_002
   sender_type: caf
-  letter_date: 2026-10-06
-  deadline: 2026-10-27
-  amount: null
+  letter_date: 2027-02-09
+  deadline: null
+  amount: {eur: 231.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: caf_02
   text: |
     Caf du Bas-Rhin
     Notification de droits
@@ -47,14 +52,13 @@
     En cas de désaccord, vous avez deux mois à compter de
     la réception de ce courrier pour saisir la commission
     de recours amiable.
+- id: caf_003
   sender_type: caf
-  letter_date: 2027-02-09
-  deadline: null
-  amount: {eur: 231.00, direction: refund}
+  letter_date: 2026-11-17
+  deadline: 2026-12-07
+  amount: {eur: 684.51, direction: due}
   is_scam: false
   is_serious: false
-
-- id: caf_03
   text: |
     CAISSE D'ALL0CATIONS FAMILIALES
     DES BOUCHES-DU-RHONE
@@ -75,14 +79,13 @@
     Vous pouvez contester dans un delai de deux mois
     ou demander une remise de dette.
     Le directeur comptable et financier
+- id: caf_004
   sender_type: caf
-  letter_date: 2026-11-17
-  deadline: 2026-12-07
-  amount: {eur: 684.51, direction: due}
+  letter_date: 2027-01-12
+  deadline: 2027-03-12
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_04
   text: |
     Caf de l'Hérault
     N° 3308714 B
@@ -101,14 +104,13 @@
     qui suivent la réception de cette lettre, en écrivant
     à la commission de recours amiable.
     La directrice
+- id: caf_005
   sender_type: caf
-  letter_date: 2027-01-12
-  deadline: 2027-03-12
+  letter_date: 2027-03-22
+  deadline: 2027-04-08
   amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_05
   text: |
     ALLOCATIONS FAMILIALES
     Caf du Nord - service controle
@@ -127,14 +129,13 @@
     En cas d'empechement : 03 53 01 44 18
     P. Delannoy, controleur assermente
     Article L. 114-10 du code de la securite sociale
+- id: caf_006
   sender_type: caf
-  letter_date: 2027-03-22
-  deadline: 2027-04-08
-  amount: null
+  letter_date: 2026-12-03
+  deadline: null
+  amount: {eur: 467.92, direction: info}
   is_scam: false
   is_serious: false
-
-- id: caf_06
   text: |
     Caf de Loire-Atlantique
     ATTESTATION DE PAIEMENT
@@ -153,14 +154,13 @@
     Attestation délivrée pour information, compte tenu
     des éléments connus à ce jour, pour faire valoir
     ce que de droit.
+- id: caf_007
   sender_type: caf
-  letter_date: 2026-12-03
-  deadline: null
-  amount: {eur: 467.92, direction: info}
+  letter_date: 2027-04-02
+  deadline: 2027-04-25
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_07
   text: |
     caf.fr
     Caisse d'allocations familiales du Loiret
@@ -179,14 +179,13 @@
     Vérifiez aussi les sommes versées par France Travail
     et par l'Assurance Maladie.
     Votre Caf
+- id: caf_008
   sender_type: caf
-  letter_date: 2027-04-02
-  deadline: 2027-04-25
-  amount: null
+  letter_date: 2027-05-18
+  deadline: 2027-06-05
+  amount: {eur: 900.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: caf_08
   text: |
     Caf de Seine-Saint-Denis
     Agence comptable
@@ -205,14 +204,13 @@
     Reglez par virement en rappelant votre reference.
     En cas d'impaye, le solde sera exigible.
     Le service recouvrement
+- id: caf_009
   sender_type: caf
-  letter_date: 2027-05-18
-  deadline: 2027-06-05
-  amount: {eur: 900.00, direction: due}
+  letter_date: 2026-09-21
+  deadline: null
+  amount: {eur: 1142.40, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: caf_09
   text: |
     Caisse d'Allocations familiales de la Gironde
     Allocataire 5521083
@@ -232,14 +230,13 @@
     Votre Caf
     Voies de recours : commission de recours amiable,
     dans un délai de deux mois.
+- id: caf_010
   sender_type: caf
-  letter_date: 2026-09-21
-  deadline: null
-  amount: {eur: 1142.40, direction: refund}
+  letter_date: 2027-06-07
+  deadline: 2027-06-22
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_10
   text: |
     ALLOCATIONS FAMILIALES
     Caf du Puy-de-Dôme
@@ -258,14 +255,13 @@
     Nous répondrons dans le mois qui suit votre envoi.
     Votre technicien conseil
     Article D. 512-2 du code de la sécurité sociale
+- id: caf_011
   sender_type: caf
-  letter_date: 2027-06-07
-  deadline: 2027-06-22
+  letter_date: 2026-11-24
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_11
   text: |
     Caf du Val-de-Marne
     Information à tous nos allocataires
@@ -284,14 +280,13 @@
     Notre seul site est www.caf.fr.
     Un SMS suspect se signale au 33700.
     La direction
+- id: caf_012
   sender_type: caf
-  letter_date: 2026-11-24
-  deadline: null
+  letter_date: 2027-01-26
+  deadline: 2027-02-28
   amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_12
   text: |
     Caf de l'lsere
     N° allocataire 4O17726
@@ -309,14 +304,13 @@
     Une photo lisible suffit, depuis Mon Compte.
     Si vous l'avez deja fait, ignorez ce courrier.
     Votre caisse d'Allocations familiales
+- id: caf_013
   sender_type: caf
-  letter_date: 2027-01-26
-  deadline: 2027-02-28
-  amount: null
+  letter_date: 2027-03-04
+  deadline: null
+  amount: {eur: 318.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: caf_13
   text: |
     Caisse d'allocations familiales du Finistère
     Dossier n° 0876215
@@ -334,14 +328,13 @@
     Vous n'avez rien à faire et aucun règlement
     à nous envoyer.
     Le service comptable
+- id: caf_014
   sender_type: caf
-  letter_date: 2027-03-04
-  deadline: null
-  amount: {eur: 318.00, direction: due}
+  letter_date: 2026-08-27
+  deadline: 2026-09-14
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_14
   text: |
     Caf de Maine-et-Loire
     Pôle travail social
@@ -360,14 +353,13 @@
     Un interprète sera présent.
     S. Guérineau
     Assistante de service social
+- id: caf_015
   sender_type: caf
-  letter_date: 2026-08-27
-  deadline: 2026-09-14
+  letter_date: 2026-09-02
+  deadline: 2026-10-02
   amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_15
   text: |
     ALLOCATI0NS FAMILIALES
     Caf de la Moselle
@@ -386,14 +378,13 @@
     Inutile de vous deplacer.
     Votre Caf
     Reglement (UE) 2016/679 du 27 avril 2016
+- id: caf_016
   sender_type: caf
-  letter_date: 2026-09-02
-  deadline: 2026-10-02
+  letter_date: 2027-07-15
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: caf_16
   text: |
     Caf de la Côte-d'Or
     Nouveau numéro allocataire : 6620148
@@ -411,14 +402,13 @@
     Votre mot de passe reste le même.
     Cordialement,
     Votre caisse d'Allocations familiales
+- id: caf_017
   sender_type: caf
-  letter_date: 2027-07-15
-  deadline: null
-  amount: null
+  letter_date: 2027-09-13
+  deadline: 2027-10-11
+  amount: {eur: 402.75, direction: due}
   is_scam: false
   is_serious: false
-
-- id: caf_17
   text: |
     Caf du Var
     Commission de recours amiable
@@ -437,9 +427,620 @@
     Cette décision peut être contestée devant le tribunal
     administratif de Toulon dans un délai de deux mois.
     Le secrétariat de la commission
+- id: caf_018
   sender_type: caf
-  letter_date: 2027-09-13
-  deadline: 2027-10-11
-  amount: {eur: 402.75, direction: due}
+  letter_date: 2027-03-04
+  deadline: 2027-05-04
+  amount: {eur: 642.18, direction: due}
   is_scam: false
   is_serious: false
+  text: |
+    Caf de la Gironde
+    N° allocataire : 4471230
+    Bordeaux, le 4 mars 2027
+
+    Madame,
+    Nous avons recalculé vos droits à partir du 01/09/2026. Vous avez reçu 1 904,40 €
+    alors que vous aviez droit à 1 262,22 €. Vous nous devez 642,18 €.
+    Nous retiendrons 56 € par mois sur vos allocations à partir du 5 avril 2027.
+    Si vous n'êtes pas d'accord, vous disposez de deux mois pour contester cette
+    décision auprès de la commission de recours amiable.
+    Votre caisse d'Allocations familiales
+- id: caf_019
+  sender_type: caf
+  letter_date: 2026-11-09
+  deadline: 2026-11-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ALLOCATIONS FAMILIALES DU NORD
+    Le 9 novembre 2026
+
+    Monsieur,
+    Pour étudier votre demande d'aide au logement du 12 octobre 2026, il nous manque :
+    - l'attestation de loyer complétée par votre bailleur
+    - la copie de votre titre de séjour
+    Merci de nous les envoyer avant le 30
+    novembre 2026. Sans réponse, votre demande sera classée.
+    3230 (service gratuit + prix appel)
+- id: caf_020
+  sender_type: caf
+  letter_date: 2027-01-18
+  deadline: null
+  amount: {eur: 213.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Allocations familiales - Caf de l'Hérault
+    Montpellier, le 18/01/2027
+
+    Bonjour,
+    Vous avez droit à l'aide personnalisée au logement depuis le 1er décembre 2026.
+    Son montant est de 213,00 € par mois. Le premier paiement aura lieu le 5 février 2027.
+    Pensez à signaler tout changement de situation dans un délai d'un mois.
+    Vous pouvez contester cette décision dans les deux mois devant la commission de
+    recours amiable.
+- id: caf_021
+  sender_type: caf
+  letter_date: 2026-06-15
+  deadline: 2026-08-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DU BAS-RHIN
+    Strasbourg, le 15 juin 2026
+    Objet : prime d'activité
+
+    Monsieur,
+    Nous ne pouvons pas donner une suite favorable à votre demande : vous ne détenez
+    pas depuis cinq ans un titre de séjour autorisant à travailler.
+    Voies de recours : la commission de recours amiable peut être saisie dans un délai de
+    2 mois à compter de la réception de cette lettre.
+- id: caf_022
+  sender_type: caf
+  letter_date: null
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Var
+
+    Madame,
+    Merci de nous adresser votre bail dans un délai de quinze jours.
+    Votre caisse d'Allocations familiales
+- id: caf_023
+  sender_type: caf
+  letter_date: 2027-02-15
+  deadline: 2027-03-07
+  amount: {eur: 1187.46, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    VOS PRESTATIONS CAF
+    Caisse d'allocations familiales de l'Essonne
+    2 impasse du Télégraphe 91013 EVRY CEDEX
+    Votre numéro : 7781203            Le 15/02/2027
+
+    Madame,
+    Par courrier du 4 décembre 2026, nous vous avions demandé de rembourser avant le 4 février
+    2027 un trop-perçu de 1 337,46 €. Vous avez versé 150,00 € le 10 janvier.
+    Vous restez redevable de 1 187,46 €, que vous voudrez bien nous faire parvenir sous 20 jours.
+    En cas de difficultés, un échéancier de 12 mensualités de 98,96 € peut vous être proposé.
+    Le Directeur comptable et financier
+    La loi punit quiconque se rend coupable de fraude (amende de 5 000 €).
+- id: caf_024
+  sender_type: caf
+  letter_date: 2026-09-01
+  deadline: 2026-09-25
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    caf.fr
+    Ma déclaration trimestrielle de ressources
+    Édité le 01/09/2026
+
+    Monsieur,
+    Pour continuer à recevoir la prime d'activité, déclarez vos ressources de juin, juillet et août.
+    Votre déclaration est attendue pour le 25 septembre.
+    Le paiement du 5 octobre 2026 en dépend.
+- id: caf_025
+  sender_type: caf
+  letter_date: 2027-05-20
+  deadline: null
+  amount: {eur: 624.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE LA LOIRE
+    St-Étienne, le 20 mai 2027
+
+    Madame,
+    Nous avons bien reçu, le 11 mai, les pièces demandées avant le 31 mai 2027. Votre dossier est
+    à jour. Vos droits changent à compter du 01.02.2027.
+    Nous vous devons 624,00 € pour la période de février à avril. Cette somme sera virée sur votre
+    compte sous 10 jours. À partir de juin, vous recevrez 208,00 € par mois.
+    Vous avez deux mois pour contester.
+- id: caf_026
+  sender_type: caf
+  letter_date: 2026-04-07
+  deadline: 2026-04-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE PAR1S
+    Paris, Ie 7 avriI 2026
+
+    Monsieur,
+    Un controleur se presentera a votre dornicile le rnardi 28 avri1 2026 a 9 h 3O.
+    Merci de preparer vos quittances de loyer.
+- id: caf_027
+  sender_type: caf
+  letter_date: 2026-10-13
+  deadline: 2026-11-13
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf
+    Touraine
+    Dossier suivi par l'unité 4
+    M. et Mme HADDAD
+                                       Tours, le mardi 13 octobre 2026
+    Objet : votre enfant a 18 ans le 2 décembre 2026
+
+    Madame, Monsieur,
+    Afin que vos allocations continuent d'être versées après le 2 décembre 2026, nous avons besoin de
+    son certificat de scolarité. Si ce document ne nous est pas parvenu le 13 novembre 2026, nous
+    serons contraints d'interrompre le paiement.
+    Bon à savoir : la prime de Noël sera versée le 16 décembre.
+- id: caf_028
+  sender_type: caf
+  letter_date: 2027-04-02
+  deadline: 2027-05-10
+  amount: {eur: 780.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ALLOCATIONS FAMILIALES DE L'AIN
+    Service recouvrement
+    Bourg-en-Bresse, le 2 avril 2027
+
+    Monsieur,
+    La commission a examiné le 25 mars votre demande de remise de dette.
+    Dette initiale : 1 300,00 €
+    Remise accordée : 520,00 €
+    Solde à rembourser : 780,00 €
+    Nous vous proposons de le régler en 6 fois :
+    - 130,00 € le 10 mai 2027
+    - 130,00 € le 10 juin 2027
+    - puis 130,00 € chaque mois jusqu'au 10 octobre 2027
+- id: caf_029
+  sender_type: caf
+  letter_date: 2027-02-03
+  deadline: null
+  amount: {eur: 486.21, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Allocations Familiales
+    ATTESTATION DE PAIEMENT
+    Le 03/02/2027
+    Le directeur de la Caf de l'Aube certifie que Mme NGUYEN Lan, née le 22/08/1990, a perçu pour
+    janvier 2027 :
+    Aide personnalisée au logement     281,00 €
+    Prime d'activité                   205,21 €
+    Soit au total                      486,21 €
+    Attestation délivrée compte tenu des informations connues à ce jour.
+- id: caf_030
+  sender_type: caf
+  letter_date: 2026-07-21
+  deadline: null
+  amount: {eur: 423.48, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DU GARD
+    Nîmes, le 21 juillet 2026
+
+    Madame,
+    L'allocation de rentrée scolaire, 423,48 €, arrivera sur votre compte au plus tard le 25 août 2026,
+    vos ressources ne dépassant pas le plafond de 28 444 €.
+    Si vous ne pouvez pas vous déplacer, appelez le 3230.
+    Voies de recours : deux mois à compter de la notification.
+- id: caf_031
+  sender_type: caf
+  letter_date: 2027-09-07
+  deadline: 2027-09-27
+  amount: {eur: 354.09, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMILIALES                    MONSIEUR BARRY IBRAHIMA
+    Caf de Meurthe-et-Moselle                 4 RUE DE LA MAIRIE
+    21 rue de Saint-Lambert                   54500 VANDOEUVRE
+    N° allocataire 0912345 K
+    Réf. IN4/002                              Nancy, le 7 septembre 2027
+    Notification de dette
+
+    Monsieur,
+    Vous nous avez signalé le 20 août 2027 votre déménagement du 31 mai 2027. Vous ne pouviez donc plus
+    prétendre à l'allocation de logement (118,03 € par mois) de juin à août.
+    Le montant à nous reverser est de 354,09 €.
+    Vous ne percevez plus de prestations. Nous vous remercions d'effectuer ce remboursement dans les
+    20 jours, par carte bancaire sur caf.fr.
+    Vous pouvez contester dans les deux mois.
+    Recevez, Monsieur, nos salutations distinguées.
+    Nouveau ! Avant le 15 septembre 2027, téléchargez la nouvelle application Caf Mon Compte.
+    Loi n° 78-17 du 6 janvier 1978 : réponse à vos demandes d'accès sous un mois.
+- id: caf_032
+  sender_type: caf
+  letter_date: 2026-12-18
+  deadline: null
+  amount: {eur: 152.45, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ALLOCATIONS FAMILIALES DE LA DRÔME
+    Valence, le 18 décembre 2026
+
+    Madame,
+    Vos droits ont été recalculés avec vos revenus de décembre 2025 à novembre 2026 (14 220 €).
+    À partir de janvier 2027, votre aide au logement sera de 152,45 € au lieu de 139,00 €.
+    Elle est versée le 5 de chaque mois ; premier versement à ce montant : 05/02/2027.
+    Vous n'avez aucune démarche à faire.
+    Bon à savoir
+    Étudiants : si vous gardez votre logement cet été, dites-le nous avant le 30 juin 2027.
+    Nos accueils ferment du 24 décembre au 2 janvier.
+    Recours : dans un délai de deux mois, auprès du directeur de la Caf.
+- id: caf_033
+  sender_type: caf
+  letter_date: 2027-06-17
+  deadline: 2027-07-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf 13
+    Marseille, le 17 juin 2027
+
+    Madame,
+    Votre titre de séjour n'est plus valable après le 14 juillet 2027.
+    CE QUE VOUS DEVEZ FAIRE
+    Quoi ?    Envoyer votre nouveau titre ou votre récépissé
+    Quand ?    Avant le 1er juillet
+    Comment ?    Sur caf.fr
+- id: caf_034
+  sender_type: caf
+  letter_date: 2027-03-22
+  deadline: 2027-04-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Morbihan - 70 rue de Sainte-Anne - 56018 Vannes
+    Vannes, le 22 mars 2027
+    CONTRÔLE DE SITUATION
+
+    Madame,
+    Dans le cadre de nos contrôles, nous souhaitons vérifier votre situation depuis le 1er janvier 2026.
+    Nous vous demandons de compléter le questionnaire joint et de le renvoyer sous trois semaines avec
+    vos relevés bancaires. Passé ce délai, vos prestations seront suspendues à compter du 1er mai 2027.
+    Le contrôleur assermenté
+- id: caf_035
+  sender_type: caf
+  letter_date: 2026-08-18
+  deadline: 2026-10-18
+  amount: {eur: 389.70, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ALLOCATIONS FAMILIALES DE LA SARTHE
+    Le 18 août 2026
+
+    Monsieur,
+    Vos salaires d'avril à juin n'avaient pas été pris en compte. Après régularisation, il apparaît que
+    389,70 € de RSA vous ont été payés alors qu'ils n'étaient pas dus.
+    Vous n'avez rien à faire : 55 € seront retenus chaque mois sur vos prestations dès le 5 septembre.
+    Cette décision peut faire l'objet d'un recours auprès du président du conseil départemental dans un
+    délai de deux mois.
+- id: caf_036
+  sender_type: caf
+  letter_date: 2027-10-12
+  deadline: null
+  amount: {eur: 1084.43, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF 92
+    Nanterre, le 12 octobre 2027
+    Objet : prime à la naissance
+
+    Madame,
+    Nous avons enregistré votre déclaration de grossesse (naissance prévue le 20 janvier 2028).
+    Vous remplissez les conditions de la prime à la naissance. Elle s'élève à 1 084,43 € et son paiement
+    est prévu avant le 10 novembre 2027.
+- id: caf_037
+  sender_type: caf
+  letter_date: null
+  deadline: 2027-02-28
+  amount: {eur: 215.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF de la Vendée
+    Madame,
+    Comme indiqué dans notre lettre du 14 décembre 2026, vous devez 215 €. L'échéance du 15 janvier 2027
+    n'a pas été honorée. Merci de payer avant le 28 février 2027.
+- id: caf_038
+  sender_type: caf
+  letter_date: 2027-11-18
+  deadline: 2027-12-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'Allocations familiales du Haut-Rhin
+    Mulhouse, le 18 novembre 2027
+    Matricule 5523019
+
+    Madame, Monsieur,
+    Les services fiscaux n'ont pas pu nous communiquer vos ressources de l'année 2026. Sans elles, il nous
+    est impossible de calculer vos droits au 1er janvier 2028.
+    Il vous suffit de les saisir dans la rubrique Mon Compte, le 17 décembre 2027 dernier délai.
+    Restant à votre disposition,
+    Votre Caf
+- id: caf_039
+  sender_type: caf
+  letter_date: 2026-05-06
+  deadline: 2026-06-05
+  amount: {eur: 2041.33, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE LA HAUTE-VIENNE
+    Limoges, le 6 mai 2026
+
+    Monsieur,
+    À la suite du contrôle du 9 avril 2026, vos droits ont été révisés.
+    Prestation        Période                 Montant
+    RSA               09/2025 à 02/2026       1 612,88 €
+    Prime de Noël     12/2025                 152,45 €
+    APL               01/2026 à 02/2026       276,00 €
+    L'ensemble représente 2 041,33 €, qu'il convient de nous restituer avant le 5 juin 2026.
+    Une demande de remise de dette reste possible.
+- id: caf_040
+  sender_type: caf
+  letter_date: 2027-08-05
+  deadline: null
+  amount: {eur: 176.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de Maine-et-Loire
+    Angers, le 5 août 2027
+
+    Madame,
+    Votre demande du 9 juillet a reçu une réponse positive. À compter d'août 2027, nous verserons chaque mois
+    176 € directement à votre bailleur, qui les déduira de votre loyer de 495 €.
+    Votre droit sera réexaminé le 1er novembre 2027.
+    Vous n'êtes pas d'accord ? Vous avez 2 mois pour nous écrire.
+- id: caf_041
+  sender_type: caf
+  letter_date: 2027-01-21
+  deadline: 2027-02-20
+  amount: {eur: 873.54, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE L'ISÈRE
+    3 rue des Alliés - 38051 Grenoble Cedex 9
+    www.caf.fr - Tél. 3230
+    N° allocataire : 1 882 004
+    Dossier suivi par : Service recouvrement
+    Madame Fatou NDIAYE
+    Grenoble, le 21 janvier 2027
+    Objet : Notification de trop-perçu
+
+    Madame,
+    Suite à votre déclaration du 6 janvier 2027, nous avons réexaminé vos droits à la prime d'activité
+    pour la période du 01/07/2026 au 31/12/2026.
+    Montant perçu : 1 420,14 €
+    Montant auquel vous aviez droit : 546,60 €
+    Montant du trop-perçu : 873,54 €
+    Nous vous demandons de rembourser cette somme dans un délai de 30 jours à compter de la date de ce
+    courrier. Vous pouvez également demander un paiement en 6 mensualités de 145,59 €.
+    Votre prochain paiement, de 91,10 €, interviendra le 5 février 2027.
+    Voies de recours : vous disposez de deux mois pour saisir la commission de recours amiable.
+    Le Directeur
+    Décret n° 2019-1506 du 30 décembre 2019. Vos données sont conservées 6 ans.
+- id: caf_042
+  sender_type: caf
+  letter_date: 2026-10-02
+  deadline: null
+  amount: {eur: 247.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'Allocations Familiales du Puy-de-Dôme
+    Clermont-Ferrand, le 02/10/2026
+    N° allocataire 0456123
+    Objet : Notification de droits
+
+    Monsieur,
+    Votre demande d'aide au logement déposée le 04/09/2026 a été étudiée.
+    Loyer pris en compte : 430,00 €
+    Ressources retenues : 6 800 €
+    Montant mensuel de l'aide : 247,00 €
+    Date d'effet : 01/10/2026
+    Premier versement : 05/11/2026
+    Prochaine révision : 01/01/2027
+    Vous devez nous signaler sans délai tout changement.
+    En cas de désaccord, vous pouvez adresser un recours dans un délai de deux mois à compter de la
+    réception de cette notification.
+    INFO : Demandez le Pass'Sport (70 €) avant le 31 décembre 2026 !
+- id: caf_043
+  sender_type: caf
+  letter_date: 2027-12-06
+  deadline: 2027-12-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE L'AUDE
+    Carcassonne le 06 décembre 2027
+
+    Madame,
+    Votre titre de séjour arrive à expiration le 15 décembre 2027. Pour éviter la suspension de vos prestations,
+    transmettez-nous la copie de votre nouveau titre dans les 21 jours.
+    Prochain paiement : 5 janvier 2028.
+- id: caf_044
+  sender_type: caf
+  letter_date: 2026-03-13
+  deadline: 2026-05-13
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de la Haute-Garonne
+    Toulouse, le 13 mars 2026
+    N° allocataire : 2210447
+    Objet : Votre demande de RSA du 02/02/2026
+
+    Monsieur,
+    Après étude, vous ne pouvez pas bénéficier du revenu de solidarité active : vos ressources des mois de
+    novembre à janvier dépassent le montant forfaitaire.
+    Vous pourrez refaire une demande si votre situation change.
+    Le Directeur
+    VOIES DE RECOURS
+    Si vous contestez cette décision, vous devez, dans les deux mois à compter de sa réception, écrire au
+    Président du conseil départemental. Son silence pendant deux mois vaut rejet ; vous disposerez alors de deux mois
+    pour saisir le tribunal.
+- id: caf_045
+  sender_type: caf
+  letter_date: 2027-07-09
+  deadline: null
+  amount: {eur: 437.10, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMILIALES
+    CAF DU FINISTERE
+    Brest, le 9 juillet 2027
+
+    Madame,
+    Suite a la reception de votre titre de sejour le 1er juillet, vos droits, suspendus depuis le 1er avril, sont
+    retablis.
+    Avril 2027 : 145,70 €
+    Mai 2027 : 145,70 €
+    Juin 2027 : 145,70 €
+    Un rappel de 437,1O € vous sera verse le 16 juillet 2027.
+    Votre prochaine declaration trimestrielle sera disponible a partir du 1er septembre 2027.
+    Delai de recours : 2 mois.
+- id: caf_046
+  sender_type: caf
+  letter_date: 2027-02-24
+  deadline: 2027-03-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Tarn
+    Albi, le 24 févr. 2027
+
+    Monsieur,
+    Votre déclaration trimestrielle de ressources (décembre, janvier, février) est à compléter
+    entre le 1er et le 31 mars 2027.
+    Le dernier paiement a été effectué le 5 février.
+- id: caf_047
+  sender_type: caf
+  letter_date: 2027-06-29
+  deadline: 2027-07-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE LA MOSELLE
+    4 boulevard du Pontiffroy 57774 Metz Cedex 9
+    Metz, le 29 juin 2027
+    Objet : aide au logement étudiant
+
+    Monsieur,
+    Gardez-vous votre logement à la rentrée ? Nous avons besoin de le savoir pour continuer vos paiements.
+    Répondez en ligne avant le 31 juillet. Sinon, votre aide s'arrêtera au 1er juillet.
+    À bientôt sur caf.fr
+    Votre Caf vous accueille uniquement sur rendez-vous du 12 juillet au 20 août.
+- id: caf_048
+  sender_type: caf
+  letter_date: 2026-02-20
+  deadline: 2026-03-10
+  amount: {eur: 1260.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'allocations familiales de l'Oise
+    Beauvais, le 20 février 2026
+    Objet : votre plan de remboursement
+
+    Madame,
+    Vous avez reconnu le 9 février devoir la somme de 1 260,00 € (indu d'APL de mars à novembre 2025).
+    Nombre de mensualités : 12
+    Montant de chaque mensualité : 105,00 €
+    Date de la première mensualité : 10/03/2026
+    Date de la dernière mensualité : 10/02/2027
+    Mode de paiement : carte bancaire sur caf.fr
+- id: caf_049
+  sender_type: caf
+  letter_date: 2027-04-23
+  deadline: null
+  amount: {eur: 151.05, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DU CHER
+    Bourges, le 23 avril 2027
+
+    Madame, Monsieur,
+    Suite à la naissance de Lina le 2 avril 2027, les allocations familiales vous sont dues à partir de mai : 151,05 €
+    par mois. Vous les toucherez pour la première fois le 5 juin 2027.
+    Cette notification ne nécessite pas de réponse.
+    Un recours amiable est ouvert pendant deux mois à compter de la réception de ce courrier.
+- id: caf_050
+  sender_type: caf
+  letter_date: 2027-09-15
+  deadline: 2027-10-15
+  amount: {eur: 512.64, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DES VOSGES
+    Épinal, le 15 septembre 2027
+    N° allocataire 3398120
+
+    Madame,
+    Votre fils ayant quitté le foyer le 1er mai 2027, vous avez reçu 512,64 € de trop entre mai et août.
+    Nous vous invitons à nous rembourser dans un délai d'un mois. À compter d'octobre, vos prestations seront de
+    188,20 € par mois.
+    Vous pouvez solliciter une remise de dette ou contester sous deux mois.
+    La Directrice
+    Revalorisation des aides au logement le 1er octobre 2027.
+- id: caf_051
+  sender_type: caf
+  letter_date: 2026-06-11
+  deadline: null
+  amount: {eur: 198.77, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'Allocations Familiales de la Manche
+    Avranches, le 11/06/2026
+
+    Monsieur,
+    Nous avons traité votre déclaration trimestrielle du 3 juin (salaires : 4 150 €).
+    Pour juin, juillet et août 2026, votre prime d'activité s'élève à 198,77 € mensuels.
+    Prochain versement : 6 juillet 2026
+    Délais et voies de recours : deux mois à compter de la réception, devant la commission de recours amiable.

@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: court_01
+# Fictional, model-labelled letters with sender_type court. The rules are tuned to them.
+- id: court_001
+  sender_type: court
+  letter_date: 2027-01-15
+  deadline: 2027-03-11
+  amount: null
+  is_scam: false
+  is_serious: true
   text: |
     TRIBUNAL JUDICIAIRE DE CRÉTEIL
     Pôle social - Greffe
@@ -17,14 +23,13 @@
     En votre absence, un jugement pourra être rendu sur
     les seuls éléments fournis par votre adversaire.
     Le greffier
+- id: court_002
   sender_type: court
-  letter_date: 2027-01-15
-  deadline: 2027-03-11
+  letter_date: 2026-11-27
+  deadline: 2026-12-12
   amount: null
   is_scam: false
   is_serious: true
-
-- id: court_02
   text: |
     TRIBUNAL ADMlNISTRATIF DE LYON
     Dossier n° 26O9417
@@ -42,14 +47,13 @@
     A defaut, la requete pourra etre rejetee comme
     irrecevable (art. R. 412-1 du code de justice administrative).
     Le greffier en chef
+- id: court_003
   sender_type: court
-  letter_date: 2026-11-27
-  deadline: 2026-12-12
+  letter_date: 2027-05-05
+  deadline: 2027-07-05
   amount: null
   is_scam: false
   is_serious: true
-
-- id: court_03
   text: |
     RÉPUBLIQUE FRANÇAISE
     Tribunal administratif de Rennes
@@ -67,14 +71,13 @@
     de saisir la cour administrative d'appel de Nantes
     dans un délai de 2 mois, par l'intermédiaire d'un avocat.
     La greffière
+- id: court_004
   sender_type: court
-  letter_date: 2027-05-05
-  deadline: 2027-07-05
-  amount: null
+  letter_date: 2027-03-18
+  deadline: 2027-04-17
+  amount: {eur: 331.00, direction: due}
   is_scam: false
   is_serious: true
-
-- id: court_04
   text: |
     Cour d'appel de Dijon
     TRIBUNAL DE POLICE DE CHALON-SUR-SAÔNE
@@ -92,14 +95,13 @@
     dans un délai de trente jours à compter de l'envoi
     de la présente lettre.
     Le greffier
+- id: court_005
   sender_type: court
-  letter_date: 2027-03-18
-  deadline: 2027-04-17
-  amount: {eur: 331.00, direction: due}
+  letter_date: 2026-09-11
+  deadline: 2026-10-20
+  amount: null
   is_scam: false
   is_serious: true
-
-- id: court_05
   text: |
     C0NSEIL DE PRUD'HOMMES DE BOBIGNY
     Section commerce
@@ -116,14 +118,13 @@
     Vous pouvez etre assiste d'un avocat ou d'un
     defenseur syndical.
     Decret n° 2016-660 du 20 mai 2016
+- id: court_006
   sender_type: court
-  letter_date: 2026-09-11
-  deadline: 2026-10-20
+  letter_date: 2027-08-30
+  deadline: 2027-10-01
   amount: null
   is_scam: false
   is_serious: true
-
-- id: court_06
   text: |
     Tribunal judiciaire de Tours
     Greffe du juge aux affaires familiales
@@ -141,9 +142,230 @@
     La partie adverse répondra avant le 29 octobre 2027.
     Les pièces tardives pourront être écartées.
     La greffière
+- id: court_007
   sender_type: court
-  letter_date: 2027-08-30
-  deadline: 2027-10-01
+  letter_date: 2027-03-01
+  deadline: 2027-05-06
   amount: null
   is_scam: false
   is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE BOBIGNY
+    Pôle social
+    RG n° 27/00412
+    Bobigny, le 1er mars 2027
+    Affaire : Mme SOW c/ CAF de Seine-Saint-Denis
+    Vous êtes convoquée à l'audience du jeudi 6 mai 2027 à 9 heures 30, salle 4.
+    Le greffier
+- id: court_008
+  sender_type: court
+  letter_date: 2026-09-29
+  deadline: 2026-10-14
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Tribunal administratif de Melun
+    Melun, le 29/09/2026
+    Dossier n° 2609876
+
+    Monsieur,
+    Votre requête enregistrée le 21/09/2026 contre la préfecture n'est pas accompagnée de la
+    décision attaquée. Je vous invite à la régulariser dans le délai de 15 jours suivant la
+    réception de cette lettre.
+- id: court_009
+  sender_type: court
+  letter_date: 2026-11-24
+  deadline: 2026-12-24
+  amount: {eur: 2150.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    COUR D'APPEL DE DOUAI
+    Tribunal de proximité de Roubaix
+    NOTIFICATION D'UN JUGEMENT
+    Roubaix, le 24 novembre 2026
+    Par jugement du 10 novembre 2026, vous êtes condamné à payer à Nord Habitat la somme de
+    2 150 euros.
+    Cette décision est susceptible d'appel. Le délai est d'un mois à compter de la présente
+    notification. Il est augmenté de deux mois pour les personnes qui demeurent à l'étranger.
+    L'auteur d'un recours abusif peut être condamné à une amende civile de 10 000 euros.
+- id: court_010
+  sender_type: court
+  letter_date: 2027-05-18
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Tribunal administratif de Lyon
+    Le 18/05/2027
+
+    Madame,
+    J'accuse réception de votre requête, enregistrée le 12/05/2027. Elle a été communiquée au
+    préfet, à qui un délai de 60 jours a été imparti pour présenter son mémoire.
+    Vous serez avertie de la date de l'audience.
+- id: court_011
+  sender_type: court
+  letter_date: 2027-02-25
+  deadline: 2027-03-25
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Bureau d'aide juridictionnelle
+    Tribunal judiciaire d'Évry
+    Le 25 février 2027
+
+    Madame,
+    Faute de production de votre avis d'imposition dans le mois de la présente, votre demande sera caduque.
+- id: court_012
+  sender_type: court
+  letter_date: 2027-09-09
+  deadline: 2027-11-16
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    CONSEIL DE PRUD'HOMMES DE LYON
+    20 boulevard Eugène Deruelle
+    N° RG F 27/01873
+    CONVOCATION DEVANT LE BUREAU DE CONCILIATION
+    Saisine du 1er septembre 2027
+    L'affaire qui vous oppose à la SARL Propre+ sera appelée le :
+    16 Novembre 2027 à 08:45
+    Vos pièces sont à communiquer à l'adversaire 15 jours avant l'audience.
+    Fait à Lyon, le 09 Septembre 2027
+- id: court_013
+  sender_type: court
+  letter_date: 2026-06-30
+  deadline: 2026-07-31
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    TRIBUNAL ADMINISTRATIF DE NANTES
+    Ordonnance du 30 juin 2026
+    Vu la requête de Mme Ali tendant à l'annulation de l'obligation de quitter le territoire du 3 mars 2026 ;
+    La clôture de l'instruction est fixée au 31 juillet 2026 à 12 heures. Les mémoires produits après
+    cette date ne seront pas examinés.
+- id: court_014
+  sender_type: court
+  letter_date: 2026-05-28
+  deadline: 2026-07-12
+  amount: {eur: 431.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    Tribunal judiciaire de Nîmes
+    NOTIFICATION D'ORDONNANCE PÉNALE
+    Envoyée le 28/05/2026
+    Amende : 400 €. Droit fixe de procédure : 31 €. Total : 431 €.
+    Vous pouvez faire opposition dans un délai de 45 jours à compter de la date d'envoi de cette lettre.
+- id: court_015
+  sender_type: court
+  letter_date: 2027-10-14
+  deadline: 2028-01-18
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    MINISTÈRE DE LA JUSTICE
+    Juge aux affaires familiales
+    Versailles, le 14 octobre 2027
+
+    Madame,
+    Suite à la requête déposée le 1er octobre, l'affaire sera examinée le 18 janvier à 10 h 30, cabinet 3.
+    Vous devez comparaître en personne.
+- id: court_016
+  sender_type: court
+  letter_date: 2027-01-19
+  deadline: 2027-02-03
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    COUR NATIONALE DU DROIT D'ASILE
+    Montreuil, le 19 janvier 2027
+
+    Monsieur,
+    Votre recours, enregistré le 11 janvier, n'est pas signé. À peine d'irrecevabilité, un exemplaire signé de
+    votre recours devra parvenir au greffe dans les quinze jours.
+- id: court_017
+  sender_type: court
+  letter_date: 2026-10-01
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Tribunal judiciaire de Tours
+    Greffe civil
+    Tours, le 1er octobre 2026
+    AVIS DE PROROGATION
+    Le délibéré de l'affaire plaidée à l'audience du 3 septembre est prorogé au 5 novembre 2026 à 14h. Vous
+    n'avez pas à vous déplacer.
+- id: court_018
+  sender_type: court
+  letter_date: 2026-04-16
+  deadline: 2026-06-09
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE MARSEILLE
+    Pôle de proximité
+    N° RG 26/02231 - Portalis DBW3-W-B7K
+    Marseille, le 16 avril 2026
+    AVIS DE RENVOI
+    Demandeur : SCI Les Oliviers
+    L'affaire appelée à l'audience du 14 avril 2026 a été renvoyée à l'audience du 9 juin 2026 à 14 heures.
+    Faute de comparaître, vous vous exposez à ce qu'un jugement soit rendu contre vous.
+    Aide juridictionnelle : plafond de ressources 12 862 € par an.
+- id: court_019
+  sender_type: court
+  letter_date: 2027-04-01
+  deadline: 2027-05-01
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMINISTRATIF DE CERGY-PONTOISE
+    Cergy, le 01/04/2027
+    Dossier n° 2612345
+    NOTIFICATION DE JUGEMENT
+
+    Monsieur,
+    J'ai l'honneur de vous adresser l'expédition du jugement du 25/03/2027 rejetant votre requête.
+    La présente notification fait courir le délai d'appel qui est d'un mois.
+    Le greffier en chef
+- id: court_020
+  sender_type: court
+  letter_date: 2026-12-11
+  deadline: 2027-02-04
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMINISTRATIF DE MONTREUIL
+    AVIS D'AUDIENCE
+    Montreuil, le 11/12/2026
+
+    Madame,
+    J'ai l'honneur de vous informer que l'affaire enregistrée le 06/10/2026 est inscrite au rôle de l'audience publique du
+    04/02/2027 qui se tiendra à 10:00. La décision sera rendue dans les quinze jours suivants.
+- id: court_021
+  sender_type: court
+  letter_date: 2027-07-06
+  deadline: 2027-09-21
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Tribunal de proximité de Pantin
+    Pantin, le 6 juillet 2027
+
+    Madame,
+    Votre requête du 14 juin en restitution du dépôt de garantie sera examinée à l'audience du 21 septembre 2027 à 9h30.
+    Vacations judiciaires du 12 juillet au 27 août.

@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: fines_agency_01
+# Fictional, model-labelled letters with sender_type fines_agency. The rules are tuned to them.
+- id: fines_agency_001
+  sender_type: fines_agency
+  letter_date: 2027-01-13
+  deadline: 2027-01-28
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
   text: |
     RÉPUBLIQUE FRANÇAISE
     AVIS DE CONTRAVENTION
@@ -19,14 +25,13 @@
     Pour contester, ne payez pas : www.antai.gouv.fr
     Centre automatisé de constatation des infractions
     routières - 35911 RENNES CEDEX 9
+- id: fines_agency_002
   sender_type: fines_agency
-  letter_date: 2027-01-13
-  deadline: 2027-01-28
-  amount: {eur: 90.00, direction: due}
+  letter_date: 2026-10-09
+  deadline: 2026-10-24
+  amount: {eur: 45.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_02
   text: |
     ANTAl
     Agence nationale de traitement automatise
@@ -44,14 +49,13 @@
     N° de telepaiement 3339 0041 7726 18 cle 52
     Paiement sur www.amendes.gouv.fr
     Contestation dans les 45 jours
+- id: fines_agency_003
   sender_type: fines_agency
-  letter_date: 2026-10-09
-  deadline: 2026-10-24
-  amount: {eur: 45.00, direction: due}
+  letter_date: 2027-04-22
+  deadline: 2027-05-22
+  amount: {eur: 300.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_03
   text: |
     FINANCES PUBLIQUES
     Trésorerie du contrôle automatisé
@@ -69,14 +73,13 @@
     vous ne réglez que 300,00 €.
     www.amendes.gouv.fr
     Article 530 du code de procédure pénale
+- id: fines_agency_004
   sender_type: fines_agency
-  letter_date: 2027-04-22
-  deadline: 2027-05-22
-  amount: {eur: 300.00, direction: due}
+  letter_date: 2027-02-08
+  deadline: 2027-05-12
+  amount: {eur: 35.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_04
   text: |
     ANTAI
     Avis de paiement
@@ -94,14 +97,13 @@
     Payez sur www.stationnement.gouv.fr
     Article L. 2333-87 du code général des
     collectivités territoriales
+- id: fines_agency_005
   sender_type: fines_agency
-  letter_date: 2027-02-08
-  deadline: 2027-05-12
-  amount: {eur: 35.00, direction: due}
+  letter_date: 2026-08-12
+  deadline: 2026-08-27
+  amount: {eur: 90.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_05
   text: |
     REPUBLIQUE FRANCAISE
     AVIS DE CONTRAVENTI0N
@@ -119,14 +121,13 @@
     Sans paiement ni contestation le 26 septembre 2026,
     il sera porte a 375 €.
     amendes.gouv.fr
+- id: fines_agency_006
   sender_type: fines_agency
-  letter_date: 2026-08-12
-  deadline: 2026-08-27
-  amount: {eur: 90.00, direction: due}
+  letter_date: 2027-06-01
+  deadline: 2027-07-16
+  amount: {eur: 35.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_06
   text: |
     AVIS DE CONTRAVENTION
     Agence nationale de traitement automatisé des infractions
@@ -144,14 +145,13 @@
     Ensuite, l'amende sera majorée à 75 €.
     Aucun retrait de point.
     www.amendes.gouv.fr
+- id: fines_agency_007
   sender_type: fines_agency
-  letter_date: 2027-06-01
-  deadline: 2027-07-16
-  amount: {eur: 35.00, direction: due}
+  letter_date: 2027-03-16
+  deadline: null
+  amount: {eur: 135.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_07
   text: |
     Centre national de traitement
     L'officier du ministère public
@@ -169,14 +169,13 @@
     sera restituée dans un délai de deux mois.
     Aucun point ne vous est retiré.
     L'officier du ministère public
+- id: fines_agency_008
   sender_type: fines_agency
-  letter_date: 2027-03-16
-  deadline: null
-  amount: {eur: 135.00, direction: refund}
+  letter_date: 2026-11-20
+  deadline: 2026-12-05
+  amount: {eur: 22.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_08
   text: |
     AVlS DE CONTRAVENTION
     www.antai.gouv.fr
@@ -195,14 +194,13 @@
     Vous payez apres 45 jours :
     amende majoree 75 €
     Les delais courent a partir de la date de l'avis.
+- id: fines_agency_009
   sender_type: fines_agency
-  letter_date: 2026-11-20
-  deadline: 2026-12-05
-  amount: {eur: 22.00, direction: due}
+  letter_date: 2027-08-17
+  deadline: 2027-09-07
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: fines_agency_09
   text: |
     ANTAI - Centre national de traitement
     Service des désignations
@@ -220,14 +218,13 @@
     N'envoyez aucun paiement : il mettrait fin
     à votre contestation.
     L'officier du ministère public
+- id: fines_agency_010
   sender_type: fines_agency
-  letter_date: 2027-08-17
-  deadline: 2027-09-07
-  amount: null
+  letter_date: 2027-10-05
+  deadline: 2027-10-13
+  amount: {eur: 180.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_10
   text: |
     Trésorerie Amendes de la Gironde
     Amendes et condamnations pécuniaires
@@ -246,14 +243,13 @@
     Payez par carte sur amendes.gouv.fr ou chez
     un buraliste agréé.
     Le comptable public
+- id: fines_agency_011
   sender_type: fines_agency
-  letter_date: 2027-10-05
-  deadline: 2027-10-13
-  amount: {eur: 180.00, direction: due}
+  letter_date: 2027-07-20
+  deadline: 2027-08-04
+  amount: {eur: 90.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: fines_agency_11
   text: |
     Liberte Egalite Fraternite
     AVIS DE CONTRAVENTION
@@ -270,9 +266,326 @@
     Centre d'encaissement des amendes, Rennes
     L'ANTAI ne reclame jamais un retard d'amende par SMS.
     Seul site de paiement : www.amendes.gouv.fr
+- id: fines_agency_012
   sender_type: fines_agency
-  letter_date: 2027-07-20
-  deadline: 2027-08-04
+  letter_date: 2027-02-19
+  deadline: 2027-03-06
   amount: {eur: 90.00, direction: due}
   is_scam: false
   is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    AVIS DE CONTRAVENTION
+    Numéro de l'avis : 6123456789
+    Date de l'avis : 19/02/2027
+    Excès de vitesse inférieur à 20 km/h constaté le 12/02/2027 à 17h42
+    Amende forfaitaire : 135 €
+    Si vous payez dans les 15 jours, le montant est minoré : 90 €
+    Sans paiement ni contestation dans les 45 jours, le montant est majoré : 375 €
+    Paiement sur www.amendes.gouv.fr. Le paiement vaut reconnaissance de l'infraction.
+- id: fines_agency_013
+  sender_type: fines_agency
+  letter_date: 2026-08-13
+  deadline: 2026-09-12
+  amount: {eur: 300.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    Trésorerie du contrôle automatisé
+    AMENDE FORFAITAIRE MAJORÉE
+    Date d'envoi : 13/08/2026
+    L'amende de 135 € du 2 avril 2026 n'a pas été payée.
+    Montant de l'amende majorée : 375,00 €
+    En cas de paiement dans les 30 jours, ce montant est diminué de 20 %, soit 300,00 €.
+- id: fines_agency_014
+  sender_type: fines_agency
+  letter_date: 2027-04-08
+  deadline: 2027-07-08
+  amount: {eur: 35.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAI
+    Avis de paiement - Forfait de post-stationnement
+    Collectivité : Ville de Tours
+    Date de constatation : 01/04/2027
+    Date d'envoi de l'avis de paiement : 08/04/2027
+    Le montant du FPS dû est de 35 euros.
+    Date limite de paiement du FPS : 08/07/2027
+- id: fines_agency_015
+  sender_type: fines_agency
+  letter_date: 2026-10-09
+  deadline: 2026-10-24
+  amount: {eur: 22.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    Agence nationale de traitement automatisé des infractions
+    N° de l'avis          Date de l'avis
+    3344556677            09/10/2026
+    Date de l'infraction : 01/10/2026 à 08h12
+    AMENDE MINORÉE        AMENDE FORFAITAIRE      AMENDE MAJORÉE
+    22 €                  35 €                    75 €
+    jusqu'au 24/10/2026   jusqu'au 23/11/2026     après le 23/11/2026
+    Délai supplémentaire de 15 jours en cas de paiement par internet.
+    Renseignements 0806 609 625
+- id: fines_agency_016
+  sender_type: fines_agency
+  letter_date: 2027-06-14
+  deadline: 2027-07-29
+  amount: {eur: 135.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre national de traitement - Rennes
+    AVIS DE CONTRAVENTION
+    Date de l'avis de contravention : 14/06/2027
+    Stationnement très gênant sur trottoir, le 05/06/2027.
+    Cette infraction ne bénéficie pas d'un tarif minoré.
+    Vous devez payer 135 € ou contester dans les 45 jours. Au-delà, l'amende sera portée à 375 €.
+- id: fines_agency_017
+  sender_type: fines_agency
+  letter_date: 2027-01-28
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    L'Officier du Ministère Public
+    près le tribunal de police de Lille
+    Lille, le 28 janvier 2027
+
+    Madame,
+    Après examen de votre requête du 9 décembre 2026, j'ai décidé de classer sans suite l'avis de
+    contravention n° 8877665544. Vous n'avez rien à payer.
+- id: fines_agency_018
+  sender_type: fines_agency
+  letter_date: 2026-06-18
+  deadline: 2026-07-03
+  amount: {eur: 45.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    www.antai.gouv.fr
+    Date de l'avis de contravention
+    18/06/2026
+    VOUS RECONNAISSEZ L'INFRACTION
+    Montant de l'amende forfaitaire minorée
+    45 €
+    si vous payez dans les 15 jours à compter du 18/06/2026
+    Montant de l'amende forfaitaire
+    68 €
+    si vous payez entre 16 et 45 jours
+    Montant de l'amende forfaitaire majorée
+    180 €
+    VOUS CONTESTEZ : ne payez pas, consignez 68 € dans les 45 jours.
+- id: fines_agency_019
+  sender_type: fines_agency
+  letter_date: 2027-03-05
+  deadline: 2027-04-04
+  amount: {eur: 68.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Trésorerie Seine-Maritime Amendes
+    AVERTISSEMENT
+    Rouen, le 05/03/2027
+    Forfait de post-stationnement du 08/10/2026 impayé : 35,00 €
+    Majoration : 50,00 €
+    Total dû : 85,00 €
+    Si vous payez avant le 04/04/2027, vous bénéficiez d'une diminution de 20 % et ne réglez que 68,00 €.
+- id: fines_agency_020
+  sender_type: fines_agency
+  letter_date: 2027-09-13
+  deadline: 2027-09-28
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Liberté Égalité Fraternité
+    MINISTÈRE DE L'INTÉRIEUR
+    AVIS DE CONTRAVENTION     N° 3789 0011 22     Avis du 13/09/2027
+    Le véhicule dont le certificat d'immatriculation est à votre nom a fait l'objet d'un contrôle.
+    Date / heure : le 04/09/2027 à 22h17
+    Appareil vérifié le 11/01/2027, valable jusqu'au 10/01/2028
+    Effet sur le permis : retrait de 1 point, restitué dans un délai de 6 mois.
+    MONTANT DE L'AMENDE
+    Minorée      90 €     du 13/09/2027 au 28/09/2027
+    Forfaitaire  135 €    du 29/09/2027 au 28/10/2027
+    Majorée      375 €    à partir du 29/10/2027
+    Pour désigner un autre conducteur, vous avez 45 jours.
+- id: fines_agency_021
+  sender_type: fines_agency
+  letter_date: 2026-11-30
+  deadline: 2027-02-28
+  amount: {eur: 50.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Avis de paiement
+    FORFAIT DE POST-STATIONNEMENT (FPS)
+    Ville de Bordeaux
+    Date d'envoi : 30/11/2026
+    Redevance déjà réglée : 2,50 €
+    Montant du forfait : 52,50 €
+    Montant restant dû : 50,00 €
+    Ce forfait doit être réglé dans les trois mois. À défaut, une majoration de 50 € s'y ajoutera.
+    Paiement : www.stationnement.gouv.fr
+- id: fines_agency_022
+  sender_type: fines_agency
+  letter_date: 2026-02-06
+  deadline: 2026-03-23
+  amount: {eur: 35.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAI
+    AVIS DE CONTRAVENTI0N
+    Date de l'avis : O6/O2/2O26
+    Stationnement genant - infraction du 29/O1/2O26
+    Montant de l'amende : 35 €
+    Paiement ou contestation : 45 jours a compter de la date de l'avis
+    Montant majore en l'absence de paiement : 75 €
+- id: fines_agency_023
+  sender_type: fines_agency
+  letter_date: 2027-07-01
+  deadline: 2027-07-16
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    Rennes, le 1er juillet 2027
+    Usage d'un téléphone tenu en main, le 23/06/2027
+    Vous pouvez payer 90 € (amende minorée) jusqu'au 16/07/2027, puis 135 € jusqu'au 15/08/2027.
+    Ensuite l'amende passe à 375 €.
+    Attention aux faux SMS : le seul site de paiement est amendes.gouv.fr.
+- id: fines_agency_024
+  sender_type: fines_agency
+  letter_date: 2026-12-04
+  deadline: 2027-01-03
+  amount: {eur: 180.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TRÉSORERIE PARIS AMENDES 2E DIVISION
+    Le 04/12/2026
+    DERNIER AVIS AVANT POURSUITES
+    Infraction du 11/03/2026 - amende forfaitaire 68 €, majorée le 15/07/2026
+    Somme due : 180,00 €
+    À régler sous 30 jours.
+- id: fines_agency_025
+  sender_type: fines_agency
+  letter_date: 2027-05-04
+  deadline: 2027-05-19
+  amount: {eur: 45.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE - ANTAI
+    Avis de contravention n° 6540 0912 33 du 04/05/2027
+    Infraction relevée le 27/04/2027 à 11h05, RD 906
+    Montants
+    Amende minorée : 45 € (paiement sous 15 jours, porté à 30 jours par internet)
+    Amende forfaitaire : 68 € (sous 45 jours, ou 60 jours par internet)
+    Amende majorée : 180 €
+- id: fines_agency_026
+  sender_type: fines_agency
+  letter_date: 2026-09-22
+  deadline: 2026-10-22
+  amount: {eur: 135.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICIER DU MINISTÈRE PUBLIC
+    Contrôle automatisé - CS 41101 - 35911 Rennes
+    Rennes, le 22 septembre 2026
+
+    Monsieur,
+    Votre requête reçue le 1er septembre est irrecevable, l'original de l'avis n'y étant pas joint. Le tarif
+    minoré de 90 € n'est plus applicable. L'amende de 135 € est à acquitter avant le 22 octobre 2026, à peine
+    de majoration à 375 €.
+- id: fines_agency_027
+  sender_type: fines_agency
+  letter_date: 2027-11-22
+  deadline: 2027-12-07
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    Numéro de l'avis 8123 4409 21
+    Date de l'avis de contravention 22/11/2027
+    DESCRIPTION DE L'INFRACTION
+    Inobservation de l'arrêt imposé par un feu rouge - Art. R. 412-30
+    Date/heure : 15/11/2027 à 07h52
+    Montant de l'amende | Délai | Date limite
+    Amende minorée 90,00 € | 15 jours | 07/12/2027
+    Amende forfaitaire 135,00 € | 45 jours | 06/01/2028
+    Amende majorée 375,00 € | au-delà | -
+    Retrait de 4 points. Stage de récupération : environ 250 €.
+    Par téléphone : 0811 10 10 10 (0,05 € par minute + prix d'un appel)
+- id: fines_agency_028
+  sender_type: fines_agency
+  letter_date: 2026-05-07
+  deadline: 2026-05-22
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    REPUBLIQUE FRANCAISE
+    AVIS DE CONTRAVENTION
+    Date de l'avis: 07.05.2026
+    Vitesse limite 50 km/h - mesuree 63 km/h - retenue 58 km/h
+    Le 30.04.2026 a 16h22
+    Le montant de l'amende forfaitaire prevue pour cette contravention s'eleve a 135 EUR.
+    Si vous payez dans les 15 jours a compter du 07.05.2026, le montant est ramene a 90 EUR (amende minoree).
+    Ce delai est porte a 30 jours en cas de paiement par carte bancaire.
+    Si vous ne payez pas ou ne contestez pas dans les 45 jours, le montant est majore: 375 EUR.
+- id: fines_agency_029
+  sender_type: fines_agency
+  letter_date: 2027-03-29
+  deadline: 2027-04-13
+  amount: {eur: 45.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AGENCE NATIONALE DE TRAITEMENT AUTOMATISÉ DES INFRACTIONS
+    Date d'envoi de l'avis : 29/03/2027
+    Date de l'infraction : 20/03/2027
+    COMBIEN PAYER ?
+    45 € si vous payez avant le 13/04/2027
+    68 € si vous payez entre le 14/04/2027 et le 13/05/2027
+    180 € après le 13/05/2027
+- id: fines_agency_030
+  sender_type: fines_agency
+  letter_date: 2026-07-22
+  deadline: 2026-08-06
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    Date de l'avis : 22/07/2026
+    Infraction : excès de vitesse, le 14/07/2026 à 10h02, A7
+    Amende forfaitaire minorée : 90 € - à payer au plus tard le 06/08/2026
+    Amende forfaitaire : 135 € - à payer au plus tard le 05/09/2026
+    Amende forfaitaire majorée : 375 €
+    Contestation sur antai.gouv.fr dans les 45 jours.
+- id: fines_agency_031
+  sender_type: fines_agency
+  letter_date: 2027-10-08
+  deadline: 2027-11-07
+  amount: {eur: 144.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES - Trésorerie Rhône Amendes
+    Avis d'amende forfaitaire majorée
+    Date d'envoi : 08/10/2027
+    Montant initial : 68 €
+    Montant majoré : 180 €
+    Montant diminué de 20 % si vous payez dans les trente jours : 144 €

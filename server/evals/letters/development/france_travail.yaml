@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: france_travail_01
+# Fictional, model-labelled letters with sender_type france_travail. The rules are tuned to them.
+- id: france_travail_001
+  sender_type: france_travail
+  letter_date: 2027-01-19
+  deadline: 2027-02-03
+  amount: null
+  is_scam: false
+  is_serious: false
   text: |
     France Travail
     Agence de Villeurbanne Perralière
@@ -18,14 +24,13 @@
     Votre conseillère, N. Faure
     francetravail.fr - 3949
     Loi du 18 décembre 2023 pour le plein emploi
+- id: france_travail_002
   sender_type: france_travail
-  letter_date: 2027-01-19
-  deadline: 2027-02-03
-  amount: null
+  letter_date: 2026-11-03
+  deadline: null
+  amount: {eur: 1164.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: france_travail_02
   text: |
     FRANCE TRAVAIL GRAND EST
     Mme Katarzyna SIKORA
@@ -43,14 +48,13 @@
     Le directeur de l'agence
     Si vous contestez cette décision, vous pouvez déposer
     une réclamation dans un délai de deux mois.
+- id: france_travail_003
   sender_type: france_travail
-  letter_date: 2026-11-03
-  deadline: null
-  amount: {eur: 1164.00, direction: refund}
+  letter_date: 2027-04-15
+  deadline: 2027-05-15
+  amount: {eur: 527.80, direction: due}
   is_scam: false
   is_serious: false
-
-- id: france_travail_03
   text: |
     France Travai1 Occitanie
     Reference : 2O270415-TP-01
@@ -69,14 +73,13 @@
     ce trop-percu dans les deux mois.
     Le directeur d'agence
     Article L. 5426-8-1 du code du travail
+- id: france_travail_004
   sender_type: france_travail
-  letter_date: 2027-04-15
-  deadline: 2027-05-15
-  amount: {eur: 527.80, direction: due}
+  letter_date: 2027-06-03
+  deadline: 2027-06-13
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: france_travail_04
   text: |
     France Travail Hauts-de-France
     Contrôle de la recherche d'emploi
@@ -94,14 +97,13 @@
     de vos observations écrites ou demander à être entendue.
     Le responsable d'équipe
     Décret du 30 mai 2025
+- id: france_travail_005
   sender_type: france_travail
-  letter_date: 2027-06-03
-  deadline: 2027-06-13
+  letter_date: 2026-10-28
+  deadline: 2026-11-15
   amount: null
   is_scam: false
   is_serious: false
-
-- id: france_travail_05
   text: |
     FRANCE TRAVAIL
     (anciennement Pole emploi)
@@ -118,14 +120,13 @@
     sur francetravail.fr ou au 3949.
     Sans actualisation, vous cesserez d'etre inscrit.
     Votre conseiller
+- id: france_travail_006
   sender_type: france_travail
-  letter_date: 2026-10-28
-  deadline: 2026-11-15
+  letter_date: 2027-07-12
+  deadline: 2027-09-12
   amount: null
   is_scam: false
   is_serious: false
-
-- id: france_travail_06
   text: |
     France Travail Bretagne
     Agence de Lorient
@@ -143,14 +144,13 @@
     réclamation dans les 2 mois suivant ce courrier.
     Vous restez inscrite comme demandeuse d'emploi.
     La directrice d'agence
+- id: france_travail_007
   sender_type: france_travail
-  letter_date: 2027-07-12
-  deadline: 2027-09-12
+  letter_date: 2027-02-25
+  deadline: 2027-03-12
   amount: null
   is_scam: false
   is_serious: false
-
-- id: france_travail_07
   text: |
     France Travail Île-de-France
     Agence de Cachan
@@ -168,14 +168,13 @@
     Vous recevrez notre décision sous 10 jours
     une fois le dossier complet.
     Le service indemnisation
+- id: france_travail_008
   sender_type: france_travail
-  letter_date: 2027-02-25
-  deadline: 2027-03-12
+  letter_date: null
+  deadline: 2027-09-21
   amount: null
   is_scam: false
   is_serious: false
-
-- id: france_travail_08
   text: |
     France Travail
     Agence de Perigueux
@@ -192,14 +191,13 @@
     Munissez-vous de vos diplomes traduits.
     Toute absence doit etre justifiee.
     Votre conseiller
+- id: france_travail_009
   sender_type: france_travail
-  letter_date: null
-  deadline: 2027-09-21
+  letter_date: 2026-12-09
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: france_travail_09
   text: |
     RÉPUBLIQUE FRANÇAISE
     France Travail Normandie
@@ -216,9 +214,357 @@
     Ce document peut être présenté à la Caf ou à votre
     caisse d'assurance maladie.
     Le directeur de l'agence
+- id: france_travail_010
   sender_type: france_travail
-  letter_date: 2026-12-09
+  letter_date: 2027-01-12
+  deadline: 2027-01-26
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Occitanie
+    Agence de Nîmes Courbessac
+    Nîmes, le 12 janvier 2027
+    Identifiant : 4412398K
+
+    Monsieur,
+    Afin de faire le point sur votre recherche d'emploi, je vous attends le 26 janvier à 14h00.
+    Cet entretien est obligatoire. Une absence peut entraîner votre radiation.
+- id: france_travail_011
+  sender_type: france_travail
+  letter_date: 2026-05-19
+  deadline: null
+  amount: {eur: 38.42, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    Lille, le 19 mai 2026
+    Objet : ouverture de droit à l'allocation d'aide au retour à l'emploi
+
+    Madame,
+    Le montant net de votre allocation journalière est de 38,42 euros. Il est calculé sur un
+    salaire journalier de référence de 64,10 euros. Vous serez indemnisée à partir du
+    2 juin 2026 pendant 365 jours au maximum.
+    En cas de désaccord, vous pouvez déposer une réclamation dans les deux mois.
+- id: france_travail_012
+  sender_type: france_travail
+  letter_date: 2026-11-17
+  deadline: 2026-11-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Grand Est
+    Reims, le 17 novembre 2026
+    Objet : avertissement avant sanction
+
+    Monsieur,
+    Vous ne vous êtes pas présenté au rendez-vous du 10 novembre 2026.
+    Vous avez 10 jours pour nous transmettre vos observations écrites.
+    Une décision sera prise dans les 15 jours suivants.
+- id: france_travail_013
+  sender_type: france_travail
+  letter_date: 2027-03-30
+  deadline: 2027-04-30
+  amount: {eur: 912.75, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Normandie
+    Service trop-perçus
+    CAEN, le 30 mars 2027
+
+    Monsieur,
+    Au cours de la période du 1er au 31 janvier 2027, vous avez perçu 1 240,00 euros
+    d'allocations. Compte tenu de votre activité, 912,75 euros vous ont été versés à tort.
+    Vous devez rembourser cette somme dans le délai d'un mois.
+    Vous pouvez demander un effacement de dette ou former un recours dans les 2 mois.
+- id: france_travail_014
+  sender_type: france_travail
+  letter_date: 2026-08-20
+  deadline: 2026-09-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail
+    Le 20 août 2026
+
+    Madame,
+    Votre inscription est enregistrée à compter du 18 août 2026. Pour rester inscrite, actualisez
+    votre situation chaque mois. La prochaine période d'actualisation est ouverte du 28 août
+    au 15 septembre 2026 inclus.
+    Votre conseiller vous contactera avant le 10 septembre.
+    Forum de l'emploi le 3 septembre 2026 de 9h à 17h, entrée libre.
+- id: france_travail_015
+  sender_type: france_travail
+  letter_date: 2027-06-08
+  deadline: 2027-08-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL PAYS DE LA LOIRE
+    Le Mans, le 8 juin 2027
+
+    Monsieur,
+    Par lettre du 20 mai, vous étiez invité à présenter vos observations dans un délai de dix jours.
+    En l'absence de motif légitime, je procède à votre radiation pour une durée d'un mois.
+    Vous pourrez vous réinscrire à partir du 8 juillet 2027.
+    Toute réclamation doit m'être adressée dans un délai de deux mois.
+- id: france_travail_016
+  sender_type: france_travail
+  letter_date: 2026-12-03
+  deadline: 2026-12-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    AGENCE PARIS 19
+    Références : 20261203/CV12        PARIS, le 03 décembre 2026
+
+    Madame,
+    Votre conseillère vous appellera jeudi 10 décembre 2026 dans la matinée. Merci de rester
+    joignable.
+    Pensez aussi à vous actualiser chaque mois entre le 28 et le 15.
+- id: france_travail_017
+  sender_type: france_travail
+  letter_date: 2027-04-14
   deadline: null
   amount: null
   is_scam: false
   is_serious: false
+  text: |
+    Pôle emploi devient France Travail
+    Dijon, le 14 avril 2027
+
+    Monsieur,
+    Vos droits à l'allocation s'épuiseront le 22 mai 2027. Nous examinerons automatiquement leur
+    rechargement et reviendrons vers vous avant le 15 mai 2027.
+- id: france_travail_018
+  sender_type: france_travail
+  letter_date: 2027-02-01
+  deadline: 2027-02-16
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Bretagne
+    Brest, le 1er février 2027
+
+    Monsieur,
+    Votre entretien du 9 février 2027 à 10h est reporté au 16 février 2027, même heure.
+- id: france_travail_019
+  sender_type: france_travail
+  letter_date: 2027-09-02
+  deadline: null
+  amount: {eur: 1102.05, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Hauts-de-France
+    RELEVÉ DE SITUATION
+    AMIENS, le 2 septembre 2027
+    Période du 01/08/2027 au 31/08/2027
+    Allocation brute      1 164,30
+    Retenues sociales        62,25
+    Net à payer           1 102,05 €
+    Règlement du 02/09/2027 par virement sur votre compte.
+    Il vous reste 214 jours d'indemnisation.
+- id: france_travail_020
+  sender_type: france_travail
+  letter_date: 2026-10-22
+  deadline: 2026-11-06
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    france travail
+    Agence de Saint-Denis Stade
+    Le 22/10/2026
+
+    Madame,
+    Nous ne pouvons pas encore calculer vos droits : l'attestation de votre employeur pour le contrat
+    terminé le 30/09/2026 manque à votre dossier.
+    Déposez-la dans votre espace personnel d'ici quinze jours.
+    Salon de l'alternance : 4 novembre 2026, inscription jusqu'au 30 octobre.
+- id: france_travail_021
+  sender_type: france_travail
+  letter_date: 2026-03-17
+  deadline: 2026-04-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    Agence de Vénissieux
+    17/03/2026
+
+    Madame,
+    Vous êtes inscrite à l'atelier « Valoriser son CV ».
+    Quand : le jeudi 2 avril, de 9 h à 12 h
+    Où : 3 rue Gambetta
+    Vos frais de transport peuvent être pris en charge : demande à faire dans les 7 jours suivant l'atelier.
+- id: france_travail_022
+  sender_type: france_travail
+  letter_date: 2027-11-09
+  deadline: 2028-01-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Île-de-France
+    Le 9 novembre 2027
+    Refus de l'allocation d'aide au retour à l'emploi
+
+    Monsieur,
+    Vous justifiez de 94 jours travaillés dans les 24 derniers mois, alors qu'il en faut 130.
+    Vous pouvez faire une réclamation dans un délai de 2 mois, puis saisir le tribunal dans un délai de 2 ans.
+- id: france_travail_023
+  sender_type: france_travail
+  letter_date: 2027-07-19
+  deadline: 2027-08-15
+  amount: {eur: 540.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Auvergne-Rhône-Alpes
+    Lyon, le 19 juillet 2027
+    Objet : votre demande d'échelonnement
+
+    Madame,
+    Nous acceptons que le trop-perçu de 540,00 € notifié le 2 juillet soit remboursé à raison de 90,00 € par
+    mois pendant 6 mois. Votre premier versement est à faire le 15 août 2027 ; le dernier, le 15 janvier 2028.
+- id: france_travail_024
+  sender_type: france_travail
+  letter_date: 2026-09-03
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    Attestation des périodes d'inscription
+    Je certifie que M. YILMAZ Emre est inscrit sur la liste des demandeurs d'emploi depuis le 12 mars 2026.
+    Cette attestation est valable un mois.
+    Fait à Belfort, le 3 septembre 2026
+- id: france_travail_025
+  sender_type: france_travail
+  letter_date: 2027-10-01
+  deadline: 2027-10-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Provence-Alpes-Côte d'Azur
+    Identifiant 7712045B - Inscrit depuis le 03/05/2027
+    Marseille, le 1er octobre 2027
+    Objet : Rappel d'actualisation
+
+    Monsieur,
+    Vous n'avez pas encore actualisé votre situation de septembre. L'actualisation est ouverte depuis le
+    28 septembre et se termine le 15 octobre 2027 à minuit. À défaut, vous cesserez d'être inscrit le
+    17 octobre.
+    Job dating hôtellerie le 8 octobre de 9h à 12h : venez avec votre CV !
+- id: france_travail_026
+  sender_type: france_travail
+  letter_date: 2026-02-12
+  deadline: null
+  amount: {eur: 1004.40, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL NOUVELLE-AQUITAINE
+    Pau, le 12 février 2026
+    Notification d'admission à l'ARE
+
+    Madame,
+    Vous êtes admise au bénéfice de l'allocation à compter du 20 février 2026.
+    Salaire de référence : 21 600,00 €
+    Durée : 548 jours, soit au plus tard jusqu'au 21 août 2027
+    Vous percevrez 1 004,40 € pour un mois de 30 jours.
+    Vous devez vous actualiser tous les mois.
+- id: france_travail_027
+  sender_type: france_travail
+  letter_date: 2027-05-21
+  deadline: 2027-06-21
+  amount: {eur: 1318.60, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    Direction régionale Bretagne
+    Rennes, le 21 mai 2027
+    Objet : Mise en demeure avant poursuites
+
+    Monsieur,
+    Par lettre du 12 mars 2027, nous vous avons informé d'un trop-perçu de 1 518,60 €, à rembourser avant le 12 avril 2027.
+    Après déduction de vos remboursements (200,00 €), la somme restant due est de 1 318,60 €.
+    Nous vous mettons en demeure de la rembourser avant le 21 juin 2027.
+    À défaut, une contrainte sera délivrée, à laquelle vous pourrez faire opposition dans les 15 jours.
+- id: france_travail_028
+  sender_type: france_travail
+  letter_date: 2026-06-25
+  deadline: 2026-07-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Pôle emploi - Agence de Massy
+    Le 25 juin 2026
+
+    Madame,
+    Vous n'avez pas pu venir le 18 juin 2026. Nous vous fixons un nouveau rendez-vous :
+    Date de l'entretien : 09/07/2026
+    Horaire : 10h30
+    Modalité : visioconférence
+    Vos droits courent jusqu'au 30/06/2027.
+- id: france_travail_029
+  sender_type: france_travail
+  letter_date: 2027-08-24
+  deadline: 2027-09-08
+  amount: {eur: 296.18, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    Agence de Saint-Nazaire
+    Le 24 août 2027
+
+    Madame,
+    Votre employeur nous a signalé que vous avez travaillé du 5 au 16 juillet 2027. Nous vous avons donc trop versé
+    296,18 euros.
+    Merci de nous faire parvenir votre remboursement dans les quinze jours. Sans cela, nous le récupérerons sur vos
+    allocations à compter du 1er octobre.
+- id: france_travail_030
+  sender_type: france_travail
+  letter_date: 2027-03-12
+  deadline: 2027-03-25
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail - Agence de Troyes
+    Troyes, le 12 mars 2027
+
+    Monsieur,
+    Inscrit depuis le 1er mars, vous devez élaborer votre contrat d'engagement. Mme Petit vous recevra à cet effet le
+    25/03/2027 à 10h45.
+    N'oubliez pas de vous actualiser entre le 28 mars et le 15 avril.
+- id: france_travail_031
+  sender_type: france_travail
+  letter_date: 2026-11-04
+  deadline: null
+  amount: {eur: 864.90, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Centre-Val de Loire
+    Le 4 novembre 2026
+    Avis de paiement
+
+    Madame,
+    Au titre d'octobre 2026 (31 jours à 27,90 €), nous avons viré 864,90 € sur votre compte le 3 novembre.
+    Fin prévisionnelle de vos droits : 18 mai 2027.

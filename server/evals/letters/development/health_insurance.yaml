@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: health_insurance_01
+# Fictional, model-labelled letters with sender_type health_insurance. The rules are tuned to them.
+- id: health_insurance_001
+  sender_type: health_insurance
+  letter_date: 2026-10-19
+  deadline: 2026-11-18
+  amount: null
+  is_scam: false
+  is_serious: false
   text: |
     l'Assurance Maladie
     Agir ensemble, protéger chacun
@@ -19,14 +25,13 @@
     Passé ce délai, votre dossier sera classé sans suite.
     Votre correspondant de l'Assurance Maladie
     3646 (service gratuit + prix appel)
+- id: health_insurance_002
   sender_type: health_insurance
-  letter_date: 2026-10-19
-  deadline: 2026-11-18
+  letter_date: 2027-01-05
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_02
   text: |
     l'Assurance Maladie
     Attestation de droits a l'assurance maladie
@@ -44,14 +49,13 @@
     Toute attestation anterieure est a detruire.
     Presentez ce document aux professionnels de sante.
     Loi du 6 janvier 1978 modifiee
+- id: health_insurance_003
   sender_type: health_insurance
-  letter_date: 2027-01-05
+  letter_date: 2027-02-15
   deadline: null
-  amount: null
+  amount: {eur: 47.20, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: health_insurance_03
   text: |
     ameli.fr
     Caisse primaire d'assurance maladie de la Sarthe
@@ -70,14 +74,13 @@
     Ce décompte a été transmis à votre mutuelle.
     Conservez-le pendant deux ans.
     Contestation : commission de recours amiable sous deux mois.
+- id: health_insurance_004
   sender_type: health_insurance
-  letter_date: 2027-02-15
-  deadline: null
-  amount: {eur: 47.20, direction: refund}
+  letter_date: 2027-03-08
+  deadline: 2027-05-10
+  amount: {eur: 356.84, direction: due}
   is_scam: false
   is_serious: false
-
-- id: health_insurance_04
   text: |
     CPAM DE LA LOIRE
     Service des créances
@@ -96,14 +99,13 @@
     À défaut, elle sera récupérée sur vos prestations.
     Article L. 133-4-1 du code de la sécurité sociale.
     La directrice comptable et financière
+- id: health_insurance_005
   sender_type: health_insurance
-  letter_date: 2027-03-08
-  deadline: 2027-05-10
-  amount: {eur: 356.84, direction: due}
+  letter_date: 2026-12-01
+  deadline: 2026-12-22
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_05
   text: |
     l'Assurance Ma1adie
     ILLE-ET-VILAINE
@@ -122,14 +124,13 @@
     de carte bancaire : il s'agit d'une escroquerie.
     Votre conseiller
     ameli.fr
+- id: health_insurance_006
   sender_type: health_insurance
-  letter_date: 2026-12-01
-  deadline: 2026-12-22
+  letter_date: 2027-04-19
+  deadline: 2027-05-04
   amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_06
   text: |
     Assurance Maladie
     Service médical de Seine-Maritime
@@ -148,14 +149,13 @@
     Une absence injustifiée entraîne la suspension
     de vos indemnités journalières.
     Le secrétariat médical
+- id: health_insurance_007
   sender_type: health_insurance
-  letter_date: 2027-04-19
-  deadline: 2027-05-04
+  letter_date: 2026-12-31
+  deadline: 2027-02-28
   amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_07
   text: |
     Caisse primaire d'assurance maladie
     des Pyrénées-Orientales
@@ -174,14 +174,13 @@
     suivant la présente notification.
     Pour le directeur, L. Pujol
     Articles L. 160-1 et D. 160-2 du CSS
+- id: health_insurance_008
   sender_type: health_insurance
-  letter_date: 2026-12-31
-  deadline: 2027-02-28
-  amount: null
+  letter_date: 2027-06-10
+  deadline: 2027-07-09
+  amount: {eur: 168.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: health_insurance_08
   text: |
     l'Assurance Maladie - CPAM de l'Essonne
     Complementaire sante solidaire
@@ -200,14 +199,13 @@
     Votre couverture debutera le ler aout 2027 et prendra
     fin le 31 juillet 2028.
     Votre correspondant
+- id: health_insurance_009
   sender_type: health_insurance
-  letter_date: 2027-06-10
-  deadline: 2027-07-09
-  amount: {eur: 168.00, direction: due}
+  letter_date: 2026-09-16
+  deadline: null
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_09
   text: |
     CPAM du Haut-Rhin
     Gestion des bénéficiaires
@@ -226,14 +224,13 @@
     lors d'un prochain passage en pharmacie.
     Avec toute mon attention,
     Votre correspondant de l'Assurance Maladie
+- id: health_insurance_010
   sender_type: health_insurance
-  letter_date: 2026-09-16
-  deadline: null
+  letter_date: 2027-08-23
+  deadline: 2027-09-24
   amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_10
   text: |
     SECURITE S0CIALE
     l'Assurance Maladie du Gard
@@ -251,14 +248,13 @@
     de presence en France (quittances, factures).
     Sans cela, vos droits seront fermes le ler novembre 2027.
     Le responsable du service
+- id: health_insurance_011
   sender_type: health_insurance
-  letter_date: 2027-08-23
-  deadline: 2027-09-24
+  letter_date: 2027-01-20
+  deadline: 2027-01-28
   amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_11
   text: |
     l'Assurance Maladie
     RISQUES PROFESSIONNELS
@@ -277,14 +273,13 @@
     prononcer sur le caractère professionnel de l'accident.
     Votre correspondant risques professionnels
     Décret n° 2019-356 du 23 avril 2019
+- id: health_insurance_012
   sender_type: health_insurance
-  letter_date: 2027-01-20
-  deadline: 2027-01-28
-  amount: null
+  letter_date: 2027-10-04
+  deadline: null
+  amount: {eur: 126.35, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: health_insurance_12
   text: |
     l'Assurance Maladie
     Centre national des soins a l'etranger
@@ -303,14 +298,13 @@
     Votre conseillere
     Tout recours doit etre forme dans les deux mois
     aupres de la commission de recours amiable.
+- id: health_insurance_013
   sender_type: health_insurance
-  letter_date: 2027-10-04
-  deadline: null
-  amount: {eur: 126.35, direction: refund}
+  letter_date: 2026-11-09
+  deadline: 2026-12-01
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: health_insurance_13
   text: |
     Centre d'examens de santé
     de la CPAM de la Vienne
@@ -329,9 +323,528 @@
     Les résultats vous seront envoyés sous 15 jours.
     Le secrétariat
     05 36 49 20 77
+- id: health_insurance_014
   sender_type: health_insurance
-  letter_date: 2026-11-09
-  deadline: 2026-12-01
+  letter_date: 2027-04-06
+  deadline: 2027-04-21
   amount: null
   is_scam: false
   is_serious: false
+  text: |
+    l'Assurance Maladie
+    CPAM de Seine-Saint-Denis
+    Bobigny, le 6 avril 2027
+    N° de sécurité sociale : 2 94 03 99 350 112 45
+
+    Madame,
+    Votre dossier d'ouverture de droits est incomplet. Veuillez nous retourner sous
+    quinzaine votre acte de naissance et un RIB.
+    Votre dossier sera ensuite traité dans un délai de 6 semaines.
+    Avec toute notre considération.
+- id: health_insurance_015
+  sender_type: health_insurance
+  letter_date: 2026-09-22
+  deadline: 2026-11-22
+  amount: {eur: 187.60, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse primaire d'assurance maladie du Loiret
+    Date : 22/09/2026
+    Objet : notification d'indu
+
+    Monsieur,
+    Nous vous avons versé à tort la somme de 187,60 € au titre d'indemnités journalières
+    pour la période du 3 au 7 août 2026.
+    Vous disposez d'un délai de deux mois pour régler cette somme.
+    Passé ce délai, elle sera retenue sur vos prochains remboursements.
+- id: health_insurance_016
+  sender_type: health_insurance
+  letter_date: 2026-12-02
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie de Paris
+    Le 2 décembre 2026
+
+    Madame,
+    Votre Complémentaire santé solidaire est accordée du 01/01/2027 au 31/12/2027.
+    Votre carte Vitale vous parviendra d'ici le 23 décembre 2026.
+    Attention aux SMS frauduleux qui renvoient vers ameli-carte-vitale.com et réclament
+    1,99 € de frais d'envoi : la carte Vitale est gratuite.
+- id: health_insurance_017
+  sender_type: health_insurance
+  letter_date: 2027-05-10
+  deadline: 2027-05-25
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Service médical de l'Assurance Maladie
+    Toulouse, le 10 mai 2027
+
+    Monsieur,
+    Vous êtes en arrêt de travail depuis le 2 mars 2027. Le médecin-conseil vous recevra
+    le mardi 25 mai 2027 à 10h15, 3 boulevard Escande.
+    En cas d'empêchement, prévenez-nous 48 heures à l'avance.
+- id: health_insurance_018
+  sender_type: health_insurance
+  letter_date: 2027-03-09
+  deadline: 2027-05-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    ASSURANCE MALADIE - CPAM DU PUY-DE-DÔME
+    Service relations internationales
+    Clermont-Ferrand, le 9 mars 2027
+    Objet : soins reçus à l'étranger
+
+    Monsieur,
+    Vous nous avez transmis une facture pour des soins reçus au Maroc le 28 décembre 2026.
+    Ces soins n'étant pas inopinés, ils ne peuvent donner lieu à remboursement.
+    Si vous entendez contester cette décision, adressez votre demande motivée au secrétariat de
+    la Commission de Recours Amiable dans les deux mois qui suivent cette notification.
+- id: health_insurance_019
+  sender_type: health_insurance
+  letter_date: 2026-10-16
+  deadline: null
+  amount: {eur: 47.90, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    ameli.fr
+    Relevé de remboursements
+    Relevé établi le 16/10/2026
+    Date          Nature           Payé       Base      Taux     Remboursé
+    02/10/2026    Consultation     30,00      30,00     70 %     21,00
+    05/10/2026    Radiologie       44,14      44,14     70 %     30,90
+    Participation forfaitaire : - 4,00 €
+    Total versé sur votre compte le 14/10/2026 : 47,90 €
+    Conservez ce relevé pendant 2 ans.
+    Vaccination contre la grippe : vous avez jusqu'au 31 janvier 2027.
+- id: health_insurance_020
+  sender_type: health_insurance
+  letter_date: 2027-07-05
+  deadline: 2027-08-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de l'Oise
+    BEAUVAIS, LE 5 JUILLET 2027
+
+    Madame,
+    Vos droits à la Complémentaire santé solidaire prennent fin le 30 septembre 2027. Pour
+    éviter toute interruption, votre demande de renouvellement devra être déposée au
+    plus tard un mois avant cette date, c'est-à-dire le 31 août 2027.
+    Le plafond annuel de ressources est de 10 339 € pour une personne seule.
+- id: health_insurance_021
+  sender_type: health_insurance
+  letter_date: 2027-02-23
+  deadline: 2027-03-25
+  amount: {eur: 46.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie du Calvados
+    Caen, le 23 février 2027
+    Avis de sommes à payer
+
+    Madame,
+    Des franchises n'ont pas pu être déduites de vos remboursements (plafond : 50 € par an).
+    Participations forfaitaires : 28,00 €
+    Franchises médicales : 18,00 €
+    Soit 46,00 €
+    Ce montant est payable à 30 jours.
+- id: health_insurance_022
+  sender_type: health_insurance
+  letter_date: 2026-08-11
+  deadline: 2026-09-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    SÉCURITÉ SOCIALE
+    l'Assurance
+    Maladie
+    HAUTE-GARONNE
+    11 août 2026
+
+    Bonjour Monsieur Silva,
+    Il ne manque plus que votre photo pour fabriquer votre carte Vitale ! Collez-la sur le formulaire
+    et postez le tout dans les 30 jours. Comptez ensuite trois semaines pour la recevoir.
+    Votre attestation de droits est valable jusqu'au 10/08/2027.
+    L'Assurance Maladie ne réclame en aucun cas de frais d'envoi ni vos coordonnées de carte bancaire.
+- id: health_insurance_023
+  sender_type: health_insurance
+  letter_date: 2027-01-26
+  deadline: null
+  amount: {eur: 612.36, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM DES YVELINES
+    Versailles, le 26/01/2027
+
+    Madame,
+    Votre arrêt du 4 au 24 janvier 2027 a été indemnisé : 18 jours à 36,46 €, soit 656,28 € bruts.
+    Après CSG et CRDS (43,92 €), un virement de 612,36 € a été émis ce jour ; il apparaîtra sur votre
+    compte d'ici le 2 février.
+    Rappel : tout arrêt de travail doit nous être envoyé dans les 48 heures.
+- id: health_insurance_024
+  sender_type: health_insurance
+  letter_date: 2026-06-04
+  deadline: 2026-08-04
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse Primaire d'Assurance Maladie de l'Artois
+    Arras, le 4 juin 2026
+
+    Monsieur,
+    Le médecin conseil estime que votre arrêt de travail n'est plus médicalement justifié. Vos
+    indemnités journalières s'arrêteront donc le 15 juin 2026.
+    La commission médicale de recours amiable peut être saisie pendant deux mois à compter de la
+    réception de ce courrier.
+- id: health_insurance_025
+  sender_type: health_insurance
+  letter_date: 2027-06-02
+  deadline: 2027-06-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM du Jura
+    Lons-le-Saunier, le 2 juin 2027
+
+    Madame,
+    Nous vérifions chaque année la résidence de nos assurés. Le questionnaire ci-joint est à nous re-
+    tourner, accompagné d'un justi-
+    ficatif de domicile, au plus
+    tard le 30
+    juln 2027.
+- id: health_insurance_026
+  sender_type: health_insurance
+  letter_date: 2027-10-04
+  deadline: 2027-11-03
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM du Val-de-Marne
+    94031 Créteil Cedex
+    3646 Service gratuit + prix appel
+    Assuré : M. RAHMAN Farid, né le 09/11/1988
+    Numéro provisoire valable jusqu'au 15/10/2027
+    Créteil, le 04 octobre 2027
+    Objet : 2e relance
+
+    Monsieur,
+    Nous vous avons écrit le 2 septembre 2027 pour obtenir avant le 30 septembre une copie intégrale de
+    votre acte de naissance. Nous ne l'avons pas reçue.
+    Un dernier délai de 30 jours à compter de la date de ce courrier vous est accordé.
+    Dès réception, votre numéro définitif sera attribué sous 15 jours.
+    Votre correspondant de l'Assurance Maladie
+    Mois sans tabac : inscrivez-vous avant le 31 octobre 2027 sur tabac-info-service.fr
+- id: health_insurance_027
+  sender_type: health_insurance
+  letter_date: 2027-08-12
+  deadline: null
+  amount: {eur: 73.50, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    L'ASSURANCE MALADIE - Agir ensemble, protéger chacun
+    Caisse de Savoie
+    Chambéry, le 12 août 2027
+
+    Madame,
+    Nous avons traité la feuille de soins du 19 juillet 2027 (honoraires réglés : 120,00 €).
+    La part prise en charge, 73,50 €, sera créditée sur votre compte le 17 août. Le reste à votre
+    charge, 46,50 €, peut être couvert par votre mutuelle.
+    Vous avez deux ans pour nous envoyer vos feuilles de soins.
+    Si vous n'êtes pas d'accord, écrivez à la commission de recours amiable sous 2 mois.
+- id: health_insurance_028
+  sender_type: health_insurance
+  letter_date: 2026-05-21
+  deadline: 2026-06-15
+  amount: {eur: 96.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie - Complémentaire santé solidaire
+    Laval, le 21 mai 2026
+
+    Monsieur,
+    Compte tenu de vos ressources (12 870 €), vous avez droit à la Complémentaire santé solidaire avec
+    participation financière. Celle-ci est de 8 € par mois, soit 96 € pour l'année.
+    Le bulletin d'adhésion et le mandat de prélèvement doivent nous revenir signés avant le 15 juin 2026.
+- id: health_insurance_029
+  sender_type: health_insurance
+  letter_date: 2026-02-17
+  deadline: 2026-03-19
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de la Marne
+    Service risques professionnels
+    Reims, le 17 février 2026
+    Date de l'accident : 28 janvier 2026
+
+    Monsieur,
+    Des investigations sont nécessaires. Nous vous demandons de compléter sous 30 jours le questionnaire
+    mis à votre disposition sur questionnaires-risquepro.ameli.fr.
+    Vous pourrez ensuite consulter le dossier et formuler vos observations du 20 avril au 4 mai 2026.
+    Notre décision vous sera adressée au plus tard le 12 mai 2026.
+- id: health_insurance_030
+  sender_type: health_insurance
+  letter_date: 2027-09-14
+  deadline: 2027-10-10
+  amount: {eur: 480.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ASSURANCE MALADIE DE L'EURE
+    Direction comptable et financière
+    Évreux, le 14/09/2027
+    Créance n° 2709-44120
+
+    Madame,
+    Nous donnons notre accord au paiement fractionné de votre dette de 480,00 €.
+    1re échéance : 10/10/2027 — 120,00 €
+    2e échéance : 10/11/2027 — 120,00 €
+    3e échéance : 10/12/2027 — 120,00 €
+    4e échéance : 10/01/2028 — 120,00 €
+    Chaque règlement est à effectuer par virement.
+- id: health_insurance_031
+  sender_type: health_insurance
+  letter_date: 2026-03-26
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie - CPAM Hainaut
+    Valenciennes, le 26 mars 2026
+
+    Monsieur,
+    Votre affiliation est effective. Vous recevrez sous 15 jours un formulaire pour votre carte Vitale.
+    Vous pouvez bénéficier d'un examen de prévention gratuit : n'hésitez pas à prendre rendez-vous avant
+    le 31 décembre 2026.
+- id: health_insurance_032
+  sender_type: health_insurance
+  letter_date: 2026-11-10
+  deadline: 2027-01-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE PRIMAIRE D'ASSURANCE MALADIE DES BOUCHES-DU-RHÔNE
+    Marseille, le 10 novembre 2026
+    Objet : votre demande d'aide médicale de l'État
+
+    Monsieur,
+    Les pièces produites n'établissent pas que vous résidez en France depuis plus de trois mois. Le bénéfice
+    de cette aide ne peut dès lors vous être reconnu.
+    Cette décision est susceptible de recours dans les 2 mois suivant sa notification.
+- id: health_insurance_033
+  sender_type: health_insurance
+  letter_date: 2027-04-29
+  deadline: 2027-05-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie de la Côte-d'Or
+    Dijon, le 29 avril 2027
+
+    Madame,
+    Notre virement du 22 avril nous a été retourné, votre compte étant clos. Pour que vos remboursements
+    reprennent, un nouveau relevé d'identité bancaire nous est nécessaire d'ici le 14 mai.
+- id: health_insurance_034
+  sender_type: health_insurance
+  letter_date: 2027-09-01
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de l'Allier
+    Moulins, le 1er septembre 2027
+
+    Monsieur,
+    Le Dr Morel est enregistré comme votre médecin traitant depuis le 24 août 2027.
+    Avec toute notre attention,
+    Votre correspondant
+    SOYEZ VIGILANT
+    Un SMS vous demande de régler des frais d'envoi de 0,95 € pour une nouvelle carte Vitale ?
+    Il vous invite à saisir les coordonnées de votre carte bancaire ? Supprimez-le.
+- id: health_insurance_035
+  sender_type: health_insurance
+  letter_date: 2027-05-12
+  deadline: 2027-06-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    CPAM de Loire-Atlantique - 44958 Nantes Cedex 9
+    N° de sécurité sociale : 1 91 06 99 216 043 77
+    Réf. : GDB/2027/05/8812
+    Nantes, le 12 mai 2027
+    Objet : Pièces manquantes
+
+    Monsieur,
+    Nous avons bien reçu votre demande le 28 avril 2027. Afin de poursuivre son traitement, merci de nous
+    faire parvenir les documents suivants :
+    • copie de votre titre de séjour (valable au moins jusqu'au 31/05/2027) ;
+    • justificatif de domicile daté de moins de 3 mois ;
+    • relevé d'identité bancaire,
+    avant le 11 juin 2027.
+    Sans réponse de votre part à cette date, votre dossier sera classé sans suite.
+    Votre accueil de Beaulieu sera en travaux jusqu'au 28 mai 2027.
+    Cordialement,
+    Le saviez-vous ? La consultation est remboursée sur la base de 30 €.
+- id: health_insurance_036
+  sender_type: health_insurance
+  letter_date: 2026-07-07
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM DU GERS
+    Auch, le 7 juillet 2026
+    ATTESTATION DE DROITS
+    Valable du 07/07/2026 au 06/07/2027 sous réserve de changement dans la situation de l'assuré
+    Bénéficiaire : KOVAL Iryna, née le 30/01/1985
+    Médecin traitant déclaré le 15/06/2026
+    Pensez à mettre à jour votre carte Vitale une fois par an en pharmacie.
+    Participation forfaitaire : 2 € par consultation depuis le 15 mai 2024.
+    Toute attestation antérieure est à détruire.
+- id: health_insurance_037
+  sender_type: health_insurance
+  letter_date: 2027-11-25
+  deadline: 2028-01-25
+  amount: {eur: 264.90, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM DE L'HÉRAULT
+    29 cours Gambetta - 34934 Montpellier Cedex 9
+    Montpellier, le 25/11/2027
+    Référence créance : 2711 0458 22
+    NOTIFICATION DE PAYER
+
+    Monsieur,
+    Les soins du 12/09/2027 vous ont été remboursés deux fois, les 18/09/2027 et 02/10/2027.
+    Montant versé : 529,80 €
+    Montant dû : 264,90 €
+    Vous voudrez bien procéder au règlement de 264,90 € dans le délai de deux mois à compter de la réception de
+    cette notification.
+    Vous pouvez demander la rectification des informations dans un délai de 20 jours.
+    Vous pouvez saisir la commission de recours amiable dans un délai de deux mois.
+- id: health_insurance_038
+  sender_type: health_insurance
+  letter_date: 2026-04-20
+  deadline: null
+  amount: {eur: 31.50, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie
+    Décompte du 20 avril 2026
+    Assurée : Mme SILVA Joana
+    Consultation spécialiste du 14/04/2026
+    Montant payé : 60,00 €
+    Base de remboursement : 47,86 €
+    Participation forfaitaire : 2,00 €
+    Montant remboursé : 31,50 €
+    Date du virement : 22/04/2026
+    Reste à charge avant mutuelle : 28,50 €
+- id: health_insurance_039
+  sender_type: health_insurance
+  letter_date: 2027-03-02
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de la Vienne
+    Poitiers, le 2 mars 2027
+
+    Madame,
+    Nous accusons réception de votre demande de Complémentaire santé solidaire. Notre décision vous sera communiquée dans un
+    délai de deux mois. En l'absence de réponse au 2 mai 2027, votre demande sera considérée comme acceptée.
+- id: health_insurance_040
+  sender_type: health_insurance
+  letter_date: 2027-10-15
+  deadline: 2027-11-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM DU RHÔNE
+    69907 Lyon cedex 20
+    Le 15 octobre 2027
+    Objet : Maintien de vos droits
+
+    Madame,
+    Selon nos informations, votre titre de séjour vient à échéance le 31 octobre 2027. Vos frais de santé resteront pris
+    en charge jusqu'au 30 avril 2028.
+    Afin d'éviter la fermeture de vos droits, une copie de votre nouveau titre ou de votre récépissé est à déposer sur
+    votre compte ameli pour le 15 novembre 2027.
+    Cordialement,
+    Octobre rose : dépistage gratuit jusqu'au 31 octobre.
+- id: health_insurance_041
+  sender_type: health_insurance
+  letter_date: 2026-05-29
+  deadline: 2026-06-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie - Échelon local du service médical
+    Amiens, le 29/05/2026
+    Arrêt prescrit du 02/04/2026 au 30/06/2026
+
+    Monsieur,
+    Afin de faire le point sur votre état de santé, nous vous prions de vous rendre au service médical le 18/06/2026 à
+    11:20. Toute absence injustifiée entraînera la suspension de vos indemnités.
+    Vos frais de déplacement sont remboursés sur la base de 0,30 €/km.
+- id: health_insurance_042
+  sender_type: health_insurance
+  letter_date: 2027-02-05
+  deadline: 2027-02-26
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie de la Dordogne
+    Périgueux, le 5 février 2027
+
+    Madame,
+    La photo reçue le 29 janvier pour votre carte Vitale n'est pas conforme. Pourriez-vous nous en faire parvenir une
+    nouvelle avant le 26 fevrier 2O27 ? Votre carte vous sera ensuite expédiée sous 15 jours, gratuitement.
+    Attention : l'Assurance Maladie ne demande jamais de paiement pour la carte Vitale.
+- id: health_insurance_043
+  sender_type: health_insurance
+  letter_date: 2026-10-23
+  deadline: 2026-12-23
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM DE LA LOIRE
+    Saint-Étienne, le 23 octobre 2026
+    Objet : votre arrêt de travail du 5 au 16 octobre 2026
+
+    Monsieur,
+    Vous n'avez pas effectué 150 heures de travail au cours des trois mois précédant l'arrêt. Aucune indemnité ne peut
+    donc vous être versée.
+    Vous pouvez contester cette décision pendant deux mois en écrivant à la commission de recours amiable.

@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: landlord_01
+# Fictional, model-labelled letters with sender_type landlord. The rules are tuned to them.
+- id: landlord_001
+  sender_type: landlord
+  letter_date: 2026-11-16
+  deadline: 2026-11-24
+  amount: {eur: 1380.00, direction: due}
+  is_scam: false
+  is_serious: false
   text: |
     Cabinet Delorme Immobilier
     Gestion locative
@@ -18,14 +24,13 @@
     de justice et la CAF sera informée.
     La gestionnaire
     SARL au capital de 15 000 € - Garantie financière 120 000 €
+- id: landlord_002
   sender_type: landlord
-  letter_date: 2026-11-16
-  deadline: 2026-11-24
-  amount: {eur: 1380.00, direction: due}
+  letter_date: 2027-02-06
+  deadline: null
+  amount: {eur: 745.00, direction: info}
   is_scam: false
   is_serious: false
-
-- id: landlord_02
   text: |
     Mme Colette VIGNERON
     14 chemin des Amandiers
@@ -43,14 +48,13 @@
     Fait à Aix, le 6 février 2027
     C. Vigneron
     Article 21 de la loi du 6 juillet 1989
+- id: landlord_003
   sender_type: landlord
-  letter_date: 2027-02-06
-  deadline: null
-  amount: {eur: 745.00, direction: info}
+  letter_date: 2027-03-24
+  deadline: 2027-04-05
+  amount: {eur: 362.58, direction: due}
   is_scam: false
   is_serious: false
-
-- id: landlord_03
   text: |
     HABITAT DES DEUX RIVES
     Office public de l'habitat
@@ -67,14 +71,13 @@
     Montant a regler 362,58 €
     Payable avant le O5/04/2027
     Cet avis ne vaut pas quittance.
+- id: landlord_004
   sender_type: landlord
-  letter_date: 2027-03-24
-  deadline: 2027-04-05
-  amount: {eur: 362.58, direction: due}
+  letter_date: 2027-05-14
+  deadline: 2027-06-14
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: landlord_04
   text: |
     SCI Les Marronniers
     8 cours des Platanes, 69006 Lyon
@@ -92,14 +95,13 @@
     compte (loi n° 89-462 du 6 juillet 1989, article 7).
     Le gérant,
     B. Charrel
+- id: landlord_005
   sender_type: landlord
-  letter_date: 2027-05-14
-  deadline: 2027-06-14
-  amount: null
+  letter_date: 2026-09-29
+  deadline: null
+  amount: {eur: 565.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: landlord_05
   text: |
     AGENCE DU BEFFR0I
     Location - Gerance
@@ -117,14 +119,13 @@
     Nous vous le restituerons par virement au plus tard
     le 31 octobre 2026.
     Le service gerance
+- id: landlord_006
   sender_type: landlord
-  letter_date: 2026-09-29
-  deadline: null
-  amount: {eur: 565.00, direction: refund}
+  letter_date: 2027-04-26
+  deadline: 2027-05-31
+  amount: {eur: 143.62, direction: due}
   is_scam: false
   is_serious: false
-
-- id: landlord_06
   text: |
     Gérance Saint-Roch
     Administrateur de biens
@@ -143,14 +144,13 @@
     parvenir pour le 31 mai prochain.
     Les justificatifs sont consultables pendant six mois.
     Pour le propriétaire, le gestionnaire
+- id: landlord_007
   sender_type: landlord
-  letter_date: 2027-04-26
-  deadline: 2027-05-31
-  amount: {eur: 143.62, direction: due}
+  letter_date: 2027-02-18
+  deadline: 2027-08-31
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: landlord_07
   text: |
     Jean-Marc TISSERAND
     6 rue des Acacias, 25300 Pontarlier
@@ -169,14 +169,13 @@
     rendu les clés le 31 août 2027 au plus tard.
     Veuillez agréer mes salutations.
     Votre propriétaire
+- id: landlord_008
   sender_type: landlord
-  letter_date: 2027-02-18
-  deadline: 2027-08-31
+  letter_date: 2027-06-09
+  deadline: 2027-06-29
   amount: null
   is_scam: false
   is_serious: false
-
-- id: landlord_08
   text: |
     Residence etudiante Les Alizes
     Bureau de gestion locative
@@ -193,14 +192,13 @@
     Le depot de garantie vous sera rendu dans un delai
     d'un mois apres la remise des cles.
     La responsable de residence
+- id: landlord_009
   sender_type: landlord
-  letter_date: 2027-06-09
-  deadline: 2027-06-29
-  amount: null
+  letter_date: 2026-12-07
+  deadline: null
+  amount: {eur: 826.56, direction: info}
   is_scam: false
   is_serious: false
-
-- id: landlord_09
   text: |
     Foncière des Coteaux
     Service locataires
@@ -218,14 +216,13 @@
     Ce courrier n'est pas un appel de loyer et ne
     demande aucune action de votre part.
     Votre gestionnaire
+- id: landlord_010
   sender_type: landlord
-  letter_date: 2026-12-07
-  deadline: null
-  amount: {eur: 826.56, direction: info}
+  letter_date: 2027-10-02
+  deadline: 2027-10-20
+  amount: {eur: 960.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: landlord_10
   text: |
     Paul et Odile MARCHAIS
     La Grange Neuve, 79200 Parthenay
@@ -243,9 +240,400 @@
     en plus du loyer habituel de 480 euros.
     Bien à vous,
     Vos propriétaires
+- id: landlord_011
   sender_type: landlord
-  letter_date: 2027-10-02
-  deadline: 2027-10-20
-  amount: {eur: 960.00, direction: due}
+  letter_date: 2026-11-16
+  deadline: 2026-11-24
+  amount: {eur: 1380.00, direction: due}
   is_scam: false
   is_serious: false
+  text: |
+    M. Paul Garnier
+    8 rue des Lilas, 37000 Tours
+    Tours, le 16 novembre 2026
+
+    Monsieur,
+    Sauf erreur, les loyers d'octobre et de novembre (690 € chacun) restent impayés, soit
+    1 380 € au total. Je vous demande de régler cette somme sous huitaine, faute de quoi je
+    confierai le dossier à un huissier et saisirai le tribunal, comme le prévoit le bail.
+- id: landlord_012
+  sender_type: landlord
+  letter_date: 2027-04-19
+  deadline: null
+  amount: {eur: 96.40, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Val de Loire Habitat
+    Orléans, le 19 avril 2027
+    Objet : régularisation des charges 2026
+
+    Madame,
+    Charges réelles          863,60 €
+    Provisions versées       960,00 €
+    Solde en votre faveur     96,40 €
+    Il sera déduit de votre avis d'échéance du 31 mai 2027.
+    Les justificatifs sont consultables pendant six mois.
+- id: landlord_013
+  sender_type: landlord
+  letter_date: 2026-08-24
+  deadline: 2026-09-24
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Agence Bellevue Immobilier
+    Gestion locative
+    Nice, le 24/08/2026
+
+    Madame,
+    Votre attestation d'assurance habitation expire le 31/08/2026. Conformément à la loi du
+    6 juillet 1989, la nouvelle attestation doit nous parvenir le 24/09/2026 au plus tard.
+    Garantie financière Galian 120 000 €
+- id: landlord_014
+  sender_type: landlord
+  letter_date: 2027-06-03
+  deadline: null
+  amount: {eur: 515.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Mme Hélène Vasseur
+    12 chemin des Vignes
+    21200 Beaune
+                                  M. Li Wei
+    Beaune, le 3 juin 2027
+
+    Monsieur,
+    À la suite de l'état des lieux du 14 mai, je retiens 85 € de nettoyage sur votre dépôt de
+    garantie de 600 €. Vous trouverez ci-joint un chèque de 515 €.
+    Bien à vous,
+- id: landlord_015
+  sender_type: landlord
+  letter_date: 2026-12-21
+  deadline: 2027-01-05
+  amount: {eur: 548.30, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    OPH RIVES DE SEINE
+    AVIS D'ÉCHÉANCE - JANVIER 2027
+    Émis le 21/12/2026
+    Période du 01/01/2027 au 31/01/2027
+    Loyer principal               612,30
+    Provision charges             118,00
+    APL versée par la CAF        -182,00
+    Solde antérieur                 0,00
+    Montant à régler (EUR)        548,30
+    Exigible le 05/01/2027
+- id: landlord_016
+  sender_type: landlord
+  letter_date: 2027-01-11
+  deadline: 2027-01-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Cabinet Moreau - administrateur de biens
+    Le 11 janvier 2027
+
+    Chère locataire,
+    L'entreprise Thermix interviendra dans votre appartement le mercredi 27 janvier entre 8h et 12h
+    pour l'entretien de la chaudière. Votre présence est indispensable.
+- id: landlord_017
+  sender_type: landlord
+  letter_date: 2026-09-10
+  deadline: 2027-03-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    SCI DU PARC
+    Lyon, le 10 septembre 2026
+    Objet : congé pour vendre
+
+    Monsieur,
+    Votre bail, conclu le 1er avril 2024, arrive à son terme. Vous devrez avoir libéré les lieux
+    pour le 31 mars 2027.
+- id: landlord_018
+  sender_type: landlord
+  letter_date: 2027-02-10
+  deadline: null
+  amount: {eur: 663.52, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Jean et Odile PERRIN
+    Annecy, le 10 février 2027
+
+    Cher Monsieur,
+    Comme le prévoit votre bail, le loyer est révisé chaque année selon l'IRL (145,78 contre 144,64).
+    Il passera de 658,33 € à 663,52 € à compter du 1er avril 2027.
+    Cordialement
+- id: landlord_019
+  sender_type: landlord
+  letter_date: 2026-06-12
+  deadline: 2026-07-12
+  amount: {eur: 174.35, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    GESTRIM Ouest
+    Votre gestionnaire : Mme Le Goff
+    Quimper, le 12 juin 2026
+
+    Monsieur,
+    Votre quote-part des charges locatives 2025 atteint 894,35 €, pour 720,00 € de provisions.
+    Il en résulte un complément de 174,35 €, dont nous attendons le règlement d'ici un mois.
+    Pour mémoire, votre loyer mensuel de 540 € reste payable le 5 de chaque mois.
+- id: landlord_020
+  sender_type: landlord
+  letter_date: null
+  deadline: 2026-12-05
+  amount: {eur: 720.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Monsieur,
+    Je n'ai pas reçu le loyer exigible le 5 novembre 2026. Merci de me virer les 720 euros
+    avant le 5 décembre 2026.
+    Votre propriétaire, A. Blanc
+- id: landlord_021
+  sender_type: landlord
+  letter_date: 2027-11-15
+  deadline: 2027-11-30
+  amount: {eur: 1046.22, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    LES RÉSIDENCES DU SUD
+    Société anonyme d'HLM au capital de 1 250 000 €
+    Réf. locataire : L/044812
+    Toulouse, le 15 novembre 2027
+    MISE EN DEMEURE
+
+    Madame,
+    Votre compte fait apparaître un retard de 1 046,22 € se décomposant ainsi :
+    - échéance d'octobre : 523,11 €
+    - échéance de novembre : 523,11 €
+    Nous comptons sur votre règlement pour le 30 novembre 2027.
+    Votre prochaine échéance (523,11 €) sera exigible le 5 décembre 2027.
+    La CAF sera informée dans les deux mois. Trêve hivernale jusqu'au 31 mars 2028.
+- id: landlord_022
+  sender_type: landlord
+  letter_date: 2026-05-18
+  deadline: 2026-06-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FONCIA LOIRE
+    Nantes, le 18 mai 2026
+
+    Monsieur,
+    Nous accusons réception, le 13 mai, de votre congé. Votre préavis d'un mois prendra fin le 13 juin 2026.
+    L'état des lieux de sortie est fixé au vendredi 12 juin 2026, 16h.
+    Le dépôt de garantie vous sera restitué dans un délai maximal de deux mois.
+- id: landlord_023
+  sender_type: landlord
+  letter_date: 2027-07-02
+  deadline: null
+  amount: {eur: 610.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Quittance de loyer
+    Bailleur : M. René Faure
+    Locataire : Mme Ana Costa
+    Je soussigné déclare avoir reçu la somme de 610 euros au titre de la période du 1er juillet 2027 au
+    31 juillet 2027.
+    Loyer : 560 €   Charges : 50 €
+    Fait à Vichy, le 2 juillet 2027
+- id: landlord_024
+  sender_type: landlord
+  letter_date: 2027-09-06
+  deadline: 2027-10-06
+  amount: {eur: 212.80, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Immobilière des Quais
+    Service gérance
+    Le Havre, le 6 septembre 2027
+    Décompte de sortie
+
+    Madame,
+    Remise en peinture           540,00 €
+    Régularisation de charges    152,80 €
+    Total des retenues           692,80 €
+    Dépôt de garantie           -480,00 €
+    Solde en notre faveur        212,80 €
+    Merci de nous le faire parvenir dans le mois.
+- id: landlord_025
+  sender_type: landlord
+  letter_date: 2026-10-26
+  deadline: null
+  amount: {eur: 587.15, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CDC Habitat
+    Avis d'échéance du 26/10/2026
+    Loyer 498,15 €
+    Charges 89,00 €
+    Total 587,15 €
+    Prélèvement automatique le 05/11/2026 sur votre compte. Ne rien envoyer.
+- id: landlord_026
+  sender_type: landlord
+  letter_date: 2027-03-11
+  deadline: 2027-03-21
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Paris Habitat
+    Direction des attributions
+    Paris, le 11 mars 2027
+
+    Madame,
+    La commission vous a attribué un trois-pièces, disponible le 15 avril 2027.
+    Vous bénéficiez d'un délai de dix jours pour accepter cette offre ; votre silence vaudra refus.
+- id: landlord_027
+  sender_type: landlord
+  letter_date: 2026-07-08
+  deadline: 2026-07-20
+  amount: {eur: 1130.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Sylvie Marchand
+    5 impasse des Roses, 33600 Pessac
+    Le 8 juillet 2026
+
+    Bonjour Carlos,
+    Je n'ai toujours rien reçu pour juin ni pour juillet. Avec un loyer de 565 €, cela fait 1 130 €.
+    Pourriez-vous faire le nécessaire d'ici le 20 ? Je compte sur un virement le 20 juillet au plus tard.
+    Je serai absente de l'appartement du dessus du 12 au 18 juillet.
+- id: landlord_028
+  sender_type: landlord
+  letter_date: 2027-05-10
+  deadline: 2027-06-09
+  amount: {eur: 238.47, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CITYA BELVÉDÈRE
+    Carte professionnelle CPI 3101 2018 000 - Garantie financière 4 500 000 €
+    Toulouse, le 10 mai 2027
+    Bail du 01/09/2025 - Lot 42
+    Objet : Régularisation annuelle des charges (01/01/2026 – 31/12/2026)
+
+    Monsieur,
+    Total des charges récupérables : 1 078,47 €
+    Total des provisions versées : 840,00 €
+    Solde à votre charge : 238,47 €
+    Nous vous remercions de régler ce solde dans un délai de 30 jours.
+    Votre provision mensuelle passera de 70 € à 90 € au 1er juin 2027.
+    Les pièces peuvent être consultées à l'agence jusqu'au 10 novembre 2027.
+    Assemblée générale des copropriétaires le 27 mai 2027 à 18h.
+- id: landlord_029
+  sender_type: landlord
+  letter_date: 2026-03-02
+  deadline: null
+  amount: {eur: 712.84, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    NEXITY Gestion
+    Lyon, le 2 mars 2026
+    Objet : Révision annuelle du loyer
+
+    Madame,
+    Loyer actuel : 705,00 €
+    IRL du 4e trimestre 2025 publié le 15 janvier 2026 : 145,78
+    Nouveau loyer hors charges : 712,84 €
+    Ce montant s'appliquera à compter de l'échéance du 1er avril 2026.
+- id: landlord_030
+  sender_type: landlord
+  letter_date: 2026-02-09
+  deadline: 2026-02-17
+  amount: {eur: 1475.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SCI LES GLYCINES
+    Gérant : M. Lopez
+    Avignon, le 9 février 2026
+    Lettre recommandée avec accusé de réception
+
+    Madame,
+    Aux termes du bail signé le 15 août 2025, le loyer de 700 € et la provision de 37,50 € sont payables avant le 5 du mois.
+    Janvier 2026 : 737,50 €
+    Février 2026 : 737,50 €
+    Je vous mets en demeure de me verser 1 475,00 € dans un délai de huit jours à compter de la réception de la présente.
+    À défaut, je ferai délivrer un commandement de payer par commissaire de justice ; vous aurez alors six semaines pour
+    payer avant résiliation du bail.
+- id: landlord_031
+  sender_type: landlord
+  letter_date: 2027-10-04
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Lyon Métropole Habitat
+    Lyon, le 4 octobre 2027
+    Information aux locataires
+
+    Madame, Monsieur,
+    L'ascenseur sera remplacé entre le 18 octobre et le 19 novembre 2027. Les travaux devront être terminés par l'entreprise
+    avant le 30 novembre. Le chauffage sera remis en route le 15 octobre.
+    Ces travaux n'auront aucune incidence sur votre loyer.
+- id: landlord_032
+  sender_type: landlord
+  letter_date: 2027-08-16
+  deadline: null
+  amount: {eur: 742.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    AGENCE DU PORT - Location & Gestion
+    Sète, le 16 août 2027
+
+    Madame,
+    Vous avez rendu les clés le 31 juillet 2027. Voici votre décompte de fin de bail :
+    Dépôt de garantie versé : 780,00 €
+    Taxe d'ordures ménagères : 38,00 €
+    Solde à vous restituer : 742,00 €
+    Nous procéderons au virement avant le 31 août 2027.
+- id: landlord_033
+  sender_type: landlord
+  letter_date: 2026-11-03
+  deadline: 2026-11-18
+  amount: {eur: 655.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Logis Cévenols - Office public de l'habitat
+    Alès, le 3 novembre 2026
+    PREMIER RAPPEL
+
+    Monsieur,
+    Votre loyer d'octobre, d'un montant de 655,00 €, aurait dû nous parvenir le 5 octobre. Il s'agit sans doute d'un oubli.
+    Nous vous remercions de bien vouloir y remédier dans les quinze jours.
+    En cas de difficulté, notre conseillère sociale tient une permanence le 10 novembre de 14h à 17h.
+- id: landlord_034
+  sender_type: landlord
+  letter_date: 2027-12-03
+  deadline: 2027-12-20
+  amount: {eur: 118.06, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Toit et Joie, bailleur social
+    Paris, le 3 décembre 2027
+
+    Monsieur,
+    Votre consommation d'eau 2026 (298,06 €) a dépassé les acomptes versés (180,00 €). Vous nous devez la différence,
+    soit 118,06 €, payable avant le 20/12/2027.
+    Dératisation des caves le 9 décembre.

@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: ofii_01
+# Fictional, model-labelled letters with sender_type ofii. The rules are tuned to them.
+- id: ofii_001
+  sender_type: ofii
+  letter_date: 2026-10-20
+  deadline: 2026-11-16
+  amount: null
+  is_scam: false
+  is_serious: false
   text: |
     OFII
     Office français de l'immigration et de l'intégration
@@ -18,14 +24,13 @@
     Le certificat vous sera demandé par la préfecture
     lors du renouvellement de votre titre.
     Arrêté du 11 janvier 2006 relatif à la visite médicale
+- id: ofii_002
   sender_type: ofii
-  letter_date: 2026-10-20
-  deadline: 2026-11-16
+  letter_date: 2027-01-11
+  deadline: 2027-02-01
   amount: null
   is_scam: false
   is_serious: false
-
-- id: ofii_02
   text: |
     0FFICE FRANCAIS DE L'IMMIGRATION
     ET DE L'INTEGRATI0N
@@ -44,14 +49,13 @@
     Votre presence est obligatoire.
     La directrice territoriale
     Loi n° 2024-42 du 26 janvier 2024
+- id: ofii_003
   sender_type: ofii
-  letter_date: 2027-01-11
-  deadline: 2027-02-01
+  letter_date: 2027-02-22
+  deadline: 2027-03-13
   amount: null
   is_scam: false
   is_serious: false
-
-- id: ofii_03
   text: |
     OFII - Direction territoriale de Lille
     Formation civique
@@ -70,14 +74,13 @@
     Lieu : Institut Passerelles, salle 2
     Un interprète en anglais est prévu.
     La formation est financée par l'État.
+- id: ofii_004
   sender_type: ofii
-  letter_date: 2027-02-22
-  deadline: 2027-03-13
-  amount: null
+  letter_date: 2026-10-05
+  deadline: 2026-11-24
+  amount: {eur: 100.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: ofii_04
   text: |
     Office Français de l'Immigration et de l'Intégration
     Direction territoriale de Grenoble
@@ -95,14 +98,13 @@
     administration-etrangers-en-france.interieur.gouv.fr
     À défaut, vous ne serez plus en séjour régulier.
     Le service accueil
+- id: ofii_005
   sender_type: ofii
-  letter_date: 2026-10-05
-  deadline: 2026-11-24
-  amount: {eur: 100.00, direction: due}
+  letter_date: 2027-05-10
+  deadline: 2027-05-25
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: ofii_05
   text: |
     OFll
     Office francais de l'immigration et de l'integration
@@ -120,14 +122,13 @@
     A defaut, le prefet pourra resilier le contrat que
     vous avez signe le 8 decembre 2026.
     L'auditrice integration
+- id: ofii_006
   sender_type: ofii
-  letter_date: 2027-05-10
-  deadline: 2027-05-25
+  letter_date: 2027-06-28
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: ofii_06
   text: |
     RÉPUBLIQUE FRANÇAISE
     OFII
@@ -145,14 +146,13 @@
     Aucun duplicata ne sera délivré.
     Fait à Nantes le 28 juin 2027
     Pour servir et valoir ce que de droit
+- id: ofii_007
   sender_type: ofii
-  letter_date: 2027-06-28
-  deadline: null
+  letter_date: 2027-03-30
+  deadline: 2027-04-21
   amount: null
   is_scam: false
   is_serious: false
-
-- id: ofii_07
   text: |
     Office francais de l'immigration
     et de l'integration
@@ -170,14 +170,13 @@
     ainsi que votre derniere quittance.
     Cette visite ne donne lieu a aucun paiement.
     Le responsable du bureau
+- id: ofii_008
   sender_type: ofii
-  letter_date: 2027-03-30
-  deadline: 2027-04-21
+  letter_date: 2026-07-16
+  deadline: 2026-08-31
   amount: null
   is_scam: false
   is_serious: false
-
-- id: ofii_08
   text: |
     OFII Strasbourg
     Service de l'immigration familiale
@@ -196,9 +195,254 @@
     L'attestation de dépôt ne sera délivrée qu'une fois
     le dossier complet.
     Le directeur territorial
+- id: ofii_009
   sender_type: ofii
-  letter_date: 2026-07-16
-  deadline: 2026-08-31
+  letter_date: 2026-09-08
+  deadline: 2026-10-01
   amount: null
   is_scam: false
   is_serious: false
+  text: |
+    OFFICE FRANÇAIS DE L'IMMIGRATION ET DE L'INTÉGRATION
+    Direction territoriale de Rennes
+    Rennes, le 8 septembre 2026
+
+    Madame, Monsieur,
+    Dans le cadre du contrat d'intégration républicaine signé le 25 août 2026, vous êtes
+    convoqué(e) à la formation civique :
+    Jour 1 : jeudi 1er octobre 2026 de 9h à 17h
+    Jour 2 : jeudi 8 octobre 2026 de 9h à 17h
+    La formation est gratuite. Toute absence sera signalée à la préfecture.
+- id: ofii_010
+  sender_type: ofii
+  letter_date: 2027-01-20
+  deadline: 2027-04-04
+  amount: {eur: 300.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Paris, le 20 janvier 2027
+
+    Monsieur,
+    Vous devez valider votre VLS-TS dans les trois mois suivant votre entrée en France,
+    soit avant le 4 avril 2027, sur administration-etrangers-en-france.interieur.gouv.fr
+    et acquitter une taxe de 300 €.
+- id: ofii_011
+  sender_type: ofii
+  letter_date: 2027-03-15
+  deadline: 2027-04-06
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Ofii - Direction territoriale de Montrouge
+    221 avenue Pierre Brossolette
+    N° AGDREF : 9203456781
+    Visa valable du 10/01/2027 au 09/01/2028
+    Montrouge, le 15/03/2027
+    CONVOCATION À LA VISITE MÉDICALE
+    1. Radiographie pulmonaire
+    Le 06/04/2027 à 08:30 - Centre d'imagerie
+    2. Examen clinique et accueil
+    Le 08/04/2027 à 13:30 - dans nos locaux
+    Si vous ne pouvez pas venir, écrivez-nous avant le 30/03/2027.
+- id: ofii_012
+  sender_type: ofii
+  letter_date: 2026-06-22
+  deadline: 2026-07-07
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office Français de l'Immigration
+    et de l'Intégration
+    Lyon, le 22 juin 2026
+
+    Madame,
+    Vous étiez absente aux séances de formation linguistique des 8 et 15 juin 2026. Un délai de
+    quinze (15) jours vous est laissé pour justifier ces absences. Votre contrat court jusqu'au
+    3 février 2027.
+- id: ofii_013
+  sender_type: ofii
+  letter_date: 2026-11-25
+  deadline: 2027-01-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII - DT Strasbourg
+    Le 25 novembre 2026
+
+    Monsieur,
+    Au vu de votre test du 19 novembre, 200 heures de français vous ont été prescrites. Vos cours
+    commenceront le 12 janvier à 9 h au centre Alpha, contact@alpha-formation.org.
+    Ils s'achèveront au plus tard le 30 juin 2027.
+- id: ofii_014
+  sender_type: ofii
+  letter_date: 2027-05-27
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office français de l'immigration et de l'intégration
+    Marseille, le 27 mai 2027
+
+    Madame,
+    Vous avez suivi les quatre journées de formation civique les 6, 13, 20 et 21 mai 2027. Votre contrat
+    est respecté. Gardez l'attestation jointe : la préfecture vous la demandera lors du
+    renouvellement de votre titre, qui expire le 14 février 2028.
+- id: ofii_015
+  sender_type: ofii
+  letter_date: 2026-10-19
+  deadline: 2026-11-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Créteil
+    13-15 rue Claude Nicolas Ledoux
+    Date d'édition : 19/10/2026
+    Entrée en France : 28/08/2026     Visa validé le : 10/09/2026     Taxe acquittée
+
+    Madame,
+    Nous avons le plaisir de vous convier à la demi-journée d'accueil.
+    Date          Heure      Lieu
+    17/11/2026    08h15      Salle 2, 1er étage
+    Merci d'arriver 15 minutes avant. Un report peut être demandé jusqu'à 7 jours avant la date.
+    Les 4 jours de formation civique devront être suivis dans les 6 mois suivant la signature.
+- id: ofii_016
+  sender_type: ofii
+  letter_date: 2027-08-09
+  deadline: 2027-09-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANCAIS DE L'IMMIGRATION ET DE L'INTEGRATION
+    Service du regroupement familial
+    Bobigny, le 9 aout 2027
+
+    Monsieur,
+    Votre dossier recu le 26 juillet 2027 ne peut etre enregistre en l'etat.
+    Pieces a fournir : bail, 12 derniers bulletins de salaire.
+    Ces documents sont attendus dans un delai de 30 jours. La mairie procedera ensuite a la visite du
+    logement dans un delai de 2 mois.
+- id: ofii_017
+  sender_type: ofii
+  letter_date: 2026-04-21
+  deadline: 2026-06-21
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Metz
+    Metz, le 21 avril 2026
+
+    Madame,
+    Vous n'avez pas suivi les formations prescrites. Votre contrat d'intégration républicaine est en
+    conséquence résilié à compter de ce jour.
+    Un recours peut être formé dans un délai de deux mois.
+- id: ofii_018
+  sender_type: ofii
+  letter_date: 2027-10-07
+  deadline: 2027-10-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office français de l'immigration et de l'intégration
+    Direction territoriale de Toulouse - 7 rue Arthur Rimbaud
+    Toulouse, le 7 octobre 2027
+    2e CONVOCATION
+
+    Monsieur,
+    Convoqué le 30 septembre 2027 à 9h, vous ne vous êtes pas présenté. Une dernière date vous est proposée :
+    jeudi 28 octobre 2027, 8h30.
+    Votre visa expire le 14 mars 2028.
+- id: ofii_019
+  sender_type: ofii
+  letter_date: 2026-08-04
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MINISTÈRE DE L'INTÉRIEUR
+    OFII - Direction territoriale de Nice
+    Le 04/08/2026
+
+    Madame,
+    Vous êtes dispensée de formation linguistique. Vous serez convoquée à la formation civique dans un délai de
+    deux mois. D'ici là, signalez-nous tout changement d'adresse.
+- id: ofii_020
+  sender_type: ofii
+  letter_date: 2027-02-08
+  deadline: 2027-03-03
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANÇAIS DE L'IMMIGRATION ET DE L'INTÉGRATION
+    Direction territoriale de Lille - 2 rue de Tenremonde
+    Ouvert du lundi au vendredi 8h30-12h / 13h30-16h30
+    Lille, le 08 février 2027
+    Date d'entrée en France : 05/01/2027
+    Date de validation du visa : 18/01/2027
+
+    Monsieur,
+    Vous êtes invité à vous présenter à la visite d'accueil qui aura lieu le :
+    Mercredi 3 mars 2027 à 8h30
+    Merci d'apporter votre passeport et la confirmation de validation de votre VLS-TS.
+    Les formations civiques suivantes sont prévues les 17 mars, 24 mars et 7 avril 2027.
+    Loi n° 2024-42 du 26 janvier 2024.
+- id: ofii_021
+  sender_type: ofii
+  letter_date: 2027-06-15
+  deadline: 2027-07-10
+  amount: {eur: 100.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Paris
+    Paris, le 15 juin 2027
+    Objet : Validation de votre visa de long séjour
+
+    Madame,
+    Vous êtes entrée en France le 10 avril 2027 avec un visa valable du 1er avril 2027 au 31 mars 2028. Ce visa doit être
+    validé dans les trois mois suivant l'arrivée.
+    Nous vous invitons à effectuer cette démarche en ligne avant le 10 juillet 2027 et à acquitter la taxe de 100 € par
+    timbre électronique. Passé cette date, un droit de régularisation de 300 € sera exigé.
+- id: ofii_022
+  sender_type: ofii
+  letter_date: 2027-01-26
+  deadline: 2027-02-25
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII - Direction territoriale de Grenoble
+    Grenoble, le 26 janvier 2027
+
+    Monsieur,
+    Votre journée de formation civique du 9 février 2027 ne pouvant avoir lieu, elle est décalée au 25 février 2027,
+    de 9h à 17h. Les journées des 4 et 11 mars sont maintenues. Le déjeuner est offert.
+- id: ofii_023
+  sender_type: ofii
+  letter_date: 2026-12-01
+  deadline: 2027-01-07
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII Orléans
+    4 rue de Patay
+    Le ler décembre 2026
+
+    Madame,
+    Signataire du CIR depuis le 17 novembre, vous êtes attendue pour votre test de positionnement linguistique le
+    jeudi 7 janvier à 13h30. Les résultats seront connus le 21 janvier.

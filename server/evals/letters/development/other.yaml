@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: other_01
+# Fictional, model-labelled letters with sender_type other, including scams. The rules are tuned to them.
+- id: other_001
+  sender_type: other
+  letter_date: 2027-01-12
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
   text: |
     REGISTRE NATIONAL DES INDÉPENDANTS ET SOCIÉTÉS
     Service des inscriptions
@@ -17,14 +23,13 @@
     Détachez le coupon ci-dessous.
     Offre facultative à caractère publicitaire, pour une
     parution dans un annuaire privé. CGV au verso.
+- id: other_002
   sender_type: other
-  letter_date: 2027-01-12
+  letter_date: 2026-11-18
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_02
   text: |
     Assurance Ma1adie
     Service national carte Vitale
@@ -41,14 +46,13 @@
     Sans action, vos remboursements seront suspendus.
     Cordialement,
     Le service des assures
+- id: other_003
   sender_type: other
-  letter_date: 2026-11-18
-  deadline: null
-  amount: null
-  is_scam: true
+  letter_date: 2027-03-02
+  deadline: 2027-03-17
+  amount: {eur: 134.27, direction: due}
+  is_scam: false
   is_serious: false
-
-- id: other_03
   text: |
     Énergie des Vallées
     Facture d'électricité du 2 mars 2027
@@ -66,14 +70,13 @@
     Prochaine facture vers le 03/05/2027
     Prochain relevé vers le 28/04/2027
     SA au capital de 5 400 000 €
+- id: other_004
   sender_type: other
-  letter_date: 2027-03-02
-  deadline: 2027-03-17
-  amount: {eur: 134.27, direction: due}
-  is_scam: false
+  letter_date: 2027-02-16
+  deadline: null
+  amount: null
+  is_scam: true
   is_serious: false
-
-- id: other_04
   text: |
     RÉPUBLIQUE FRANÇAISE
     ANTAI - Service de recouvrement
@@ -90,14 +93,13 @@
     La majoration vous sera remboursée sous 12 heures.
     Ne vous déplacez pas en trésorerie.
     L'agent verbalisateur
+- id: other_005
   sender_type: other
-  letter_date: 2027-02-16
+  letter_date: 2027-08-03
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_05
   text: |
     Direction Générale des Finances Publiques
     Cellule des remboursements
@@ -114,14 +116,13 @@
     Passé cette date, la somme sera perdue.
     Merci de votre confiance.
     Le conciliateur fiscal adjoint
+- id: other_006
   sender_type: other
-  letter_date: 2027-08-03
+  letter_date: 2026-10-26
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_06
   text: |
     PREFECTURE - SERVICE DES ETRANGERS
     Cellule des rendez-vous prioritaires
@@ -138,14 +139,13 @@
     Sans paiement votre dossier sera annule et vous
     risquez l'expulsion.
     Le chef de service
+- id: other_007
   sender_type: other
-  letter_date: 2026-10-26
-  deadline: null
-  amount: null
-  is_scam: true
+  letter_date: 2026-10-12
+  deadline: 2026-10-31
+  amount: {eur: 118.40, direction: due}
+  is_scam: false
   is_serious: false
-
-- id: other_07
   text: |
     MUTUELLE DES TR0IS CLOCHERS
     Assurance habitation
@@ -162,14 +162,13 @@
     au plus tard le 3l octobre 2026.
     L'attestation pour votre bailleur suivra.
     Entreprise regie par le code des assurances
+- id: other_008
   sender_type: other
-  letter_date: 2026-10-12
-  deadline: 2026-10-31
-  amount: {eur: 118.40, direction: due}
-  is_scam: false
+  letter_date: 2027-04-20
+  deadline: null
+  amount: null
+  is_scam: true
   is_serious: false
-
-- id: other_08
   text: |
     AFFICHAGE LÉGAL DES ENTREPRISES
     Pôle conformité
@@ -186,14 +185,13 @@
     Retournez le talon avec votre chèque.
     Société privée indépendante de toute administration.
     Ce document est une offre commerciale et non une facture.
+- id: other_009
   sender_type: other
-  letter_date: 2027-04-20
+  letter_date: null
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_09
   text: |
     CAF - Allocations Familia1es
     Service des primes exceptionnelles
@@ -210,14 +208,13 @@
     Ne contactez pas votre agence, elle ne gere
     pas ce dispositif.
     La direction nationale
+- id: other_010
   sender_type: other
-  letter_date: null
+  letter_date: 2026-09-22
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_10
   text: |
     Office de l'Immigration - France
     Département validation des visas
@@ -235,14 +232,13 @@
     Envoyez le reçu à validation@ofii-france-visa.org
     Cette procédure est strictement confidentielle.
     Le directeur général
+- id: other_011
   sender_type: other
-  letter_date: 2026-09-22
-  deadline: null
+  letter_date: 2027-06-21
+  deadline: 2027-07-05
   amount: null
-  is_scam: true
+  is_scam: false
   is_serious: false
-
-- id: other_11
   text: |
     Université des Rives de Loire
     Direction de la scolarité
@@ -259,14 +255,13 @@
     Cette lettre peut être jointe à votre demande de
     titre de séjour auprès de la préfecture.
     La responsable de la scolarité
+- id: other_012
   sender_type: other
-  letter_date: 2027-06-21
-  deadline: 2027-07-05
+  letter_date: 2027-05-17
+  deadline: null
   amount: null
-  is_scam: false
+  is_scam: true
   is_serious: false
-
-- id: other_12
   text: |
     ÉTUDE DE MAÎTRE DUVAL
     Huissier de justice international
@@ -284,14 +279,13 @@
     Aucun justificatif ne sera envoyé avant paiement.
     N'en parlez pas à votre banque.
     Maître Duval
+- id: other_013
   sender_type: other
-  letter_date: 2027-05-17
+  letter_date: 2026-12-04
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_13
   text: |
     Banque So1ane
     Departement securite
@@ -308,14 +302,13 @@
     definitivement bloque.
     Merci de votre cooperation.
     Le responsable anti-fraude
+- id: other_014
   sender_type: other
-  letter_date: 2026-12-04
+  letter_date: 2027-07-08
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_14
   text: |
     URSSAF
     Service régularisation des indépendants
@@ -333,14 +326,13 @@
     Bénéficiaire : URS Gestion Ltd
     Contact : paiement@urssaf-regularisation.com
     Le service comptable
+- id: other_015
   sender_type: other
-  letter_date: 2027-07-08
-  deadline: null
-  amount: null
-  is_scam: true
+  letter_date: 2027-04-28
+  deadline: 2027-05-12
+  amount: {eur: 89.97, direction: due}
+  is_scam: false
   is_serious: false
-
-- id: other_15
   text: |
     RECOVAL
     Société de recouvrement amiable
@@ -358,14 +350,13 @@
     À défaut, notre client pourra saisir le tribunal.
     Les frais de recouvrement restent à la charge du créancier
     (art. L. 111-8 du code des procédures civiles d'exécution).
+- id: other_016
   sender_type: other
-  letter_date: 2027-04-28
-  deadline: 2027-05-12
-  amount: {eur: 89.97, direction: due}
-  is_scam: false
+  letter_date: 2026-08-20
+  deadline: null
+  amount: null
+  is_scam: true
   is_serious: false
-
-- id: other_16
   text: |
     Répertoire Européen des Numéros de TVA
     Bureau central d'enregistrement
@@ -383,14 +374,13 @@
     registre privé, au prix de 877 € par an pour trois ans.
     Inscription non obligatoire, sans lien avec l'INSEE
     ni avec une institution de l'Union européenne.
+- id: other_017
   sender_type: other
-  letter_date: 2026-08-20
+  letter_date: 2026-11-10
   deadline: null
   amount: null
-  is_scam: true
+  is_scam: false
   is_serious: false
-
-- id: other_17
   text: |
     Association Passerelle Accueil
     Permanence d'aide aux nouveaux arrivants
@@ -407,14 +397,13 @@
     Vous trouverez des conseils sur cybermalveillance.gouv.fr.
     Nos bénévoles peuvent relire vos courriers avec vous.
     La présidente
+- id: other_018
   sender_type: other
-  letter_date: 2026-11-10
+  letter_date: 2027-09-27
   deadline: null
   amount: null
-  is_scam: false
+  is_scam: true
   is_serious: false
-
-- id: other_18
   text: |
     CENTRE D'IMMATRICULATION SOCIALE
     DES ÉTUDIANTS INTERNATIONAUX
@@ -431,14 +420,13 @@
     Référence à rappeler : ETU-27-30418
     Veuillez agréer nos salutations.
     Le bureau des affiliations
+- id: other_019
   sender_type: other
-  letter_date: 2027-09-27
+  letter_date: 2027-02-03
   deadline: null
   amount: null
   is_scam: true
   is_serious: false
-
-- id: other_19
   text: |
     GENDARMERIE NATIONALE - EUROPOL
     Brigade de protection numérique
@@ -455,14 +443,13 @@
     Sans réponse, un mandat d'arrêt sera émis et votre
     dossier sera transmis à vos proches et aux médias.
     Le commissaire général
+- id: other_020
   sender_type: other
-  letter_date: 2027-02-03
-  deadline: null
+  letter_date: 2027-01-27
+  deadline: 2027-02-25
   amount: null
-  is_scam: true
+  is_scam: false
   is_serious: false
-
-- id: other_20
   text: |
     CENTRE H0SPITALIER DU VAL D'ARGENT
     Consultations externes
@@ -479,9 +466,687 @@
     du 14 janvier 2027.
     En cas d'empechement, appelez le 01 99 00 36 52.
     Le secretariat
+- id: other_021
   sender_type: other
-  letter_date: 2027-01-27
-  deadline: 2027-02-25
+  letter_date: 2026-10-27
+  deadline: 2026-11-12
+  amount: {eur: 143.27, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Volta Énergie
+    Facture du 27 octobre 2026
+    N° client : 5 012 334 871
+    Abonnement 28,40 €
+    Consommation 90,99 €
+    TVA 23,88 €
+    Total TTC 143,27 €
+    À payer avant le 12/11/2026. Prochaine facture vers le 27/12/2026.
+- id: other_022
+  sender_type: other
+  letter_date: 2027-06-28
+  deadline: 2027-07-20
+  amount: {eur: 178.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Université de Poitiers
+    Poitiers, le 28 juin 2027
+
+    Madame,
+    Votre candidature est acceptée. Finalisez votre inscription avant le 20 juillet 2027 en
+    réglant les droits de 178 €. Les cours débutent le 6 septembre 2027.
+    Pensez à votre demande d'aide au logement à la CAF.
+- id: other_023
+  sender_type: other
+  letter_date: 2027-02-08
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    REGISTRE NATIONAL DES INDÉPENDANTS
+    Paris, le 8 février 2027
+    Suite à la création de votre entreprise, veuillez régler 198,00 € sous 8 jours pour votre
+    inscription au registre.
+    Offre facultative à caractère publicitaire. Société privée.
+- id: other_024
+  sender_type: other
+  letter_date: 2026-11-03
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Assurance Maladie
+    Le 3 novembre 2026
+    Votre carte Vitale expire. Pour recevoir la nouvelle, réglez 2,90 € de frais d'expédition
+    avant le 10 novembre 2026 sur www.ameli-renouvellement.info.
+- id: other_025
+  sender_type: other
+  letter_date: 2027-03-12
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Service des amendes
+    Le 12/03/2027
+    DERNIER RAPPEL
+    Vous avez une amende impayée de 35 €. Payez sous 48 heures par coupon PCS ou Transcash
+    en envoyant le code au 07 55 12 34 56.
+- id: other_026
+  sender_type: other
+  letter_date: 2026-09-14
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Direction générale des finances publiques
+    Le 14 septembre 2026
+    Vous bénéficiez d'un remboursement de 284,50 €. Pour le recevoir, renvoyez sous 72 heures
+    le numéro de votre carte bancaire, sa date d'expiration et son cryptogramme.
+- id: other_027
+  sender_type: other
+  letter_date: 2027-01-06
+  deadline: 2027-01-21
+  amount: {eur: 89.97, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RECOFI - Société de recouvrement amiable
+    Le 6 janvier 2027
+    Créancier : Télémob
+    AVANT POURSUITES JUDICIAIRES
+
+    Monsieur,
+    Malgré nos relances, trois factures de 29,99 € demeurent impayées. Nous vous mettons en demeure de
+    payer 89,97 € sous quinze jours. Sinon un commissaire de justice sera saisi.
+    Paiement par carte bancaire au 01 44 55 66 77 ou sur recofi-paiement.fr
+- id: other_028
+  sender_type: other
+  letter_date: 2026-11-20
+  deadline: null
+  amount: {eur: 186.40, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    MUTUELLE DES DEUX RIVES
+    Avis d'échéance assurance habitation
+    Niort, le 20 novembre 2026
+
+    Madame,
+    Votre cotisation annuelle 2027 s'élève à 186,40 € TTC (contre 179,00 € en 2026). Elle sera
+    prélevée le 5 janvier 2027. Franchise : 150 €.
+    Vous disposez de vingt jours à compter de l'envoi de cet avis pour résilier si vous le souhaitez.
+- id: other_029
+  sender_type: other
+  letter_date: 2027-05-05
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    PRÉFECTURE - SERVICE DES TITRES DE SÉJOUR
+    Le 5 mai 2027
+    Votre dossier est bloqué. Pour éviter une OQTF, versez 149 € de frais de régularisation avant le
+    12 mai 2027 et envoyez la preuve à prefecture.titres@gmail.com.
+- id: other_030
+  sender_type: other
+  letter_date: 2026-10-15
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    CENTRE D'AFFICHAGE LÉGAL
+    Le 15/10/2026
+    Rappel : l'affichage obligatoire est exigé sous peine d'une amende de 1 500 €.
+    Montant à régler : 214,80 € avant le 30/10/2026
+    CAL est une entreprise de droit privé. Le règlement vaut commande.
+- id: other_031
+  sender_type: other
+  letter_date: 2027-01-19
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Caisse d'Allocations Familiales
+    Le 19 janvier 2027
+    Une prime exceptionnelle de 740 € vous attend. Son versement est soumis au règlement préalable
+    de 19,90 € de frais d'activation. Appelez le 0899 23 45 67 sous 5 jours.
+- id: other_032
+  sender_type: other
+  letter_date: 2026-05-26
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    INFO-SIRET FRANCE
+    Bulletin d'enregistrement
+    Date : 26/05/2026
+    Vérifiez vos données et retournez ce bulletin avec votre règlement de 289 € avant le 9 juin.
+    Ce document constitue une proposition commerciale. Notre service ne se substitue pas aux
+    formalités légales et n'est rattaché à aucun organisme public.
+- id: other_033
+  sender_type: other
+  letter_date: 2027-03-19
+  deadline: 2027-04-18
+  amount: {eur: 96.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CENTRE HOSPITALIER DE VALENCE
+    AVIS DES SOMMES À PAYER
+    Titre émis le 19/03/2027
+    Passage aux urgences du 02/02/2027
+    Total des soins 321,67 €
+    Part Assurance Maladie 225,17 €
+    À votre charge 96,50 €
+    Règlement à l'ordre du Trésor public sous 30 jours, ou sur payfip.gouv.fr
+- id: other_034
+  sender_type: other
+  letter_date: 2026-09-17
+  deadline: 2026-09-30
   amount: null
   is_scam: false
   is_serious: false
+  text: |
+    TRANSPORTS LEBRUN SAS
+    Vitrolles, le 17 septembre 2026
+
+    Monsieur,
+    Votre titre de séjour expirant le 15 octobre 2026, je vous saurais gré de remettre au service du
+    personnel, avant la fin du mois, le récépissé délivré par la préfecture.
+- id: other_035
+  sender_type: other
+  letter_date: 2027-06-10
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    SERVICE NATIONAL CRIT'AIR
+    Le 10 juin 2027
+    Nos fichiers indiquent que votre véhicule n'a pas de vignette. Commandez-la pour 59,90 € avant le
+    20 juin sur vignette-officielle.org, sous peine d'une amende de 135 €.
+- id: other_036
+  sender_type: other
+  letter_date: 2026-12-14
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    ANTAI - République française
+    Date : 14/12/2026
+    Scannez le QR code pour payer 35 € sous 2 jours, ou rendez-vous sur www.paiement-pv-enligne.com.
+- id: other_037
+  sender_type: other
+  letter_date: 2027-02-12
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Banque Postale - Service sécurité
+    Le 12 février 2027
+    Une opération frauduleuse a été détectée. Un coursier passera demain. Remettez-lui votre carte
+    bancaire avec votre code confidentiel sous enveloppe.
+- id: other_038
+  sender_type: other
+  letter_date: 2026-08-19
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    OFFICE EUROPÉEN DES MARQUES ET SOCIÉTÉS
+    Avis de paiement du 19/08/2026
+    Publication de votre SIREN au Répertoire européen des entreprises : 496,00 €
+    Paiement sous 10 jours. IBAN : LT12 1000 0111 0100 1000
+- id: other_039
+  sender_type: other
+  letter_date: 2027-04-09
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Assistance Démarches Étrangers
+    Paris, le 9 avril 2027
+    Obtenez votre numéro de sécurité sociale définitif ! Pour finaliser votre dossier, une contribution de
+    79 € doit nous être adressée sous 7 jours, faute de quoi vos droits seront suspendus.
+- id: other_040
+  sender_type: other
+  letter_date: 2026-11-12
+  deadline: null
+  amount: {eur: 58.20, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    AQUALYS - Service des eaux
+    Date de facture : 12/11/2026
+    Consommation annuelle : 301,80 €
+    Mensualités prélevées : 360,00 €
+    Trop-perçu : 58,20 €
+    Ce montant vous sera remboursé le 26/11/2026.
+- id: other_041
+  sender_type: other
+  letter_date: 2027-09-24
+  deadline: 2027-10-09
+  amount: {eur: 64.98, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    NEOBOX
+    Service Clients - TSA 70012
+    Le 24 septembre 2027
+
+    Cher client,
+    Votre banque a rejeté le prélèvement du 15 septembre. Votre facture de 59,98 €, augmentée de 5,00 € de
+    frais de gestion, porte votre solde à 64,98 €.
+    Pour éviter la coupure de votre ligne, un paiement par carte est nécessaire d'ici le 9 octobre.
+    La fibre à 19,99 €/mois : offre valable jusqu'au 30 septembre 2027.
+- id: other_042
+  sender_type: other
+  letter_date: 2026-08-06
+  deadline: null
+  amount: {eur: 1454.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Crous de Lorraine
+    Notification d'attribution
+    Nancy, le 6 août 2026
+
+    Madame,
+    Une bourse d'un montant annuel de 1 454 € vous est attribuée, payable en dix mensualités de 145,40 €.
+    La première sera mise en paiement avant le 5 septembre 2026.
+    Recours possible auprès du recteur dans les deux mois.
+- id: other_043
+  sender_type: other
+  letter_date: 2027-10-21
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    MINISTÈRE DES FINANCES
+    Cellule de recouvrement
+    Le 21 octobre 2027
+    Un arriéré de 486 € a été constaté. Pour éviter la saisie de vos biens, effectuez sous 48h un virement
+    sur le compte de notre agent : ES91 2100 0418 4502 0005 1332. Ne contactez pas votre centre des impôts.
+- id: other_044
+  sender_type: other
+  letter_date: 2027-08-03
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    OFII - Validation des visas
+    Paris, le 3 août 2027
+    Votre visa sera annulé le 10 août. Contactez l'agent Martin sur WhatsApp au 06 44 12 90 33 pour payer
+    les 320 € de pénalité.
+- id: other_045
+  sender_type: other
+  letter_date: 2026-09-28
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    MON COMPTE FORMATION
+    Le 28/09/2026
+    Vos droits CPF de 2 400 € expirent le 15 octobre 2026. Pour les conserver, retournez ce coupon avec
+    votre numéro de sécurité sociale et vos identifiants FranceConnect.
+- id: other_046
+  sender_type: other
+  letter_date: 2027-11-02
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    KBIS-FORMALITÉS
+    Service des immatriculations
+    Le 2 novembre 2027
+    APPEL DE COTISATION - auto-entrepreneur
+    Votre déclaration à l'Urssaf a été publiée. Frais d'enregistrement : 174,00 €. Échéance : 16/11/2027.
+    *Prestation optionnelle proposée par KF Ltd, qui n'est pas un organisme public.
+- id: other_047
+  sender_type: other
+  letter_date: 2027-04-13
+  deadline: 2027-04-27
+  amount: {eur: 120.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SNCF Voyageurs - Centre de recouvrement
+    Le 13 avril 2027
+    Procès-verbal du 2 avril 2027 : absence de titre de transport
+    Indemnité forfaitaire 70 € + frais de dossier 50 € = 120 €
+    Réglez avant le 27/04/2027 sur www.contravention-sncf.fr. Sinon, le Trésor public recouvrera une amende
+    majorée de 180 €.
+- id: other_048
+  sender_type: other
+  letter_date: 2026-06-02
+  deadline: 2026-07-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MACIF Assurances
+    Niort, le 2 juin 2026
+    Sinistre n° 26-884120 du 24 mai 2026
+
+    Monsieur,
+    Pour poursuivre l'instruction du dégât des eaux, il nous faudrait le constat signé par votre voisin ainsi
+    qu'un devis, sous un mois.
+- id: other_049
+  sender_type: other
+  letter_date: 2027-05-17
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Assurance Maladie - Service des remboursements
+    Le 17 mai 2027
+    Un remboursement de 318,45 € est en attente. Confirmez vos coordonnées bancaires avant le 24 mai sur
+    https://mon-espace-remboursement.net/assure, sinon il sera perdu.
+- id: other_050
+  sender_type: other
+  letter_date: 2026-07-13
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    REGISTRE GÉNÉRAL DES ENTREPRISES ET COMMERCES
+    Facture n° 55120 du 13/07/2026
+    Insertion fiche société 240,00 € HT, 288,00 € TTC
+    Date limite de règlement : 27/07/2026
+    CGV : le client souscrit pour 24 mois. Cette insertion n'est pas obligatoire.
+- id: other_051
+  sender_type: other
+  letter_date: 2027-09-29
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    FRANCE TITRES SERVICES
+    Le 29 septembre 2027
+    Votre permis doit être échangé. Nous nous chargeons de la démarche pour 129 €, à payer avant le 15 octobre.
+    Service d'accompagnement privé, indépendant de l'administration.
+- id: other_052
+  sender_type: other
+  letter_date: 2026-04-24
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    CAF - Service national des aides
+    Le 24 avril 2026
+    Votre dossier est suspendu. Réactivez-le sous 3 jours sur caf-mondossier.fr (participation : 4,99 €).
+- id: other_053
+  sender_type: other
+  letter_date: 2027-07-26
+  deadline: 2027-08-25
+  amount: {eur: 142.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ASSURANCES DU LITTORAL
+    Le 26 juillet 2027
+    Mise en demeure (article L. 113-3 du code des assurances)
+    Votre prime de 142 €, échue le 1er juillet, n'est pas réglée. Vos garanties seront suspendues 30 jours après
+    l'envoi de cette lettre si vous n'avez pas payé, et le contrat résilié 10 jours plus tard.
+- id: other_054
+  sender_type: other
+  letter_date: 2026-12-09
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Maison départementale des personnes handicapées du Tarn
+    Albi, le 9 décembre 2026
+
+    Madame,
+    Votre dossier est recevable. La commission dispose de quatre mois pour se prononcer, soit jusqu'au
+    9 avril 2027. Sa décision sera transmise à la CAF.
+- id: other_055
+  sender_type: other
+  letter_date: 2027-03-03
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Direction des Finances Publiques
+    AVIS DE REMBOURSEMENT
+    Le 03/03/2027
+    Après calcul, vous êtes éligible à 472,80 €. Remplissez le formulaire sur impots.gouv.fr.dossier-client.com
+    dans les 48 heures.
+- id: other_056
+  sender_type: other
+  letter_date: 2026-06-08
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    AGENCE FRANÇAISE DE MISE EN CONFORMITÉ RGPD
+    Le 8 juin 2026
+    Votre établissement n'est pas déclaré conforme. Sanction encourue : 20 000 €. Régularisez sous 7 jours en
+    réglant 690 €.
+    L'AFMC est une société commerciale ; ce courrier n'émane pas de la CNIL.
+- id: other_057
+  sender_type: other
+  letter_date: 2027-12-02
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Étude de Maître Legrand, huissier
+    Le 2 décembre 2027
+    Saisie de vos meubles demain. Pour l'annuler, achetez pour 450 € de cartes prépayées chez un buraliste et
+    transmettez les codes par SMS.
+- id: other_058
+  sender_type: other
+  letter_date: 2027-02-26
+  deadline: null
+  amount: {eur: 78.36, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    EDF - Service Clients
+    Facture du 26/02/2027 n° 33 120 884 551
+    Consommation du 24/12/2026 au 23/02/2027
+    Total HT 65,30 €
+    TVA 13,06 €
+    Montant TTC 78,36 €
+    Prélevé le 15/03/2027
+    Prochain relevé vers le 23/04/2027
+    Chèque énergie : utilisez-le avant le 31 mars 2027.
+- id: other_059
+  sender_type: other
+  letter_date: 2026-10-06
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    REGISTRE DES SOCIÉTÉS ET DES INDÉPENDANTS - RSI FRANCE
+    Service enregistrement
+    Paris, le 6 octobre 2026
+    SIREN 934 112 870 - Création le 28/09/2026
+    Objet : Finalisation de votre enregistrement
+
+    Madame, Monsieur,
+    Afin de finaliser votre dossier, merci de régler 249,00 € avant le 20 octobre 2026.
+    Cordialement
+    Cette offre facultative est émise par une société privée non affiliée à l'INSEE ou à l'URSSAF.
+- id: other_060
+  sender_type: other
+  letter_date: 2027-07-08
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    SERVICE CARTE VITALE
+    Le 8 juillet 2027
+
+    Cher assuré,
+    La carte Vitale V3 devient obligatoire. Des frais de 24,90 € sont à régler sous 5 jours, sans quoi vos
+    remboursements seront suspendus. Rendez-vous sur www.ma-cartevitale-v3.com.
+- id: other_061
+  sender_type: other
+  letter_date: 2026-09-15
+  deadline: 2026-10-15
+  amount: {eur: 105.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CROUS de Versailles
+    Le 15 septembre 2026
+
+    Monsieur,
+    La contribution de vie étudiante et de campus (105 €) n'a pas été acquittée. Elle est obligatoire pour valider votre
+    inscription. Réglez-la sur cvec.etudiant.gouv.fr au plus tard le 15 octobre 2026.
+- id: other_062
+  sender_type: other
+  letter_date: 2027-01-27
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    BULLETIN OFFICIEL DES ENTREPRISES
+    Avis de parution
+    Le 27/01/2027
+    Votre société a été créée le 19/01/2027 (greffe du tribunal de commerce de Paris).
+    Frais de publication : 186,00 €
+    À régler sous 8 jours à l'ordre de BOE Ltd
+    Offre commerciale sans caractère obligatoire.
+- id: other_063
+  sender_type: other
+  letter_date: 2026-11-24
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    PRÉFECTURE - SERVICE RENDEZ-VOUS ÉTRANGERS
+    Le 24 novembre 2026
+    Un créneau vous est réservé le 8 décembre 2026. Pour le confirmer, merci de régler 89 € de frais de dossier par virement
+    instantané sous 48 heures.
+- id: other_064
+  sender_type: other
+  letter_date: 2027-05-28
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Centre de recouvrement des amendes
+    Le 28 mai 2027
+    Votre amende de 35 € sera majorée à 135 € sous 24 h. Réglez sur amendes-gouv-paiement.fr.
+- id: other_065
+  sender_type: other
+  letter_date: 2027-11-10
+  deadline: 2027-11-25
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Université Grenoble Alpes - Scolarité
+    Le 10 novembre 2027
+
+    Madame,
+    Votre inscription reste provisoire tant que la traduction de votre diplôme ne nous a pas été remise. Vous avez jusqu'au
+    25 novembre. Les examens débutent le 13 décembre 2027 à 8h.
+- id: other_066
+  sender_type: other
+  letter_date: 2027-03-17
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    OFFICE NATIONAL DES AUTO-ENTREPRENEURS
+    Paris, le 17 mars 2027
+    Rappel avant radiation
+    Votre carte professionnelle n'a pas été éditée. Droits d'édition : 159 €, à régler avant le 27 mars.
+    L'ONAE est un organisme privé. Adhésion non obligatoire.
+- id: other_067
+  sender_type: other
+  letter_date: 2026-10-29
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    ASSURANCE MALADIE
+    Le 29 octobre 2026
+    Votre numéro de sécurité sociale sera désactivé. Pour l'éviter, réglez 49 € par virement sous 72 h et envoyez une
+    copie de votre passeport à service-assures@outlook.com.
+- id: other_068
+  sender_type: other
+  letter_date: 2027-06-24
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Centre de traitement des titres de séjour
+    Le 24 juin 2027
+    Pour accélérer votre dossier en préfecture, acquittez des frais de traitement de 199 € avant le 1er juillet sur
+    www.sejour-express.fr.
+- id: other_069
+  sender_type: other
+  letter_date: 2026-03-24
+  deadline: null
+  amount: {eur: 29.99, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TÉLÉMOB
+    Votre facture mobile du 24/03/2026
+    Forfait du 24/03 au 23/04 : 24,99 €
+    Appels internationaux : 5,00 €
+    Total prélevé le 03/04/2026 : 29,99 €
+    Engagement jusqu'au 12/11/2026
+- id: other_070
+  sender_type: other
+  letter_date: 2027-04-15
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    INFO-REGISTRE SOCIÉTÉS
+    Le 15 avril 2027
+    Votre entreprise vient d'être immatriculée. Référencement obligatoire* : 237,60 € TTC, à régler sous 10 jours.
+    *Obligatoire pour paraître sur notre site. Document à caractère publicitaire.
+- id: other_071
+  sender_type: other
+  letter_date: 2026-08-31
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    CAF - Pôle régularisation
+    Le 31 août 2026
+    Un rappel de 612 € vous est dû. Validez votre carte bancaire avant le 4 septembre sur www.allocataire-versement.com.

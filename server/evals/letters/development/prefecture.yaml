@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: prefecture_01
+# Fictional, model-labelled letters with sender_type prefecture. The rules are tuned to them.
+- id: prefecture_001
+  sender_type: prefecture
+  letter_date: 2027-01-14
+  deadline: 2027-02-09
+  amount: {eur: 250.00, direction: due}
+  is_scam: false
+  is_serious: false
   text: |
     PRÉFET DE LA HAUTE-SAVOIE
     Liberté Égalité Fraternité
@@ -19,14 +25,13 @@
     (taxe de 200 € et droit de timbre de 50 €),
     à acheter sur timbres.impots.gouv.fr.
     Pour le préfet, la cheffe de bureau
+- id: prefecture_002
   sender_type: prefecture
-  letter_date: 2027-01-14
-  deadline: 2027-02-09
-  amount: {eur: 250.00, direction: due}
+  letter_date: 2026-11-12
+  deadline: null
+  amount: null
   is_scam: false
-  is_serious: false
-
-- id: prefecture_02
+  is_serious: true
   text: |
     PRÉFECTURE DE L'OISE
     Direction de la citoyenneté et des étrangers
@@ -46,14 +51,13 @@
     Le secrétaire général
     Vous pouvez saisir le tribunal administratif d'Amiens
     dans le délai d'un mois suivant la notification.
+- id: prefecture_003
   sender_type: prefecture
-  letter_date: 2026-11-12
-  deadline: null
+  letter_date: 2027-02-17
+  deadline: 2027-03-04
   amount: null
   is_scam: false
-  is_serious: true
-
-- id: prefecture_03
+  is_serious: false
   text: |
     PREFETE DU RH0NE
     Direction des migrations et de l'integration
@@ -72,14 +76,13 @@
     reception du present courrier pour les produire.
     Votre titre actuel reste valable jusqu'au 3l mars 2027.
     L'agent instructeur
+- id: prefecture_004
   sender_type: prefecture
-  letter_date: 2027-02-17
-  deadline: 2027-03-04
+  letter_date: 2026-10-08
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: prefecture_04
   text: |
     MINISTÈRE DE L'INTÉRIEUR
     Préfecture d'Indre-et-Loire
@@ -97,14 +100,13 @@
     et permet de franchir les frontières Schengen.
     Fait à Tours, le 08/10/2026
     Article R. 431-15-1 du CESEDA
+- id: prefecture_005
   sender_type: prefecture
-  letter_date: 2026-10-08
-  deadline: null
+  letter_date: 2027-03-01
+  deadline: 2027-03-19
   amount: null
   is_scam: false
   is_serious: false
-
-- id: prefecture_05
   text: |
     S0US-PREFECTURE DU RAINCY
     Bureau des etrangers
@@ -122,14 +124,13 @@
     passeport et 3 photos de moins de 6 mois.
     Les rendez-vous sont gratuits. Leur revente
     est une fraude : ne payez aucun intermediaire.
+- id: prefecture_006
   sender_type: prefecture
-  letter_date: 2027-03-01
-  deadline: 2027-03-19
+  letter_date: 2027-04-06
+  deadline: null
   amount: null
   is_scam: false
-  is_serious: false
-
-- id: prefecture_06
+  is_serious: true
   text: |
     PREFET DE LA MARNE
     Bureau de l'eloignement
@@ -148,14 +149,13 @@
     Le recours gracieux ne proroge pas ce delai.
     L'OFII propose une aide au retour volontaire.
     Pour le prefet et par delegation
+- id: prefecture_007
   sender_type: prefecture
-  letter_date: 2027-04-06
-  deadline: null
+  letter_date: 2026-09-10
+  deadline: 2026-11-10
   amount: null
   is_scam: false
-  is_serious: true
-
-- id: prefecture_07
+  is_serious: false
   text: |
     Préfecture de la Loire-Atlantique
     Centre d'expertise et de ressources titres
@@ -174,14 +174,13 @@
     Un recours contentieux peut être exercé dans un délai
     de deux mois à compter de la notification.
     La directrice du CERT
+- id: prefecture_008
   sender_type: prefecture
-  letter_date: 2026-09-10
-  deadline: 2026-11-10
+  letter_date: 2027-05-20
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: prefecture_08
   text: |
     PRÉFET DU DOUBS
     Service de l'immigration
@@ -199,14 +198,13 @@
     Pour le préfet, l'adjoint au chef de service
     La présente décision est susceptible de recours devant
     le tribunal administratif dans les deux mois.
+- id: prefecture_009
   sender_type: prefecture
-  letter_date: 2027-05-20
-  deadline: null
+  letter_date: 2027-06-14
+  deadline: 2027-06-24
   amount: null
   is_scam: false
   is_serious: false
-
-- id: prefecture_09
   text: |
     PRÉFECTURE DE LA SOMME
     Bureau du droit au séjour
@@ -226,14 +224,13 @@
     Aucune décision n'est prise à ce stade.
     Article L. 122-1 du code des relations entre le
     public et l'administration
+- id: prefecture_010
   sender_type: prefecture
-  letter_date: 2027-06-14
-  deadline: 2027-06-24
+  letter_date: 2026-12-14
+  deadline: 2027-01-07
   amount: null
   is_scam: false
   is_serious: false
-
-- id: prefecture_10
   text: |
     Préfecture des Hauts-de-Seine
     Bureau du séjour des étrangers
@@ -251,14 +248,13 @@
     Nos guichets sont fermés du 24 décembre 2026 au
     3 janvier 2027 inclus.
     Le chef de section
+- id: prefecture_011
   sender_type: prefecture
-  letter_date: 2026-12-14
-  deadline: 2027-01-07
-  amount: null
+  letter_date: 2027-07-05
+  deadline: 2027-08-02
+  amount: {eur: 40.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: prefecture_11
   text: |
     REPUBLIQUE FRANCAISE
     Prefecture de police
@@ -276,14 +272,13 @@
     avant le 2 aout 2O27, delai de rigueur.
     Votre titre sera ensuite expedie sous 15 jours.
     Le chef du centre
+- id: prefecture_012
   sender_type: prefecture
-  letter_date: 2027-07-05
-  deadline: 2027-08-02
-  amount: {eur: 40.00, direction: due}
+  letter_date: 2026-08-18
+  deadline: null
+  amount: null
   is_scam: false
-  is_serious: false
-
-- id: prefecture_12
+  is_serious: true
   text: |
     PRÉFET DE LA HAUTE-VIENNE
     Arrêté du 18 août 2026
@@ -302,14 +297,13 @@
     Voies et délais de recours : un mois, devant le
     tribunal administratif de Limoges.
     L'aide juridictionnelle peut être demandée.
+- id: prefecture_013
   sender_type: prefecture
-  letter_date: 2026-08-18
-  deadline: null
+  letter_date: 2027-09-06
+  deadline: 2027-10-15
   amount: null
   is_scam: false
-  is_serious: true
-
-- id: prefecture_13
+  is_serious: false
   text: |
     PRÉFET DES CÔTES-D'ARMOR
     Pôle séjour
@@ -328,14 +322,13 @@
     pluriannuelle suppose la réussite à l'examen civique.
     Un dépôt tardif entraîne un droit supplémentaire.
     La cheffe de pôle
+- id: prefecture_014
   sender_type: prefecture
-  letter_date: 2027-09-06
-  deadline: 2027-10-15
+  letter_date: 2027-02-04
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: prefecture_14
   text: |
     PREFECTURE DU CALVAD0S
     Service de l'immigration
@@ -353,14 +346,13 @@
     Votre carte demeure valable jusqu'au 8 aout 2029.
     Ce courrier n'appelle pas de reponse.
     Le chef de bureau
+- id: prefecture_015
   sender_type: prefecture
-  letter_date: 2027-02-04
-  deadline: null
+  letter_date: 2027-10-11
+  deadline: 2027-10-29
   amount: null
   is_scam: false
   is_serious: false
-
-- id: prefecture_15
   text: |
     PRÉFET DE LA CÔTE-D'OR
     Plateforme des naturalisations
@@ -378,14 +370,13 @@
     Sans cette pièce, l'entretien sera annulé.
     Le responsable de la plateforme
     Décret n° 93-1362 du 30 décembre 1993
+- id: prefecture_016
   sender_type: prefecture
-  letter_date: 2027-10-11
-  deadline: 2027-10-29
-  amount: null
+  letter_date: 2026-06-22
+  deadline: 2026-07-10
+  amount: {eur: 430.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: prefecture_16
   text: |
     Sous-préfecture de Béziers
     Accueil des étrangers
@@ -404,9 +395,520 @@
     VENDREDI 10 JUILLET 2026 À 8H45.
     Ni espèces ni chèques ne sont acceptés.
     Pour le sous-préfet, la secrétaire générale
+- id: prefecture_017
   sender_type: prefecture
-  letter_date: 2026-06-22
-  deadline: 2026-07-10
-  amount: {eur: 430.00, direction: due}
+  letter_date: 2027-02-02
+  deadline: 2027-03-09
+  amount: null
   is_scam: false
   is_serious: false
+  text: |
+    PRÉFET DU RHÔNE
+    Liberté Égalité Fraternité
+    Direction des migrations
+    Lyon, le 02 février 2027
+    CONVOCATION
+    Madame Amina DIALLO, née le 14/06/1995, n° étranger 6903123456
+    Vous êtes invitée à vous présenter pour la prise de vos empreintes :
+    Date : 09/03/2027
+    Heure : 08h45
+    Munissez-vous de votre passeport et d'un justificatif de domicile de moins de 6 mois.
+- id: prefecture_018
+  sender_type: prefecture
+  letter_date: 2026-10-05
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFECTURE DE LA MOSELLE
+    Arrêté portant refus de séjour et obligation de quitter le territoire français
+    Vu le code de l'entrée et du séjour des étrangers ;
+    Considérant que M. KARIMI est entré en France le 3 mars 2022 ;
+    Article 1 : La demande de titre de séjour est rejetée.
+    Article 2 : M. KARIMI est obligé de quitter le territoire dans un délai de trente jours.
+    Fait à Metz, le 5 octobre 2026
+    Vous pouvez former un recours devant le tribunal administratif dans un délai d'un mois.
+- id: prefecture_019
+  sender_type: prefecture
+  letter_date: 2027-06-01
+  deadline: 2027-07-15
+  amount: {eur: 250.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Sous-préfecture de Palaiseau
+    Palaiseau, le 1er juin 2027
+
+    Monsieur,
+    Votre carte de séjour, valable du 12/05/2027 au 11/05/2029, est disponible.
+    Vous devez la retirer au plus tard le 15 juillet 2027, muni de timbres fiscaux
+    d'un montant de 250 euros (taxe de 200 € et droit de timbre de 50 €), achetés sur
+    timbres.impots.gouv.fr.
+- id: prefecture_020
+  sender_type: prefecture
+  letter_date: 2026-04-14
+  deadline: 2026-05-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture de la Somme
+    Amiens, le 14 avril 2026
+
+    Madame,
+    Votre demande de renouvellement est incomplète. Vous voudrez bien produire votre
+    certificat de scolarité dans un délai d'un mois. À défaut, votre demande pourra faire
+    l'objet d'un refus assorti d'une obligation de quitter le territoire français.
+    Votre récépissé est valable jusqu'au 30 avril 2026.
+- id: prefecture_021
+  sender_type: prefecture
+  letter_date: 2026-11-18
+  deadline: 2026-12-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MINISTÈRE DE L'INTÉRIEUR
+    Préfecture de Police
+    Délégation à l'immigration
+    Paris, le 18 novembre 2026
+
+    Monsieur,
+    En raison de travaux, le rendez-vous qui vous avait été fixé le 30 novembre 2026 à 10 h 00 ne
+    peut être maintenu. Un nouveau créneau vous est attribué le lundi 14 décembre 2026 à 11 h 20.
+    Votre attestation de prolongation reste valable jusqu'au 9 décembre 2026.
+    La prise de rendez-vous est gratuite. Aucun intermédiaire ne peut vendre un rendez-vous prioritaire.
+- id: prefecture_022
+  sender_type: prefecture
+  letter_date: 2027-04-27
+  deadline: 2027-06-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE LA LOIRE-ATLANTIQUE
+    CERT échange de permis de conduire étrangers
+    Nantes, le 27 AVR. 2027
+
+    Madame,
+    Vous avez sollicité le 3 février 2027 l'échange de votre permis. L'arrêté du 12 janvier 2012
+    dispose que la demande doit être déposée dans le délai d'un an suivant l'acquisition de la
+    résidence normale. Votre demande étant tardive, je suis au regret de la rejeter.
+    Veuillez agréer, Madame, l'expression de ma considération.
+    VOIES ET DÉLAIS DE RECOURS
+    Dans un délai de deux mois à compter de sa notification, cette décision peut faire l'objet :
+    - d'un recours gracieux auprès de mes services ;
+    - d'un recours contentieux devant le tribunal administratif.
+- id: prefecture_023
+  sender_type: prefecture
+  letter_date: 2027-02-17
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    LE PRÉFET DU VAL-D'OISE
+    Cergy, le 17 février 2027
+    Notification d'un arrêté
+
+    Monsieur,
+    Je vous notifie l'arrêté de ce jour par lequel je vous fais obligation de quitter le
+    territoire français. Vous devez vous présenter le 24 février 2027 à 10h au commissariat pour
+    remettre votre passeport. L'OFII peut vous accorder une aide au retour.
+- id: prefecture_024
+  sender_type: prefecture
+  letter_date: 2026-12-15
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture du Doubs
+    Plateforme de naturalisation
+    Besançon, le 15 décembre 2026
+
+    Madame,
+    Votre dossier déposé le 2 décembre 2026 est complet. Une décision vous sera notifiée au plus tard le
+    2 juin 2028. Il est inutile de nous contacter avant le 1er septembre 2027.
+- id: prefecture_025
+  sender_type: prefecture
+  letter_date: 2027-01-13
+  deadline: 2027-03-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction générale des étrangers en France
+    Notification du 13/01/2027
+
+    Bonjour,
+    Votre titre de séjour arrive à expiration le 31 mai 2027. Vous devez en demander le
+    renouvellement en ligne au plus tôt quatre mois et au plus tard deux mois avant cette date.
+    Tout dépôt tardif donne lieu à un droit de visa de régularisation de 180 €.
+- id: prefecture_026
+  sender_type: prefecture
+  letter_date: 2026-08-27
+  deadline: 2026-09-18
+  amount: {eur: 150.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFECTURE DES ALPES-MARITIMES
+    Bureau du séjour
+    Nice, le 27/08/26
+
+    Madame,
+    Votre titre est prêt. Il vous sera remis au guichet 12 le 18/09/26 entre 9h00 et 11h30, contre
+    un timbre fiscal de 150€.
+    Tout titre non retiré dans un délai de six mois est détruit.
+- id: prefecture_027
+  sender_type: prefecture
+  letter_date: 2026-05-12
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfet de la Vienne
+    ATTESTATION DE PROLONGATION D'INSTRUCTION
+    M. TRAORE Moussa a déposé le 03/02/2026 une demande de titre de séjour.
+    Cette attestation autorise sa présence en France du 12/05/2026 au 11/08/2026. Elle lui permet de
+    travailler jusqu'au 11/08/2026 et doit être accompagnée de l'ancien titre.
+    Fait à Poitiers le 12/05/2026
+- id: prefecture_028
+  sender_type: prefecture
+  letter_date: 2027-03-24
+  deadline: 2027-04-23
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture de l'Hérault
+    Montpellier, le 24 mars 2027
+    Pièces manquantes :
+    [x] Acte de naissance traduit
+    [x] 3 derniers bulletins de paie
+    Délai de réponse : 30 jours
+    Le silence gardé pendant quatre mois par l'administration vaut rejet, contestable dans les deux mois.
+- id: prefecture_029
+  sender_type: prefecture
+  letter_date: 2027-09-20
+  deadline: 2027-10-19
+  amount: {eur: 250.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFÈTE DE LA GIRONDE
+    Direction des migrations et de l'intégration
+    2 esplanade Charles de Gaulle - pref-etrangers@gironde.gouv.fr
+    Bordeaux, le 20 septembre 2027
+    Dossier : 3303-2027-08841
+
+    Monsieur,
+    J'ai le plaisir de vous informer qu'une suite favorable a été réservée à votre demande du 14 juin.
+    La remise de votre carte pluriannuelle (validité : 01/10/2027 - 30/09/2031) aura lieu :
+            MARDI 19 OCTOBRE 2027
+            à 14 h 10 - Guichet 7
+    Pensez à acheter, au plus tard 24 heures avant, un timbre électronique de 250 €. Il est valable
+    12 mois. En cas de perte de l'ancien titre, 25 € supplémentaires sont dus.
+    Tout changement d'adresse est à déclarer dans les trois mois.
+    Pour la préfète et par délégation
+- id: prefecture_030
+  sender_type: prefecture
+  letter_date: 2026-07-09
+  deadline: 2026-09-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFECTURE DU NORD
+    Bureau de l'admission au séjour
+    Lille, le 9 juillet 2026
+    Recommandé avec AR n° 1A 204 556 7781 2
+
+    Monsieur,
+    Votre demande de regroupement familial, enregistrée par l'OFII le 12 novembre 2025, ne peut aboutir :
+    vos ressources moyennes n'atteignent pas le minimum exigé.
+    Cette décision n'emporte pas obligation de quitter le territoire.
+    Il vous est loisible de former un recours gracieux dans les deux mois. Sans réponse dans un délai de
+    quatre mois, il serait réputé rejeté.
+- id: prefecture_031
+  sender_type: prefecture
+  letter_date: 2027-11-08
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PREFECTURE DE LA HAUTE-SAVOIE
+    ARRETE N° 2027-74-0912 DU 8 NOVEMBRE 2027
+    VU la decision de l'OFPRA du 12 mars 2027 ;
+    ARRETE
+    Article 1er : Il est fait obligation a Mme BERISHA Drita, nee le 02/05/1993 a Prizren (Kosovo), de
+    nationalite kosovare, de quitter le territoire francais.
+    Article 2 : Un delai de depart volontaire de 30 jours lui est accorde.
+- id: prefecture_032
+  sender_type: prefecture
+  letter_date: 2027-07-12
+  deadline: 2027-07-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture de Seine-et-Marne
+    Melun, le 12 juillet 2027
+    Procédure contradictoire
+
+    Monsieur,
+    Vous ne justifiez plus d'une inscription universitaire. J'envisage donc de retirer votre titre, valable
+    jusqu'au 30 septembre 2028, et de prendre à votre encontre une obligation de quitter le territoire.
+    Je vous invite à me faire part de vos observations sous quinze jours.
+- id: prefecture_033
+  sender_type: prefecture
+  letter_date: 2026-03-03
+  deadline: 2026-03-24
+  amount: {eur: 255.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE LA RÉGION OCCITANIE
+    Plateforme interdépartementale de la naturalisation
+    Toulouse, le 3 mars 2026
+
+    Madame,
+    Votre entretien d'assimilation se tiendra le 24 mars 2026 à 13h45.
+    Apportez les originaux ainsi qu'un timbre fiscal à 255 €.
+    L'administration dispose de 18 mois pour statuer.
+- id: prefecture_034
+  sender_type: prefecture
+  letter_date: 2026-09-16
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Préfecture de l'Isère
+    DÉCISION PORTANT OBLIGATION DE QUITTER LE
+    TERRITOIRE FRANÇAIS SANS DÉLAI
+    Grenoble, le 16 septembre 2026
+    L'intéressé est assigné à résidence pour 45 jours et peut saisir le tribunal dans les 7 jours.
+- id: prefecture_035
+  sender_type: prefecture
+  letter_date: 2027-12-06
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Agence nationale des titres sécurisés
+    Charleville-Mézières, le 06/12/2027
+
+    Monsieur,
+    Votre permis de conduire français est en fabrication et vous sera livré dans un délai de 3 semaines.
+    En cas d'absence, vous aurez 15 jours pour le retirer à La Poste.
+    Certains sites privés facturent cette démarche jusqu'à 90 € : ils n'ont aucun lien avec l'État.
+- id: prefecture_036
+  sender_type: prefecture
+  letter_date: 2027-05-31
+  deadline: 2027-06-22
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    SOUS-PRÉFECTURE DE SARCELLES
+    Bureau des étrangers
+    Récépissé valable du 02/04/2027 au 01/07/2027
+    Sarcelles, le 31 mai 2027
+    Commission du titre de séjour
+
+    Monsieur,
+    La commission appelée à émettre un avis sur votre situation siégera le 22 juin 2027. Vous y serez entendu
+    à 14 heures et pourrez être assisté d'un avocat.
+- id: prefecture_037
+  sender_type: prefecture
+  letter_date: 2026-02-24
+  deadline: 2026-03-17
+  amount: {eur: 350.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture du Bas-Rhin
+    Strasbourg, le 24 février 2026
+
+    Madame,
+    La délivrance de votre carte est subordonnée au paiement d'une taxe de 300 € et d'un droit de timbre de
+    50 €, soit 350 €. Le justificatif d'achat est à téléverser sur votre compte ANEF dans les 21 jours.
+- id: prefecture_038
+  sender_type: prefecture
+  letter_date: 2026-11-27
+  deadline: 2027-01-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFECTURE DE LA SEINE-SAINT-DENIS
+    1 esplanade Jean Moulin - 93007 Bobigny
+    N° étranger : 9303 221 870
+    Titre actuel expirant le : 20/12/2026
+    Demande déposée le : 15/10/2026
+    Bobigny, le 27 novembre 2026
+    CONVOCATION
+
+    Madame,
+    Vous êtes convoquée dans le cadre du renouvellement de votre titre de séjour, qui expire le 20 décembre
+    2026, le vendredi 8 janvier 2027 à 9h15, porte 1.
+    Votre attestation de prolongation sera disponible en ligne le 15 décembre 2026.
+    En cas d'empêchement, merci d'annuler au moins 72 heures avant.
+    La préfecture sera fermée les 24 et 31 décembre 2026.
+- id: prefecture_039
+  sender_type: prefecture
+  letter_date: 2027-08-18
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    PRÉFET DU LOIRET
+    Orléans, le 18 août 2027
+    Objet : Refus de titre de séjour assorti d'une OQTF
+
+    Monsieur,
+    Faute de ressources suffisantes, votre demande du 2 février 2027 est refusée. Vous disposez d'un délai de
+    30 jours, soit jusqu'au 17 septembre 2027, pour quitter le territoire français.
+    Recours contentieux : un mois. Aide au retour : jusqu'à 1 200 €.
+- id: prefecture_040
+  sender_type: prefecture
+  letter_date: 2026-06-10
+  deadline: 2026-08-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFECTURE DE LA MARNE
+    Châlons-en-Champagne, le 10 juin 2026
+    Objet : Demande de naturalisation du 12 septembre 2025
+
+    Monsieur,
+    J'ai décidé d'ajourner votre demande à deux ans. Vous pourrez déposer une nouvelle demande à partir du
+    10 juin 2028.
+    Vous pouvez former un recours auprès du ministre dans un délai de deux mois à compter de la notification.
+- id: prefecture_041
+  sender_type: prefecture
+  letter_date: 2027-04-07
+  deadline: 2027-04-22
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MINISTERE DE L'INTERIEUR
+    Direction générale des étrangers en France
+    Demande n° 7501202703150412
+    Date : 07/04/2027
+    Demande de complément
+
+    Bonjour,
+    L'agent en charge de votre demande déposée le 15/03/2027 sollicite les documents suivants :
+    - justificatif de ressources d'au moins 891,80 € par mois
+    - relevés de notes 2025-2026
+    Vous disposez d'un délai de 15 jours pour répondre. Au terme de ce délai, la demande sera clôturée.
+    Votre titre actuel expire le 18/04/2027.
+    Le portail sera en maintenance le 12 avril 2027 de 20h à 23h.
+- id: prefecture_042
+  sender_type: prefecture
+  letter_date: 2026-09-30
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture d'Ille-et-Vilaine
+    Rennes, le 30 septembre 2026
+    ATTESTATION DE DÉCISION FAVORABLE
+
+    Madame,
+    Une carte de séjour valable du 01/10/2026 au 30/09/2028 va vous être délivrée. Elle est en cours de fabrication.
+    Un SMS vous préviendra de sa disponibilité, en principe d'ici le 15 novembre 2026. Il est inutile de vous déplacer
+    avant cette date.
+    Pour le préfet, la cheffe de bureau
+- id: prefecture_043
+  sender_type: prefecture
+  letter_date: 2027-10-26
+  deadline: 2027-11-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture du Var
+    Bureau de la sécurité routière
+    Toulon, le 26 octobre 2027
+
+    Monsieur,
+    Votre permis est suspendu pour quatre mois, jusqu'au 24 février 2028. Vous devez le restituer à mes services dans un délai de
+    dix jours.
+    Recours : dans les deux mois devant le tribunal administratif.
+- id: prefecture_044
+  sender_type: prefecture
+  letter_date: 2027-09-10
+  deadline: 2027-10-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE L'ESSONNE
+    Boulevard de France - 91010 Évry-Courcouronnes
+    Évry, le 10 septembre 2027
+    Affaire suivie par : BSE/MD
+    Objet : dossier incomplet
+    Réf. : votre demande du 2 août 2027 ; décret n° 2021-313 du 24 mars 2021
+
+    Madame,
+    Je ne suis pas en mesure de poursuivre l'instruction de votre demande, l'autorisation de travail n'étant pas jointe.
+    En application de l'article L. 114-5 du CRPA, je vous fixe un délai d'un mois pour la produire. Le délai d'instruction
+    de quatre mois est suspendu jusqu'à sa réception.
+- id: prefecture_045
+  sender_type: prefecture
+  letter_date: 2026-04-02
+  deadline: 2026-04-16
+  amount: {eur: 225.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture du Haut-Rhin
+    Colmar, le 2 avril 2026
+    AVIS DE MISE À DISPOSITION
+    Titre : carte de séjour temporaire - Fin de validité : 14/03/2027
+    Rendez-vous de retrait : 16/04/2026 - 10:40
+    Montant des timbres fiscaux à présenter : 225,00 €
+- id: prefecture_046
+  sender_type: prefecture
+  letter_date: 2027-06-04
+  deadline: 2027-06-29
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture de la Côte-d'Or - Service régional d'immigration
+    Dijon, le 4 juin 2027
+    Récépissé délivré le 20/03/2027, expire le 19/06/2027
+
+    Monsieur,
+    Afin de relever vos empreintes, je vous prie de bien vouloir vous présenter
+    le 29 juin 2027 à 09h00, cité Dampierre,
+    muni de l'original de votre passeport.
+    Le chef de bureau
+- id: prefecture_047
+  sender_type: prefecture
+  letter_date: 2026-03-19
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFECTURE DES YVELINES
+    Versailles, le 19 mars 2026
+    ARRÊTÉ
+    Article 1 : Le renouvellement du titre de séjour de Mme CHEN est refusé.
+    Article 2 : Mme CHEN est obligée de quitter le territoire français dans un délai de 30 jours.
+    Article 3 : À l'expiration de ce délai, elle pourra être reconduite d'office.

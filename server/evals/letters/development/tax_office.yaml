@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: tax_office_01
+# Fictional, model-labelled letters with sender_type tax_office. The rules are tuned to them.
+- id: tax_office_001
+  sender_type: tax_office
+  letter_date: 2026-07-22
+  deadline: 2026-09-15
+  amount: {eur: 287.00, direction: due}
+  is_scam: false
+  is_serious: false
   text: |
     RÉPUBLIQUE FRANÇAISE
     DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
@@ -23,14 +29,13 @@
     Tout retard entraîne une majoration de 10 %
     (article 1730 du code général des impôts).
     Réclamation possible jusqu'au 31 décembre 2028.
+- id: tax_office_002
   sender_type: tax_office
-  letter_date: 2026-07-22
-  deadline: 2026-09-15
-  amount: {eur: 287.00, direction: due}
+  letter_date: 2027-07-09
+  deadline: null
+  amount: {eur: 642.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: tax_office_02
   text: |
     FINANCES PUBLIQUES
     Service des impôts des particuliers de Talence
@@ -52,14 +57,13 @@
     Si vous souhaitez contester cet avis, vous pouvez
     déposer une réclamation jusqu'au 31 décembre 2029
     (art. R*196-1 du livre des procédures fiscales).
+- id: tax_office_003
   sender_type: tax_office
-  letter_date: 2027-07-09
-  deadline: null
-  amount: {eur: 642.00, direction: refund}
+  letter_date: 2026-10-13
+  deadline: 2026-11-12
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_03
   text: |
     DIRECTI0N GENERALE DES FINANCES PUBLIQUES
     Centre des finances publiques
@@ -82,14 +86,13 @@
     La controleuse des finances publiques
     H. Vasseur
     Loi n° 2018-727 du 10 aout 2018 : droit a l'erreur
+- id: tax_office_004
   sender_type: tax_office
-  letter_date: 2026-10-13
-  deadline: 2026-11-12
-  amount: null
+  letter_date: 2026-11-05
+  deadline: 2026-12-10
+  amount: {eur: 1536.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: tax_office_04
   text: |
     Direction départementale des Finances publiques
     de l'Isère - SIP Grenoble Vercors
@@ -112,14 +115,13 @@
     Il vous appartient d'effectuer chaque virement.
     Le non-respect d'une seule échéance rend le plan caduc.
     Le comptable public
+- id: tax_office_005
   sender_type: tax_office
-  letter_date: 2026-11-05
-  deadline: 2026-12-10
-  amount: {eur: 1536.00, direction: due}
+  letter_date: 2026-07-24
+  deadline: null
+  amount: {eur: 1248.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: tax_office_05
   text: |
     DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
     SIP PARIS 11E
@@ -139,14 +141,13 @@
     Vous n'avez aucune démarche à effectuer.
     Revenu fiscal de référence : 68 305 €
     Nombre de parts : 2,00
+- id: tax_office_006
   sender_type: tax_office
-  letter_date: 2026-07-24
-  deadline: null
-  amount: {eur: 1248.00, direction: due}
+  letter_date: 2027-02-01
+  deadline: 2027-03-05
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_06
   text: |
     FINANCES PUBLIQUES
     Pole de controle revenus patrimoine du Rhone
@@ -167,14 +168,13 @@
     securisee de impots.gouv.fr.
     L'inspecteur des finances publiques
     Article L. 10 du livre des procedures fiscales
+- id: tax_office_007
   sender_type: tax_office
-  letter_date: 2027-02-01
-  deadline: 2027-03-05
-  amount: null
+  letter_date: 2027-08-10
+  deadline: 2027-10-15
+  amount: {eur: 1094.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: tax_office_07
   text: |
     AVIS DE TAXES FONCIÈRES POUR 2027
     votées et perçues par la commune de Ribérac
@@ -194,14 +194,13 @@
     Toute somme supérieure à 300 € doit être réglée
     en ligne ou par prélèvement.
     Situation appréciée au 1er janvier 2027.
+- id: tax_office_008
   sender_type: tax_office
-  letter_date: 2027-08-10
-  deadline: 2027-10-15
-  amount: {eur: 1094.00, direction: due}
+  letter_date: 2027-01-18
+  deadline: 2027-02-17
+  amount: {eur: 816.20, direction: due}
   is_scam: false
   is_serious: false
-
-- id: tax_office_08
   text: |
     TRÉSOR PUBLIC
     Centre des Finances publiques de Roubaix
@@ -223,14 +222,13 @@
     quoi des poursuites pourront être engagées, au besoin
     par voie d'huissier.
     Le comptable public
+- id: tax_office_009
   sender_type: tax_office
-  letter_date: 2027-01-18
-  deadline: 2027-02-17
-  amount: {eur: 816.20, direction: due}
+  letter_date: 2027-03-11
+  deadline: null
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_09
   text: |
     REPUBLIQUE FRANCAISE
     Service des impots des particuliers
@@ -250,14 +248,13 @@
     Ce courrier est a conserver.
     L'agent des finances publiques
     Loi n° 78-17 du 6 janvier l978 modifiee
+- id: tax_office_010
   sender_type: tax_office
-  letter_date: 2027-03-11
-  deadline: null
+  letter_date: 2027-04-14
+  deadline: 2027-06-14
   amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_10
   text: |
     DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
     SIP de Strasbourg
@@ -278,14 +275,13 @@
     La saisine du conciliateur n'interrompt pas ce délai.
     L'inspectrice divisionnaire
     C. Hoffner
+- id: tax_office_011
   sender_type: tax_office
-  letter_date: 2027-04-14
-  deadline: 2027-06-14
-  amount: null
+  letter_date: 2027-02-23
+  deadline: null
+  amount: {eur: 1375.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: tax_office_11
   text: |
     FINANCES PUBLIQUES
     SIP T0ULOUSE RANGUEIL
@@ -305,14 +301,13 @@
     Cette decision peut etre portee devant le tribunal
     administratif dans les deux mois de sa reception.
     Le responsable du service
+- id: tax_office_012
   sender_type: tax_office
-  letter_date: 2027-02-23
-  deadline: null
-  amount: {eur: 1375.00, direction: refund}
+  letter_date: null
+  deadline: 2026-12-15
+  amount: {eur: 918.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: tax_office_12
   text: |
     impots.gouv.fr
     FINANCES PUBLIQUES
@@ -331,14 +326,13 @@
     Occupation retenue au 01/01/2026
     Vos contacts : SIP de Fréjus
     Accueil du lundi au vendredi de 8h30 à 12h
+- id: tax_office_013
   sender_type: tax_office
-  letter_date: null
-  deadline: 2026-12-15
-  amount: {eur: 918.00, direction: due}
+  letter_date: 2027-05-03
+  deadline: 2027-05-12
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_13
   text: |
     Centre des Finances publiques de Dijon
     Accueil des particuliers
@@ -357,14 +351,13 @@
     depuis votre arrivée le 17 août 2026.
     Ce service est gratuit.
     Le service des impôts des particuliers
+- id: tax_office_014
   sender_type: tax_office
-  letter_date: 2027-05-03
-  deadline: 2027-05-12
+  letter_date: 2026-09-28
+  deadline: 2026-10-28
   amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_14
   text: |
     DIRECTION GENERALE DES FlNANCES PUBLIQUES
     N° 2120-SD
@@ -385,14 +378,13 @@
     N'effectuez aucun paiement a ce stade.
     Vous pouvez vous faire assister d'un conseil.
     Feuillet 1 sur 4
+- id: tax_office_015
   sender_type: tax_office
-  letter_date: 2026-09-28
-  deadline: 2026-10-28
-  amount: null
+  letter_date: 2027-08-19
+  deadline: 2027-09-30
+  amount: {eur: 213.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: tax_office_15
   text: |
     RÉPUBLIQUE FRANÇAISE
     Finances publiques - SIP de Caen
@@ -411,14 +403,13 @@
     Aucuns frais ne vous seront demandés.
     Ne communiquez jamais votre numéro de carte.
     Le comptable public
+- id: tax_office_016
   sender_type: tax_office
-  letter_date: 2027-08-19
-  deadline: 2027-09-30
-  amount: {eur: 213.00, direction: refund}
+  letter_date: 2026-09-08
+  deadline: null
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_16
   text: |
     DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
     Gestion du prélèvement à la source
@@ -436,14 +427,13 @@
     Aucune action n'est attendue de votre part.
     Veuillez agréer, Madame, nos salutations distinguées.
     Votre service des impôts des particuliers
+- id: tax_office_017
   sender_type: tax_office
-  letter_date: 2026-09-08
-  deadline: null
+  letter_date: 2027-05-25
+  deadline: 2027-07-01
   amount: null
   is_scam: false
   is_serious: false
-
-- id: tax_office_17
   text: |
     FINANCES PUBLIQUES
     Service departemental des impots fonciers
@@ -464,9 +454,636 @@
     de la faire contre paiement : elles n'ont aucun lien
     avec l'administration.
     Article 1418 du CGI, loi du 28 decembre 2019
+- id: tax_office_018
   sender_type: tax_office
-  letter_date: 2027-05-25
-  deadline: 2027-07-01
+  letter_date: 2026-07-24
+  deadline: 2026-09-15
+  amount: {eur: 1284.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    AVIS D'IMPÔT 2026
+    Impôt sur les revenus de 2025
+    SIP NANTES NORD
+    Numéro fiscal : 30 12 456 789 012
+    Référence de l'avis : 26 44 A123456 78
+    Date d'établissement : 24/07/2026
+    Date de mise en recouvrement : 31/07/2026
+
+    Revenu fiscal de référence        31 420 €
+    Impôt net                          2 904 €
+    Retenue à la source déjà prélevée  1 620 €
+    Somme qu'il vous reste à payer     1 284,00 €
+    Date limite de paiement            15/09/2026
+
+    Si vous payez en ligne, vous avez jusqu'au 20/09/2026.
+    Une majoration de 10 % s'applique à toute somme non réglée (art. 1730 du CGI).
+    Vous pouvez présenter une réclamation jusqu'au 31 décembre 2028.
+- id: tax_office_019
+  sender_type: tax_office
+  letter_date: 2026-07-28
+  deadline: null
+  amount: {eur: 412.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre des finances publiques de Dijon
+    Service des impôts des particuliers
+    Dijon, le 28 juillet 2026
+
+    Madame,
+    Le montant prélevé à la source en 2025 (1 902 €) est supérieur à votre impôt
+    (1 490 €). La différence, soit 412 €, vous sera remboursée par virement le
+    5 août 2026. Vous n'avez rien à faire.
+    En cas de désaccord, vous pouvez déposer une réclamation avant le 31/12/2028.
+    La DGFiP ne vous demandera jamais votre numéro de carte bancaire.
+- id: tax_office_020
+  sender_type: tax_office
+  letter_date: 2026-08-03
+  deadline: null
+  amount: {eur: 860.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    Avis d'impôt sur le revenu
+    Date d'établissement : 03/08/2026
+    Montant restant à payer : 860,00 €
+    Cette somme sera prélevée automatiquement selon l'échéancier suivant :
+    25 septembre 2026    215,00 €
+    26 octobre 2026      215,00 €
+    25 novembre 2026     215,00 €
+    28 décembre 2026     215,00 €
+    Compte à débiter : IBAN DE89 3704 0044 0532 0130 00
+- id: tax_office_021
+  sender_type: tax_office
+  letter_date: 2027-02-11
+  deadline: 2027-03-13
   amount: null
   is_scam: false
   is_serious: false
+  text: |
+    Direction départementale des finances publiques de l'Isère
+    Affaire suivie par : Mme Roche
+    Grenoble, le 11 février 2027
+    Objet : demande de renseignements
+
+    Monsieur,
+    L'examen de votre déclaration déposée le 19 mai 2026 appelle des précisions.
+    Je vous remercie de me faire parvenir, dans un délai de trente jours à compter de
+    la réception de ce courrier, vos bulletins de salaire et votre contrat de travail.
+    La loi n° 2018-727 du 10 août 2018 vous reconnaît un droit à l'erreur.
+    Veuillez agréer, Monsieur, mes salutations distinguées.
+- id: tax_office_022
+  sender_type: tax_office
+  letter_date: 2026-10-20
+  deadline: 2026-11-15
+  amount: {eur: 1350.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SERVICE DES IMPÔTS DES PARTICULIERS DE BREST
+    Le 20/10/2026
+    Objet : octroi de délais de paiement
+
+    Madame,
+    Suite à votre demande du 6 octobre, je vous accorde des délais pour régler votre
+    dette de 1 350,00 €.
+    Échéance     Date          Montant
+    1            15/11/2026    450,00 €
+    2            15/12/2026    450,00 €
+    3            15/01/2027    450,00 €
+    Les versements se font par virement. Tout retard rend le plan caduc.
+    Le comptable public
+- id: tax_office_023
+  sender_type: tax_office
+  letter_date: 2026-09-04
+  deadline: 2026-10-15
+  amount: {eur: 912.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBL1QUES
+    Taxe fonciere 2O26
+    Date d'etab1issement : O4/09/2026
+    Montant a payer : 9l2,00 €
+    Au p1us tard le l5 0ctobre 2026
+    Pour adherer au prelevement a l'echeance, vous avez jusqu'au 30/09/2026.
+- id: tax_office_024
+  sender_type: tax_office
+  letter_date: 2026-11-06
+  deadline: 2026-12-06
+  amount: {eur: 1012.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Liberté Égalité Fraternité
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES          M. OKAFOR Chidi
+    SIP DE MARSEILLE 4/13                              18 BD CHAVE
+    Accueil du lundi au vendredi de 8h30 à 12h         13005 MARSEILLE
+    LETTRE DE RELANCE                                  Marseille, le 6 nov. 2026
+
+    Monsieur,
+    Sauf erreur de ma part, vous n'avez pas réglé l'imposition ci-dessous, dont la date limite
+    de paiement était fixée au 15/09/2026.
+    Nature | Mise en recouvrement | Montant | Versements | Reste dû
+    Impôt sur le revenu 2025 | 31/07/2026 | 1 120,00 € | 200,00 € | 920,00 €
+    Majoration 10 % | 15/09/2026 | 92,00 € | 0,00 € | 92,00 €
+    Total restant dû : 1 012,00 €
+    Je vous invite à régulariser votre situation dans les trente jours suivant la notification de
+    la présente lettre. Si votre paiement est intervenu dans les 8 derniers jours, ne tenez pas
+    compte de ce courrier.
+    Le centre sera fermé le 10 novembre 2026.
+- id: tax_office_025
+  sender_type: tax_office
+  letter_date: 2027-04-12
+  deadline: 2027-05-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Ministère de l'Économie et des Finances
+    Direction générale des Finances publiques
+    Paris, le 12 avril 2027
+
+    Madame,
+    La campagne déclarative est ouverte depuis le 8 avril. S'agissant de votre première
+    déclaration, elle est à déposer sur papier. La date limite de dépôt des déclarations
+    papier est fixée au jeudi 20 mai 2027 à minuit, le cachet de la Poste faisant foi.
+    Votre avis sera disponible entre le 23 juillet et le 6 août 2027.
+    Tout paiement supérieur à 300 € se fait par voie dématérialisée.
+- id: tax_office_026
+  sender_type: tax_office
+  letter_date: 2027-01-25
+  deadline: null
+  amount: {eur: 538.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CENTRE DES FINANCES PUBLIQUES
+    SIP TOULON
+    AVIS DE DÉGRÈVEMENT
+    Toulon, le 25 janvier 2027
+
+    Monsieur,
+    Votre réclamation du 14 décembre 2026 a été acceptée. Votre taxe d'habitation, d'un
+    montant initial de 914 €, est ramenée à 376 €. Un dégrèvement de 538 € vous est accordé.
+    Cette somme vous sera restituée avant le 28 février 2027.
+    Si vous souhaitez contester cette décision, vous pouvez saisir le tribunal administratif dans
+    un délai de deux mois.
+- id: tax_office_027
+  sender_type: tax_office
+  letter_date: 2026-12-01
+  deadline: 2026-12-31
+  amount: {eur: 1746.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DGFIP - Pôle de contrôle revenus patrimoine
+    N° 2120-SD
+    PROPOSITION DE RECTIFICATION
+    Le 1er décembre 2026
+
+    Madame,
+    J'envisage de modifier les éléments servant de base au calcul de votre impôt 2024, des
+    salaires de 9 800 € ayant été omis.
+    Dans le délai de 30 jours à compter de la réception de cette proposition, vous pouvez
+    m'adresser vos observations ou votre acceptation. Sur demande, ce délai est prorogé de 30 jours.
+    Conséquences financières :
+    Droits                1 540 €
+    Intérêts de retard       52 €
+    Majoration              154 €
+    Total                 1 746 €
+- id: tax_office_028
+  sender_type: tax_office
+  letter_date: 2026-09-02
+  deadline: null
+  amount: {eur: 1104.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    AVIS DE TAXES FONCIÈRES POUR 2026
+    CENTRE DES FINANCES PUBLIQUES - SIP LIMOGES
+    Vos références
+    Numéro fiscal : 12 34 567 890 123
+    Date d'établissement : 02/09/2026
+    Date de mise en recouvrement : 30/09/2026
+    Votre situation
+    MONTANT DE VOS TAXES FONCIÈRES      1 104,00 €
+    dont frais de gestion      38,00 €
+    Date limite de paiement : 15/10/2026
+    Vous êtes titulaire d'un contrat de prélèvement à l'échéance : le prélèvement aura lieu
+    le 26/10/2026, sans démarche de votre part.
+- id: tax_office_029
+  sender_type: tax_office
+  letter_date: 2026-07-30
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction Générale des Finances Publiques
+    Avis de situation déclarative à l'impôt sur le revenu
+    établi le 30/07/2026
+    Déclarant 1 né le 04/11/1991
+    Vous n'avez rien à payer au titre des revenus de 2025.
+    Montant de votre impôt : 0 €
+    Le service de correction en ligne reste accessible du 29 juillet au 30 novembre 2026.
+    Réclamation possible jusqu'au 31/12/2028 (art. R*196-1 du LPF).
+- id: tax_office_030
+  sender_type: tax_office
+  letter_date: 2027-03-18
+  deadline: 2027-05-18
+  amount: {eur: 1573.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TRÉSOR PUBLIC
+    Pôle de recouvrement spécialisé
+    NOTIFICATION DE SAISIE ADMINISTRATIVE À TIERS DÉTENTEUR
+    Nanterre le 18 mars 2027
+
+    Madame,
+    N'ayant pas obtenu le paiement de vos impôts, j'ai demandé ce jour à votre banque de me verser
+    1.573,00 euros. Celle-ci est tenue de le faire dans les trente jours.
+    Toute contestation doit être portée devant le directeur départemental dans le délai de deux mois
+    à compter de la présente notification.
+- id: tax_office_031
+  sender_type: tax_office
+  letter_date: 2027-05-06
+  deadline: 2027-06-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Finances publiques - Gérer mes biens immobiliers
+    Le 6 mai 2027
+
+    Monsieur,
+    Vous avez acquis un logement le 12 janvier 2027. Vous avez jusqu'au 30 juin 2027 inclus pour nous dire
+    qui l'occupe. L'absence de déclaration est sanctionnée par une amende de 150 € par local.
+- id: tax_office_032
+  sender_type: tax_office
+  letter_date: 2027-08-26
+  deadline: 2027-09-15
+  amount: {eur: 287.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Liberté • Égalité • Fraternité
+    RÉPUBLIQUE FRANÇAISE
+    Impôt sur les revenus de 2026
+    Avis établi en 2027
+    POUR VOUS RENSEIGNER
+    Sur impots.gouv.fr, dans votre messagerie
+    Par téléphone au 0 809 401 401 du lundi au vendredi de 8h30 à 19h
+    Sur place : SIP ROUEN EST, 21 quai Jean Moulin
+    MME PETRENKO OLENA
+    APPT 12 RESIDENCE DU TRIBUNAL
+    76000 ROUEN
+    Rôle : 011      Établi le : 26/08/2027      Mis en recouvrement le : 31/08/2027
+    Somme à payer
+    287,00 €
+    Au plus tard le 15/09/2027
+    Détail : salaires 24 310 ; abattement 2 431 ; revenu imposable 21 879
+    Impôt total 1 142 €   Déjà retenu par l'employeur 855 €
+    Votre taux de 4,7 % s'applique dès le 01/09/2027 et jusqu'au 31/08/2028.
+    ------------------------------------------
+    TIP SEPA     Montant : 287,00 €
+    En signant ce mandat vous autorisez votre banque à débiter votre compte. Une demande de
+    remboursement doit être présentée dans les 8 semaines suivant la date de débit.
+- id: tax_office_033
+  sender_type: tax_office
+  letter_date: 2027-02-16
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction générale des Finances publiques
+    Le 16 février 2027
+
+    Madame, Monsieur,
+    Des courriers circulent actuellement à notre nom. Ils invitent à payer 49 € sur le site
+    impots-regularisation.net. Ils demandent aussi de saisir le numéro de votre carte bancaire sous 48 heures.
+    Il s'agit d'une tentative d'escroquerie. Notre seul site est impots.gouv.fr.
+- id: tax_office_034
+  sender_type: tax_office
+  letter_date: 2026-10-08
+  deadline: 2026-10-22
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    SIP de Cergy
+    Le 8 octobre 2026
+
+    Monsieur,
+    Comme convenu, un agent vous téléphonera le 22/10/2026 à 10h30 au sujet de votre avis mis en
+    recouvrement le 31/10/2026.
+- id: tax_office_035
+  sender_type: tax_office
+  letter_date: 2027-11-04
+  deadline: 2027-12-15
+  amount: {eur: 731.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    AVIS DE TAXE D'HABITATION SUR LES RÉSIDENCES SECONDAIRES
+    SIP LA ROCHELLE - 26 AV DE FETILLY
+    Rôle n° 780 homologué le 20/10/2027
+    Avis émis le 04/11/2027
+    Valeur locative brute 3 120 €    Taux 23,43 %
+    Cotisation 2026 : 702 €    Cotisation 2027 : 731 €    Variation : +29 €
+    Votre impôt s'élève à 731 €. Il doit être payé au plus tard le 15 décembre 2027 (minuit).
+    En cas de paiement en ligne, la somme sera prélevée le 27 décembre 2027.
+    Payez en espèces chez un buraliste dans la limite de 300 €.
+- id: tax_office_036
+  sender_type: tax_office
+  letter_date: 2026-03-10
+  deadline: 2026-05-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GENERALE DES FINANCES PUBLIQUES
+    Service des impots des particuliers de Meaux
+    Meaux, le 1O mars 2O26
+    Objet : Votre reclamation du 12 janvier 2026
+
+    Monsieur,
+    Vous demandez le rattachement de votre neveu a votre foyer. Apres un examen attentif, votre demande
+    n'a pu etre admise, les conditions de l'article 196 du CGI n'etant pas reunies.
+    Vous avez la possibilite de porter le litige devant le tribunal administratif dans les deux mois
+    suivant la reception de cette lettre.
+    L'inspectrice des finances publiques
+- id: tax_office_037
+  sender_type: tax_office
+  letter_date: 2027-01-08
+  deadline: null
+  amount: {eur: 342.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    impots.gouv.fr
+    Direction générale des Finances publiques
+    Paris, le 8 janvier 2027
+
+    Madame,
+    Vous avez déclaré en 2026 des frais de garde ouvrant droit à un crédit d'impôt de 570 €.
+    Une avance de 60 %, soit 342 €, sera versée sur votre compte le 15 janvier 2027.
+    Le solde interviendra à l'été, après votre déclaration d'avril.
+- id: tax_office_038
+  sender_type: tax_office
+  letter_date: 2027-06-14
+  deadline: 2027-07-14
+  amount: {eur: 2189.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Direction régionale des Finances publiques de Bourgogne
+    Service des impôts des particuliers de Chalon
+    11 avenue Pierre Nugue - 71333 CHALON-SUR-SAÔNE
+    Réception sur rendez-vous les lundi et jeudi de 8h45 à 12h
+    Vos références : 0412 334 556 778
+    Chalon-sur-Saône, le 14 juin 2027
+    MISE EN DEMEURE DE PAYER
+    (articles L. 257-0 A et L. 258 A du livre des procédures fiscales)
+
+    Madame,
+    Ma lettre de relance du 3 mars 2027 étant demeurée infructueuse, vous restez débitrice de l'impôt sur le
+    revenu mis en recouvrement le 31 octobre 2026 (1 990,00 €) et de la majoration de 10 % (199,00 €).
+    En conséquence, vous êtes tenue de vous libérer de la somme de 2 189,00 € dans un délai de trente jours.
+    À l'expiration de ce délai, des poursuites seront engagées, dont les frais (maximum 500 €) seront à votre charge.
+    Le comptable public
+    Les contestations sont recevables pendant deux mois.
+- id: tax_office_039
+  sender_type: tax_office
+  letter_date: 2026-09-11
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre des Finances publiques d'Auxerre
+    Auxerre, le 11 septembre 2026
+    Objet : attribution de votre numéro fiscal
+
+    Monsieur,
+    Votre identité a été vérifiée le 8 septembre. Vous pouvez dès à présent créer votre espace.
+    Votre taux de prélèvement sera transmis à votre employeur, qui l'appliquera au plus tard le 30 novembre 2026.
+    La prochaine campagne de déclaration ouvrira en avril 2027.
+    Je vous prie de croire, Monsieur, à l'assurance de ma considération.
+- id: tax_office_040
+  sender_type: tax_office
+  letter_date: 2026-08-05
+  deadline: 2026-09-15
+  amount: {eur: 1647.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Liberté Égalité Fraternité
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    AVIS D'IMPÔT 2026 - IMPÔT SUR LES REVENUS DE L'ANNÉE 2025
+    Page 1/2
+    Vos références
+    Numéro fiscal (C) : 27 11 908 334 120
+    Référence de l'avis : 26 69 A 045 871 22
+    Adresse d'imposition au 01/01/2026 : 14 RUE PAUL BERT 69003 LYON
+    Date d'établissement : 05/08/2026
+    Date de mise en recouvrement : 31/08/2026
+    M. MBEKI Thabo, né le 17/02/1987
+    Votre situation
+    Impôt sur le revenu net ................ 4 212 €
+    Prélèvement à la source 2025 ........... - 2 565 €
+    SOLDE À PAYER .......................... 1 647 €
+    Vous devez payer cette somme au plus tard le
+    15 septembre 2026.
+    Revenu fiscal de référence : 38 940 €   Nombre de parts : 1,00
+    Plafond épargne retraite 2026 : 4 637 €
+    Si vous souhaitez corriger votre déclaration, le service est ouvert jusqu'au 9 décembre 2026.
+    Les dons versés avant le 31 décembre 2026 ouvrent droit à réduction dans la limite de 1 000 €.
+- id: tax_office_041
+  sender_type: tax_office
+  letter_date: 2027-07-27
+  deadline: null
+  amount: {eur: 219.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction générale des Finances publiques
+    SIP de Perpignan Têt
+    24 avenue de la Côte Vermeille
+    Mme Leïla BENSAÏD
+    Perpignan, le 27 juillet 2027
+    Objet : Impôt sur les revenus 2026 – restitution
+
+    Madame,
+    Vous avez déposé votre déclaration le 18 mai 2027, avant la date limite du 3 juin 2027.
+    Montant de l'impôt : 604 €
+    Retenue à la source prélevée en 2026 : 823 €
+    Montant qui vous sera remboursé : 219 €
+    Le virement sera effectué le 2 août 2027 sur le compte FR76 XXXX 4412.
+    Votre nouveau taux s'appliquera à compter du 1er septembre 2027. Vous pouvez le modifier dans votre
+    espace jusqu'au 10 décembre 2027.
+    Réclamations : jusqu'au 31 décembre 2029.
+    0 809 401 401 (service gratuit + prix de l'appel)
+- id: tax_office_042
+  sender_type: tax_office
+  letter_date: 2027-09-17
+  deadline: 2027-10-18
+  amount: {eur: 96.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Trésorerie hospitalière de Metz
+    Direction générale des finances publiques
+    Metz, le 17 septembre 2027
+    LETTRE DE RELANCE
+    Titre n° 44120 émis le 02/07/2027
+    Somme initiale : 146,00 € - Déjà réglé : 50,00 € - Reste à payer : 96,00 €
+    Merci de régler avant le lundi 18 octobre 2027.
+    Si votre paiement a déjà été effectué, ne tenez pas compte de ce courrier.
+- id: tax_office_043
+  sender_type: tax_office
+  letter_date: 2027-08-10
+  deadline: null
+  amount: {eur: 1236.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    Avis d'impôt 2027 sur les revenus 2026
+    Centre des finances publiques de Caen
+    Date de l'avis : 10/08/2027
+    Mise en recouvrement : 31/08/2027
+    Impôt dû : 3 410 €
+    Acomptes et retenues : 2 174 €
+    Reste à payer : 1 236 €
+    Ce montant étant supérieur à 300 €, il fera l'objet de quatre prélèvements sur votre compte :
+    1er prélèvement   27/09/2027   309 €
+    2e prélèvement    25/10/2027   309 €
+    3e prélèvement    25/11/2027   309 €
+    4e prélèvement    27/12/2027   309 €
+    Si vos coordonnées bancaires ont changé, vous pouvez les modifier jusqu'au 13 septembre 2027.
+- id: tax_office_044
+  sender_type: tax_office
+  letter_date: 2026-06-23
+  deadline: 2026-07-23
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    SIP Lille Ouest - sip.lille-ouest@dgfip.finances.gouv.fr
+    Lille, le 23 juin 2O26
+    N° 2116-SD
+    Objet : Mise en demeure de déposer une déclaration
+
+    Monsieur,
+    Votre déclaration des revenus 2025 aurait dû être déposée au plus tard le 4 juin 2026. À ce jour, elle ne
+    m'est pas parvenue.
+    Je vous demande de régulariser votre situation dans les 3O jours suivant la réception du présent
+    courrier. Au-delà, la majoration passera de 10 % à 40 % (article 1728 du CGI).
+    L'administration peut exercer son droit de reprise jusqu'au 31 décembre 2028.
+    Le contrôleur des finances publiques
+- id: tax_office_045
+  sender_type: tax_office
+  letter_date: 2027-10-19
+  deadline: 2027-11-10
+  amount: {eur: 900.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre des Finances Publiques de Tarbes
+    Tarbes, le 19 octobre 2027
+    Objet : Plan de règlement
+
+    Madame,
+    Votre impôt de 1 200 € était payable le 15 septembre 2027. Compte tenu de votre versement de 300 €, le solde de
+    900 € pourra être acquitté comme suit :
+    10/11/2027 ........ 300 €
+    10/12/2027 ........ 300 €
+    10/01/2028 ........ 300 €
+    Ces versements sont à effectuer à votre initiative : aucun prélèvement ne sera opéré.
+    La majoration de 120 € sera remise si le plan est respecté.
+- id: tax_office_046
+  sender_type: tax_office
+  letter_date: 2026-08-28
+  deadline: 2026-10-15
+  amount: {eur: 1093.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE — FINANCES PUBLIQUES
+    TAXE FONCIÈRE 2026
+    Service départemental des impôts fonciers, 3 rue du Stade, 25000 Besançon
+    Avis édité le 28 août 2026 — mis en recouvrement le 31 août 2026
+    Propriétaire au 1er janvier 2026 : M. DEMIR Kaan
+    Part communale 812 €
+    Part intercommunale 96 €
+    Ordures ménagères 147 €
+    Frais de gestion 38 €
+    Montant de votre impôt 1 093 €
+    Payable jusqu'au 15/10/2026 (20/10/2026 par internet ou smartphone).
+    Mensualisation 2027 : adhésion possible jusqu'au 15 décembre 2026, première mensualité de 109 € le 15 janvier 2027.
+- id: tax_office_047
+  sender_type: tax_office
+  letter_date: 2027-05-03
+  deadline: 2027-05-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction Générale des Finances Publiques
+    SIP de Niort
+    Niort, le 3 mai 2027
+
+    Madame,
+    Arrivée en France le 12 août 2026, vous êtes tenue de souscrire une déclaration de revenus. Pour votre
+    département, le service de déclaration en ligne fermera le jeudi 27 mai 2027 à 23h59. Tout retard entraîne une
+    majoration de 10 %.
+    Une permanence d'aide est organisée le 11 mai de 9h à 12h à France Services.
+    Veuillez agréer, Madame, mes salutations distinguées.
+- id: tax_office_048
+  sender_type: tax_office
+  letter_date: 2027-11-03
+  deadline: 2027-12-15
+  amount: {eur: 468.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    CENTRE DES FINANCES PUBLIQUES - SIP DE BÉZIERS
+    AVIS D'IMPÔT RECTIFICATIF (revenus 2026)
+    Établi le 03/11/2027 - annule et remplace l'avis du 29/07/2027
+    M. HOSSEINI Reza, né le 05/03/1984
+
+    Monsieur,
+    Suite à votre correction du 6 octobre 2027, votre impôt passe de 1 210 € à 1 678 €.
+    Le complément, soit 468 €, est à régler pour le 15 décembre 2027 au plus tard.
+    Date de mise en recouvrement : 31/10/2027
+    Vous pouvez réclamer jusqu'au 31/12/2029.
+- id: tax_office_049
+  sender_type: tax_office
+  letter_date: 2026-05-15
+  deadline: 2026-06-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Service des impôts des particuliers de Colmar
+    Colmar, le 15 mai 2026
+
+    Madame,
+    Votre déclaration, reçue le 11 mai, n'est pas signée. Je vous la retourne et vous prie de me la renvoyer
+    datée et signée sous 21 jours.
+    Votre avis vous parviendra d'ici fin août.
+    Sincères salutations.
+    Accueil fermé le 25 mai 2026.

@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: town_hall_01
+# Fictional, model-labelled letters with sender_type town_hall. The rules are tuned to them.
+- id: town_hall_001
+  sender_type: town_hall
+  letter_date: 2027-02-12
+  deadline: 2027-04-09
+  amount: null
+  is_scam: false
+  is_serious: false
   text: |
     VILLE DE SAINT-AUBRIN
     Direction de l'éducation
@@ -17,14 +23,13 @@
     domicile de moins de trois mois et le carnet de santé.
     L'adjointe au maire chargée des écoles
     Loi du 26 juillet 2019 pour une école de la confiance
+- id: town_hall_002
   sender_type: town_hall
-  letter_date: 2027-02-12
-  deadline: 2027-04-09
-  amount: null
+  letter_date: 2026-11-04
+  deadline: 2026-11-30
+  amount: {eur: 61.80, direction: due}
   is_scam: false
   is_serious: false
-
-- id: town_hall_02
   text: |
     MAIRIE DE VALM0NT-SUR-ORGE
     Regie periscolaire
@@ -41,14 +46,13 @@
     A regler avant le 3O/11/2026
     sur le portail famille ou au guichet.
     Les impayes sont transmis au Tresor public.
+- id: town_hall_003
   sender_type: town_hall
-  letter_date: 2026-11-04
-  deadline: 2026-11-30
-  amount: {eur: 61.80, direction: due}
+  letter_date: 2027-06-18
+  deadline: 2027-06-26
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: town_hall_03
   text: |
     Commune de Brézolles-les-Vignes
     Service des affaires scolaires
@@ -65,14 +69,13 @@
     Fait en mairie, le 18 juin 2027
     Le maire,
     G. Marchandeau
+- id: town_hall_004
   sender_type: town_hall
-  letter_date: 2027-06-18
-  deadline: 2027-06-26
+  letter_date: 2026-09-24
+  deadline: null
   amount: null
   is_scam: false
   is_serious: false
-
-- id: town_hall_04
   text: |
     Mairie de Pont-Lézan
     Le Maire
@@ -90,14 +93,13 @@
     Vous trouverez ci-joint le guide des associations.
     Bien cordialement,
     Y. Le Goaziou
+- id: town_hall_005
   sender_type: town_hall
-  letter_date: 2026-09-24
-  deadline: null
+  letter_date: 2027-01-21
+  deadline: 2027-02-20
   amount: null
   is_scam: false
   is_serious: false
-
-- id: town_hall_05
   text: |
     VILLE DE M0NTCLAIRAC
     Hotel de ville
@@ -114,14 +116,13 @@
     qui vous reclameraient de l'argent ou vos
     coordonnees bancaires.
     Le maire
+- id: town_hall_006
   sender_type: town_hall
-  letter_date: 2027-01-21
-  deadline: 2027-02-20
-  amount: null
+  letter_date: 2027-05-11
+  deadline: 2027-05-28
+  amount: {eur: 286.00, direction: info}
   is_scam: false
   is_serious: false
-
-- id: town_hall_06
   text: |
     Ville de Clairefont
     Service petite enfance
@@ -138,14 +139,13 @@
     À titre indicatif, le tarif mensuel est estimé à 286 €.
     Aucun paiement n'est demandé pour le moment.
     Pour le maire, l'adjoint délégué
+- id: town_hall_007
   sender_type: town_hall
-  letter_date: 2027-05-11
-  deadline: 2027-05-28
-  amount: {eur: 286.00, direction: info}
+  letter_date: 2026-12-11
+  deadline: null
+  amount: {eur: 150.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: town_hall_07
   text: |
     MAIRIE DE ROCHEBELLE
     Centre communal d'action sociale
@@ -162,14 +162,13 @@
     31 décembre 2026 et n'est pas remboursable.
     Veuillez agréer mes salutations.
     La maire, présidente du CCAS
+- id: town_hall_008
   sender_type: town_hall
-  letter_date: 2026-12-11
-  deadline: null
-  amount: {eur: 150.00, direction: refund}
+  letter_date: 2027-09-14
+  deadline: 2027-10-05
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: town_hall_08
   text: |
     C0MMUNE DE LA CHAPELLE-AUX-BRUYERES
     Services techniques
@@ -186,14 +185,13 @@
     vingt et un jours a compter de la date de ce courrier.
     A defaut, les travaux seront executes a vos frais.
     Le Maire
+- id: town_hall_009
   sender_type: town_hall
-  letter_date: 2027-09-14
-  deadline: 2027-10-05
+  letter_date: 2027-03-09
+  deadline: 2027-03-27
   amount: null
   is_scam: false
   is_serious: false
-
-- id: town_hall_09
   text: |
     Mairie de Sainte-Orse-sur-Mer
     Service de l'état civil
@@ -210,9 +208,297 @@
     Vous pouvez venir avec un interprète.
     Les bans seront ensuite affichés pendant dix jours.
     L'officier de l'état civil
+- id: town_hall_010
   sender_type: town_hall
-  letter_date: 2027-03-09
-  deadline: 2027-03-27
+  letter_date: 2027-02-22
+  deadline: 2027-04-09
   amount: null
   is_scam: false
   is_serious: false
+  text: |
+    VILLE DE MONTREUIL
+    Service éducation
+    Montreuil, le 22 février 2027
+
+    Chers parents,
+    Les inscriptions scolaires se déroulent du 8 mars au 9 avril 2027. Apportez le livret de
+    famille, un justificatif de domicile et le carnet de santé.
+    La rentrée aura lieu le 2 septembre 2027.
+    Le Maire
+- id: town_hall_011
+  sender_type: town_hall
+  letter_date: 2026-12-07
+  deadline: 2026-12-31
+  amount: {eur: 74.80, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Saint-Priest
+    Facture n° 2026-11-0456 du 07/12/2026
+    Restauration scolaire - novembre 2026
+    Quotient familial CAF : 812 €
+    16 repas x 3,80 €          60,80 €
+    Accueil du soir            14,00 €
+    NET À PAYER                74,80 €
+    À régler avant le 31/12/2026
+- id: town_hall_012
+  sender_type: town_hall
+  letter_date: 2026-09-21
+  deadline: 2026-10-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE - DÉPARTEMENT DU GARD
+    COMMUNE D'UZÈS
+    Service de l'état civil
+    Uzès, le vingt et un septembre deux mille vingt-six
+
+    Madame, Monsieur,
+    En vue de votre mariage prévu le samedi 12 décembre 2026 à 15 heures, l'officier d'état civil
+    procédera à votre audition le douze octobre 2026 à dix heures, salle des fêtes.
+- id: town_hall_013
+  sender_type: town_hall
+  letter_date: 2027-03-02
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Pau
+    Direction de la voirie
+    Pau, le 2 mars 2027
+
+    Madame, Monsieur,
+    Des travaux auront lieu dans votre rue du 15 mars au 9 avril 2027. L'eau sera coupée le
+    17 mars de 9h à 12h. Le stationnement sera interdit jusqu'au 9 avril.
+    Une réunion publique d'information, ouverte à tous, se tiendra le 10 mars à 18h30.
+    Ce chantier de 240 000 € est financé par la Ville.
+- id: town_hall_014
+  sender_type: town_hall
+  letter_date: null
+  deadline: 2027-06-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie d'Albi - Guichet famille
+    Votre enfant a obtenu une place en crèche à partir du 30 août 2027.
+    Coupon-réponse à retourner pour le vendredi 18 juin 2027, dernier délai.
+- id: town_hall_015
+  sender_type: town_hall
+  letter_date: 2027-01-22
+  deadline: 2027-02-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Hôtel de Ville - BP 40 - 56100 Lorient
+    Lorient, le 22 janvier 2027
+
+    Madame, Monsieur,
+    Le recensement de la population a lieu cette année dans votre quartier. Répondre est obligatoire et
+    gratuit. Le questionnaire en ligne est à remplir jusqu'au samedi 20 février sur le-recensement-et-moi.fr.
+    Vœux du maire : le 29 janvier à 19 h au Palais des congrès.
+- id: town_hall_016
+  sender_type: town_hall
+  letter_date: 2026-10-30
+  deadline: null
+  amount: {eur: 150.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CCAS de Villeurbanne
+    Villeurbanne, le 30 octobre 2026
+
+    Madame,
+    La commission du 27 octobre a décidé de vous octroyer un secours de 150 euros pour votre facture
+    d'électricité de 312,45 euros. Le Trésor public effectuera le virement dans un délai de trois semaines.
+    La présente décision peut être déférée au tribunal administratif dans les deux mois.
+- id: town_hall_017
+  sender_type: town_hall
+  letter_date: 2027-04-16
+  deadline: 2027-07-16
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie du 11e arrondissement
+    Paris, le 16/04/2027
+
+    Madame,
+    Le livret de famille demandé le 2 mars est à votre disposition. Il sera conservé à l'accueil
+    jusqu'au 16 juillet 2027 ; passé cette date, il faudra refaire une demande.
+- id: town_hall_018
+  sender_type: town_hall
+  letter_date: 2027-08-17
+  deadline: 2027-09-16
+  amount: {eur: 128.40, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE CHOLET - Régie enfance
+    AVIS DES SOMMES À PAYER
+    Comptable : Service de gestion comptable, Centre des finances publiques
+    Date d'émission : 17/08/2027
+    Centre de loisirs du 07/07/2027 au 25/07/2027 : 12 journées à 10,70 €
+    Somme due : 128,40 €
+    À payer dans les 30 jours suivant la réception du présent avis.
+    Contestation : deux mois devant le tribunal.
+    Inscriptions aux vacances d'automne jusqu'au 10 septembre 2027 sur le portail famille.
+- id: town_hall_019
+  sender_type: town_hall
+  letter_date: 2026-05-05
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Dole
+    Service élections
+    Dole, le 5 mai 2026
+
+    Monsieur,
+    Votre inscription sur la liste électorale complémentaire a été validée le 30 avril 2026.
+    Votre carte vous sera adressée au plus tard trois jours avant le prochain scrutin.
+    Je vous prie d'agréer mes salutations.
+    Le Maire
+    Concours des balcons fleuris : bulletins à déposer avant le 31 mai 2026. Premier prix : 100 €.
+- id: town_hall_020
+  sender_type: town_hall
+  letter_date: 2027-05-25
+  deadline: 2027-06-24
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE DE SAINT-AVÉ
+    Police municipale
+    Le 25 mai 2027
+
+    Monsieur,
+    Votre haie empiète sur le trottoir. Je vous enjoins de procéder à son élagage sous 30 jours, faute de
+    quoi les travaux seront réalisés à vos frais et vous encourrez une amende de 500 €.
+- id: town_hall_021
+  sender_type: town_hall
+  letter_date: 2026-06-16
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Roubaix
+    Roubaix, le 16 juin 2026
+
+    Madame,
+    Votre fils Adam est bien inscrit à l'école Jules-Ferry. La rentrée des classes est fixée au mardi
+    1er septembre 2026. Le dossier est complet.
+- id: town_hall_022
+  sender_type: town_hall
+  letter_date: 2027-10-25
+  deadline: 2027-11-12
+  amount: {eur: 30.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Nancy
+    Direction de la citoyenneté
+    Nancy, le 25 octobre 2027
+
+    Madame,
+    Pour valider l'attestation d'accueil de votre mère (séjour du 18 décembre 2027 au 15 janvier 2028), il
+    reste à nous remettre un timbre fiscal de 30 €. Nous vous attendons au guichet d'ici le 12 novembre.
+- id: town_hall_023
+  sender_type: town_hall
+  letter_date: 2026-03-30
+  deadline: null
+  amount: {eur: 61.20, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    COMMUNE DE PLOEMEUR
+    Facturation périscolaire - Date de facture : 30/03/2026
+    18 repas à 3,40 € : 61,20 €
+    Montant prélevé le 15/04/2026 : 61,20 €
+    Toute réclamation doit être faite sous 15 jours.
+- id: town_hall_024
+  sender_type: town_hall
+  letter_date: 2027-06-07
+  deadline: 2027-07-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE DE VITRY-SUR-SEINE
+    2 avenue Youri-Gagarine
+    Vitry, le 7 juin 2027
+    Objet : Calcul du quotient familial 2027-2028
+
+    Madame, Monsieur,
+    Par délibération du 24 mars 2027, le conseil municipal a reconduit les tarifs. Votre quotient actuel est
+    valable jusqu'au 31 août 2027.
+    Pour le renouveler, déposez votre dossier entre le lundi 14 juin et le vendredi 2 juillet 2027.
+    Sans dossier, le tarif maximal sera appliqué dès le 2 septembre.
+    L'adjointe au maire
+    Fête de la musique le 21 juin - Vide-grenier le 27 juin (emplacement 12 €, réservation avant le 18 juin)
+- id: town_hall_025
+  sender_type: town_hall
+  letter_date: 2026-11-13
+  deadline: 2026-11-28
+  amount: {eur: 87.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Besançon
+    Direction de l'Éducation
+    Besançon, le 13 novembre 2026
+    Objet : Rappel – factures de cantine impayées
+
+    Madame, Monsieur,
+    Facture de septembre (échue le 20/10/2026) : 49,00 €
+    Facture d'octobre (échue le 10/11/2026) : 38,50 €
+    Nous vous prions de bien vouloir régler la somme de 87,50 € sous quinzaine. À défaut, le dossier sera transmis au
+    Trésor public.
+    Les réservations pour les vacances de Noël sont ouvertes jusqu'au 25 novembre.
+    Pour la Maire, l'Adjointe déléguée
+- id: town_hall_026
+  sender_type: town_hall
+  letter_date: 2027-02-18
+  deadline: 2027-03-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Châteauroux - Service population
+    Le 18 février 2027
+
+    Monsieur,
+    Suite à votre appel, nous vous confirmons votre rendez-vous du 11 mars 2027 à 15h20 pour le dépôt de votre dossier de
+    Pacs. Les actes de naissance doivent dater de moins de six mois, donc être postérieurs au 11 septembre 2026.
+- id: town_hall_027
+  sender_type: town_hall
+  letter_date: 2027-04-30
+  deadline: 2027-05-21
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Saumur
+    Saumur, le 30 avril 2027
+
+    Madame, Monsieur,
+    La préinscription de Sofia, née le 8 février 2024, est enregistrée pour la rentrée du 2 septembre. Il manque toutefois
+    son certificat de vaccination, que nous vous remercions de déposer à l'accueil d'ici le vendredi 21 mai.
+- id: town_hall_028
+  sender_type: town_hall
+  letter_date: 2026-02-03
+  deadline: 2026-03-05
+  amount: {eur: 52.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Commune de Gex - Régie de recettes
+    Gex, le 3 février 2026
+    Garderie de janvier : 13 présences à 4,00 €
+    Total : 52,00 €
+    Règlement à réception et au plus tard sous 30 jours.

@@ -1,5 +1,11 @@
-# Fictional, model-labelled letters, written without sight of the extractor.
-- id: urssaf_01
+# Fictional, model-labelled letters with sender_type urssaf. The rules are tuned to them.
+- id: urssaf_001
+  sender_type: urssaf
+  letter_date: 2027-01-06
+  deadline: 2027-02-01
+  amount: null
+  is_scam: false
+  is_serious: false
   text: |
     Urssaf
     Au service de notre protection sociale
@@ -18,14 +24,13 @@
     Échéances suivantes : 30 avril 2027, 2 août 2027.
     Cordialement,
     Votre conseiller Urssaf
+- id: urssaf_002
   sender_type: urssaf
-  letter_date: 2027-01-06
-  deadline: 2027-02-01
-  amount: null
+  letter_date: 2027-03-17
+  deadline: 2027-04-17
+  amount: {eur: 1323.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: urssaf_02
   text: |
     URSSAF ILE-DE-FRANCE
     93518 M0NTREUIL CEDEX
@@ -46,14 +51,13 @@
     une contrainte sera signifiee par commissaire de justice.
     Recours amiable possible dans les deux mois.
     Le directeur
+- id: urssaf_003
   sender_type: urssaf
-  letter_date: 2027-03-17
-  deadline: 2027-04-17
-  amount: {eur: 1323.00, direction: due}
+  letter_date: 2026-09-09
+  deadline: null
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: urssaf_03
   text: |
     Urssaf Bretagne
     Notification d'affiliation
@@ -73,14 +77,13 @@
     L'immatriculation est gratuite.
     Le directeur régional
     www.urssaf.fr
+- id: urssaf_004
   sender_type: urssaf
-  letter_date: 2026-09-09
-  deadline: null
-  amount: null
+  letter_date: 2027-05-27
+  deadline: 2027-06-15
+  amount: {eur: 2070.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: urssaf_04
   text: |
     URSSAF RHÔNE-ALPES
     Compte 827 0000 2184 4410
@@ -99,14 +102,13 @@
     Cet accord, qui répond à votre demande du 20 mai,
     suppose le paiement des cotisations courantes.
     Votre gestionnaire
+- id: urssaf_005
   sender_type: urssaf
-  letter_date: 2027-05-27
-  deadline: 2027-06-15
-  amount: {eur: 2070.00, direction: due}
+  letter_date: 2026-11-26
+  deadline: null
+  amount: {eur: 174.00, direction: refund}
   is_scam: false
   is_serious: false
-
-- id: urssaf_05
   text: |
     Urssaf Aquitaine
     Service comptabi1ite
@@ -124,14 +126,13 @@
     bancaire que vous avez deja enregistre.
     Aucune demarche n'est necessaire.
     Le directeur comptable
+- id: urssaf_006
   sender_type: urssaf
-  letter_date: 2026-11-26
-  deadline: null
-  amount: {eur: 174.00, direction: refund}
+  letter_date: 2027-04-12
+  deadline: 2027-04-30
+  amount: {eur: 742.00, direction: due}
   is_scam: false
   is_serious: false
-
-- id: urssaf_06
   text: |
     autoentrepreneur.urssaf.fr
     Urssaf Languedoc-Roussillon
@@ -149,14 +150,13 @@
     Aucun paiement n'est enregistré à ce jour.
     Il vous reste à payer en ligne pour éviter
     des majorations de retard.
+- id: urssaf_007
   sender_type: urssaf
-  letter_date: 2027-04-12
-  deadline: 2027-04-30
-  amount: {eur: 742.00, direction: due}
+  letter_date: 2027-02-10
+  deadline: 2027-04-10
+  amount: null
   is_scam: false
   is_serious: false
-
-- id: urssaf_07
   text: |
     Urssaf Normandie
     Monsieur Idriss MAHAMAT
@@ -173,14 +173,13 @@
     amiable, sous peine de forclusion, dans un délai de deux
     mois à réception de cette décision.
     Le responsable de secteur
+- id: urssaf_008
   sender_type: urssaf
-  letter_date: 2027-02-10
-  deadline: 2027-04-10
+  letter_date: 2027-08-05
+  deadline: 2027-08-27
   amount: null
   is_scam: false
   is_serious: false
-
-- id: urssaf_08
   text: |
     URSSAF Pr0vence-Alpes-Cote d'Azur
     Gestion des comptes
@@ -198,14 +197,13 @@
     Vous beneficiez du droit a l'erreur institue par
     la loi du 10 aout 2018.
     Votre conseillere
+- id: urssaf_009
   sender_type: urssaf
-  letter_date: 2027-08-05
-  deadline: 2027-08-27
-  amount: null
+  letter_date: 2026-10-15
+  deadline: null
+  amount: {eur: 18640.00, direction: info}
   is_scam: false
   is_serious: false
-
-- id: urssaf_09
   text: |
     Urssaf Centre-Val de Loire
     ATTESTATION FISCALE 2025
@@ -222,14 +220,13 @@
     Vous êtes à jour de vos obligations au 30/09/2026.
     Ce document n'est pas un appel de cotisations.
     La directrice
+- id: urssaf_010
   sender_type: urssaf
-  letter_date: 2026-10-15
-  deadline: null
-  amount: {eur: 18640.00, direction: info}
+  letter_date: 2027-09-20
+  deadline: 2027-09-30
+  amount: {eur: 96.48, direction: due}
   is_scam: false
   is_serious: false
-
-- id: urssaf_10
   text: |
     Cesu, un service des Urssaf
     Urssaf service Cesu
@@ -248,9 +245,394 @@
     compte sur www.cesu.urssaf.fr.
     Pensez à y vérifier vos coordonnées bancaires.
     Le service recouvrement
+- id: urssaf_011
   sender_type: urssaf
-  letter_date: 2027-09-20
-  deadline: 2027-09-30
-  amount: {eur: 96.48, direction: due}
+  letter_date: 2027-03-16
+  deadline: 2027-04-16
+  amount: {eur: 1098.00, direction: due}
   is_scam: false
   is_serious: false
+  text: |
+    Urssaf Île-de-France
+    MISE EN DEMEURE
+    Montreuil, le 16 mars 2027
+    N° de compte : 117 1563 2214
+
+    Période              Cotisations    Majorations    Total
+    3e trimestre 2026    520,00         26,00          546,00
+    4e trimestre 2026    526,00         26,00          552,00
+    Total à payer : 1 098,00 €
+    Nous vous mettons en demeure de régler cette somme dans le délai d'un mois à compter
+    de la réception de la présente. À défaut, une contrainte pourra vous être signifiée par
+    commissaire de justice.
+- id: urssaf_012
+  sender_type: urssaf
+  letter_date: 2026-10-02
+  deadline: 2026-10-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Bretagne - Service auto-entrepreneurs
+    Le 2 octobre 2026
+
+    Bonjour,
+    N'oubliez pas de déclarer votre chiffre d'affaires du 3e trimestre, même nul, entre le
+    5 octobre et le 31 octobre 2026 sur autoentrepreneur.urssaf.fr.
+    Méfiez-vous des courriers de sociétés privées proposant une inscription payante à un
+    registre : ces offres sont facultatives et sans lien avec l'Urssaf.
+- id: urssaf_013
+  sender_type: urssaf
+  letter_date: 2027-06-21
+  deadline: null
+  amount: {eur: 318.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Aquitaine
+    A Bruges, le 21 juin 2027
+
+    Madame,
+    Après régularisation de vos cotisations 2026, votre compte présente un crédit de
+    318 €. Nous vous rembourserons cette somme sous 30 jours.
+    Cordialement,
+- id: urssaf_014
+  sender_type: urssaf
+  letter_date: 2026-12-10
+  deadline: null
+  amount: {eur: 2460.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF RHÔNE-ALPES
+    Vénissieux, le 10 décembre 2026
+    Votre échéancier de cotisations provisionnelles 2027
+
+    Monsieur,
+    Sur la base d'un revenu 2025 de 5 900 €, vos cotisations s'élèvent à 2 460 €.
+    Vous avez choisi le prélèvement automatique trimestriel.
+    05/02/2027   615 €
+    05/05/2027   615 €
+    05/08/2027   615 €
+    05/11/2027   615 €
+- id: urssaf_015
+  sender_type: urssaf
+  letter_date: 2027-05-11
+  deadline: 2027-06-05
+  amount: {eur: 1530.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf PACA
+    TSA 30136
+    Le 11 mai 2027
+
+    Madame,
+    Nous acceptons votre demande de délai. Vous réglerez la somme de 1 530 € en six versements
+    de 255 €, le 5 de chaque mois, le premier devant intervenir le 5 juin 2027 et le dernier le
+    5 novembre 2027.
+- id: urssaf_016
+  sender_type: urssaf
+  letter_date: 2027-02-09
+  deadline: 2027-03-01
+  amount: {eur: 264.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF LORRAINE
+    METZ, LE 09 FEVRIER 2027
+    AVIS AMIABLE
+    VOTRE PRELEVEMENT DU 31 JANVIER A ETE REJETE. LA SOMME DE 264 EUROS EST A
+    NOUS ADRESSER AVANT
+    LE 1ER MARS 2027.
+- id: urssaf_017
+  sender_type: urssaf
+  letter_date: 2026-07-16
+  deadline: 2026-07-31
+  amount: {eur: 437.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    urssaf.fr
+    Au service de notre protection sociale
+    Date : 16 juillet 2026
+    Accusé de réception de déclaration - 2e trimestre 2026
+    Chiffre d'affaires déclaré : 2 040 €
+    Cotisations : 433 €
+    Formation professionnelle : 4 €
+    Montant dû : 437 €
+    Date d'exigibilité : 31 juillet 2026
+    Aucun paiement n'a encore été enregistré.
+    Prochaine déclaration : avant le 2 novembre 2026
+- id: urssaf_018
+  sender_type: urssaf
+  letter_date: 2027-01-15
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Centre-Val de Loire
+    Orléans, le 15 janvier 2027
+    Notification d'affiliation
+
+    Madame,
+    Votre micro-entreprise est immatriculée depuis le 4 janvier 2027. L'Acre vous est accordée jusqu'au
+    31 décembre 2027.
+    Votre inscription au registre national des entreprises est gratuite. Des sociétés privées peuvent
+    vous réclamer 200 € pour figurer dans un annuaire. Ces offres commerciales n'ont aucun lien avec
+    l'administration.
+- id: urssaf_019
+  sender_type: urssaf
+  letter_date: 2026-09-09
+  deadline: 2026-09-24
+  amount: {eur: 2207.14, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF DE PICARDIE
+    DERNIER AVIS AVANT POURSUITES
+    Amiens, le 9 septembre 2026
+
+    Monsieur,
+    Notre mise en demeure du 15 juillet, qui vous laissait un mois pour payer, est restée sans suite.
+    Votre compte demeure débiteur de 2 207,14 €. Seul un règlement intervenant sous 15 jours évitera
+    la transmission à un commissaire de justice.
+- id: urssaf_020
+  sender_type: urssaf
+  letter_date: 2027-10-11
+  deadline: 2027-11-05
+  amount: {eur: 842.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Midi-Pyrénées
+    Nous contacter : 3698
+    Références : Siret 912 345 678 00014
+    A Labège, le 11 octobre 2027
+    RÉGULARISATION DES COTISATIONS 2026
+
+    Madame,
+    Revenus déclarés le 02/06/2027 : 18 400 €
+    Cotisations définitives : 7 962 €
+    Cotisations provisionnelles déjà appelées : 7 120 €
+    Régularisation : 842 €
+    Ce complément est à acquitter pour l'échéance du 5 novembre 2027, par télépaiement.
+    Après cette date, une majoration de 5 % (42 €) sera appliquée.
+    Webinaire retraite le 21 octobre 2027 à 11h.
+- id: urssaf_021
+  sender_type: urssaf
+  letter_date: 2026-11-05
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Franche-Comté
+    ATTESTATION DE VIGILANCE
+    Besançon, le 5/11/2026
+    Vous êtes à jour de vos obligations de déclaration et de paiement au 31/10/2026.
+    Ce document peut être vérifié sur urssaf.fr jusqu'au 05/05/2027.
+    Votre donneur d'ordre doit vous le redemander tous les six mois.
+- id: urssaf_022
+  sender_type: urssaf
+  letter_date: 2026-05-13
+  deadline: 2026-05-31
+  amount: {eur: 58.90, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Poitou-Charentes
+    Poitiers, le 13 mai 2026
+    Relance pour absence de déclaration
+
+    Monsieur,
+    Votre déclaration du 1er trimestre, attendue pour le 30 avril 2026, ne nous est pas parvenue.
+    Une pénalité de 58,90 € a été appliquée. Déclarez et payez en ligne d'ici le 31 mai.
+    À défaut, vos cotisations seront calculées sur une base forfaitaire de 9 712 €.
+- id: urssaf_023
+  sender_type: urssaf
+  letter_date: 2027-07-20
+  deadline: null
+  amount: {eur: 126.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Bourgogne
+    Dijon, le 20 juillet 2027
+
+    Madame,
+    Nous vous accordons la remise totale de vos majorations de retard, soit 126 €. Votre compte est soldé.
+    Cette décision peut être contestée devant le tribunal judiciaire dans les deux mois.
+- id: urssaf_024
+  sender_type: urssaf
+  letter_date: 2027-03-08
+  deadline: 2027-03-23
+  amount: {eur: 1310.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF NORD - PAS-DE-CALAIS
+    CONTRAINTE
+    Délivrée le 8 mars 2027 à Lille
+    Mise en demeure du 12/01/2027
+    Cotisations 1 400,00 €
+    Majorations 70,00 €
+    Versements - 160,00 €
+    Sommes restant dues 1 310,00 €
+    Le débiteur peut former opposition dans les quinze jours à compter de la notification.
+- id: urssaf_025
+  sender_type: urssaf
+  letter_date: 2026-08-25
+  deadline: null
+  amount: {eur: 264.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Pays de la Loire
+    Nantes, le 25 août 2026
+
+    Monsieur,
+    Vous avez réglé deux fois l'échéance du 31 juillet (264 €). L'excédent fera l'objet d'un virement à votre
+    profit au plus tard le 10 septembre 2026.
+- id: urssaf_026
+  sender_type: urssaf
+  letter_date: 2026-11-19
+  deadline: 2026-12-04
+  amount: {eur: 734.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Languedoc-Roussillon
+    23 allée de Delos - 34965 Montpellier
+    Compte cotisant : 917 0000 1245 3321
+    Montpellier, le 19 novembre 2026
+    Objet : Relance amiable
+
+    Monsieur,
+    Sauf erreur de notre part, les cotisations du 3e trimestre 2026, exigibles le 31 octobre 2026, n'ont pas été
+    réglées.
+    Chiffre d'affaires déclaré | 3 300,00 €
+    Cotisations | 699,00 €
+    Majorations de retard | 35,00 €
+    Total dû | 734,00 €
+    Nous vous invitons à régulariser sous 15 jours.
+    Prochaine échéance : 31 janvier 2027.
+    Option pour le versement libératoire : à demander avant le 30 novembre 2026 si vous y avez intérêt.
+- id: urssaf_027
+  sender_type: urssaf
+  letter_date: 2027-04-05
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Alsace
+    Strasbourg, le 5 avril 2027
+    Objet : Changement d'adresse
+
+    Madame,
+    Nous avons enregistré votre nouvelle adresse à la date du 1er avril 2027. Un nouvel avis de situation vous
+    sera envoyé avant le 30 avril 2027.
+    Votre gestionnaire
+    Rappel : les déclarations trimestrielles se font avant le 30 avril, le 31 juillet, le 31 octobre et le 31 janvier.
+    Seuil de TVA : 37 500 €.
+- id: urssaf_028
+  sender_type: urssaf
+  letter_date: 2027-09-03
+  deadline: null
+  amount: {eur: 512.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Champagne-Ardenne
+    Reims, le 3 septembre 2027
+    Avis de prélèvement
+
+    Monsieur,
+    Suite à votre déclaration d'août (chiffre d'affaires : 2 415 €), vos cotisations s'établissent à 512,00 €.
+    Conformément à votre mandat SEPA, ce montant sera débité le 30 septembre 2027.
+    Date d'exigibilité : 30/09/2027
+    Veuillez vous assurer que votre compte est approvisionné à cette date.
+- id: urssaf_029
+  sender_type: urssaf
+  letter_date: 2026-02-26
+  deadline: 2026-03-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Corse
+    Ajaccio, le 26 février 2026
+    AVIS DE CONTRÔLE
+
+    Madame,
+    Je me présenterai à votre établissement le vendredi 20 mars 2026 vers 9 heures pour vérifier la période du
+    1er janvier 2024 au 31 décembre 2025. Le contrôle ne pourra excéder trois mois.
+    À l'issue, vous disposerez de 30 jours pour répondre à la lettre d'observations.
+    L'inspecteur du recouvrement
+- id: urssaf_030
+  sender_type: urssaf
+  letter_date: 2027-01-07
+  deadline: 2027-02-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Limousin
+    Limoges, le 7 janvier 2027
+    Votre calendrier de déclarations 2027
+
+    Madame,
+    Vous avez opté pour la déclaration trimestrielle.
+    Période            Ouverture      Date limite
+    4e trim. 2026      01/01/2027     01/02/2027
+    1er trim. 2027     01/04/2027     30/04/2027
+    2e trim. 2027      01/07/2027     02/08/2027
+    Une pénalité de 58,90 € s'applique par déclaration manquante.
+- id: urssaf_031
+  sender_type: urssaf
+  letter_date: 2026-06-05
+  deadline: 2026-08-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Bretagne
+    Rennes, le 5 juin 2026
+
+    Monsieur,
+    Votre demande d'Acre a été déposée le 20 mai 2026, soit plus de 60 jours après le début de votre activité. Nous ne
+    pouvons y donner suite.
+    Vous avez la faculté de saisir la commission de recours amiable sous deux mois.
+- id: urssaf_032
+  sender_type: urssaf
+  letter_date: 2027-08-06
+  deadline: 2027-08-31
+  amount: {eur: 391.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Normandie
+    Rouen, le 6 août 2027
+    Siret : 901 234 567 00019
+
+    Monsieur,
+    Vous avez déclaré 1 845 € de chiffre d'affaires pour juillet, sans valider le paiement.
+    Cotisations dues : 391,00 €
+    À payer au plus tard le : 31/08/2027
+    Facturation électronique obligatoire au 1er septembre 2027.
+- id: urssaf_033
+  sender_type: urssaf
+  letter_date: 2026-04-28
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Île-de-France
+    Le 28 avril 2026
+
+    Madame,
+    Votre cessation d'activité au 31 mars 2026 est enregistrée et votre compte est radié. Vous êtes à jour de vos
+    cotisations. Une attestation vous sera transmise dans un délai de 30 jours.
