@@ -17,6 +17,22 @@ const SMALL_VIEWPORT = { width: 320, height: 568 };
 // The API server drops its database on SIGTERM. Playwright's default is SIGKILL.
 const GRACEFUL_SHUTDOWN = { signal: "SIGTERM", timeout: 20_000 } as const;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // The address bar's hidden pages cost as much processor time per test as starting the app.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This list replaces Playwright's, so it repeats the features that stall tests or use the network.
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "PaintHolding",
+  "AimEnabled",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+];
+
 function listScreenProjects(): Project[] {
   return Object.entries(LOCALES).flatMap(([language, locale]) =>
     COLOR_SCHEMES.flatMap((colorScheme) =>
@@ -47,7 +63,11 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--disable-background-networking", "--use-fake-device-for-media-stream"],
+      args: [
+        "--disable-background-networking",
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`,
+        "--use-fake-device-for-media-stream",
+      ],
     },
   },
   projects: [

@@ -58,6 +58,13 @@ export class ApiClient {
     return this.listItems<schemas.CaseResponse>("/cases");
   }
 
+  /** The answers of the user's latest case. */
+  async getAnswersByFieldId(): Promise<Record<string, schemas.FieldAnswerResponse>> {
+    const [latestCase] = await this.listCases();
+    const answers = latestCase ? (await this.getCase(latestCase.id)).fieldAnswers : [];
+    return Object.fromEntries(answers.map((answer) => [answer.fieldId, answer]));
+  }
+
   sendMessage(caseId: string, text: string) {
     return this.sendJson<schemas.SendMessageResponse>("POST", `/cases/${caseId}/messages`, { id: randomUUID(), text });
   }
@@ -104,8 +111,10 @@ export class ApiClient {
     return this.sendJson<schemas.ScanResponse>("GET", `/scans/${scanId}`);
   }
 
+  /** The scans saved to no case, then those of each case. */
   async listScans(): Promise<schemas.ScanResponse[]> {
-    const summaries = await this.listItems<schemas.ScanSummaryResponse>("/scans");
-    return Promise.all(summaries.map(({ id }) => this.getScan(id)));
+    const paths = ["/scans", ...(await this.listCases()).map(({ id }) => `/scans?caseId=${id}`)];
+    const summaries = await Promise.all(paths.map((path) => this.listItems<schemas.ScanSummaryResponse>(path)));
+    return Promise.all(summaries.flat().map(({ id }) => this.getScan(id)));
   }
 }

@@ -23,6 +23,11 @@ export async function drawPhoto(browser: Browser, html: string, size: Size): Pro
   return photo;
 }
 
+/** A small photo without text, which is all that the fake recogniser needs. */
+export function drawBlankPage(browser: Browser): Promise<Buffer> {
+  return drawPhoto(browser, "", { width: 420, height: 594 });
+}
+
 /** An A4 page with `lines` at the positions that `ApiClient.createScan` gives them. */
 export function drawLetter(browser: Browser, lines: string[]): Promise<Buffer> {
   const text = escapeHtml(lines.join("\n"));
