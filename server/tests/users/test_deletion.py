@@ -43,8 +43,9 @@ async def test_signing_in_again_gives_an_empty_account_that_survives_the_purge(c
 async def test_purge_leaves_no_row_and_no_file(client, assistant_model, run_job, database_engine, settings):
     await create_user_data(client, assistant_model)
     await run_job(Job.BUILD_PENDING_ARCHIVES)
+    empty_tables = metadata.tables.keys() - list_non_empty_tables(database_engine)
+    assert empty_tables == {"queued_mails"}, "create_user_data must fill every other table"
     await post_deletion(client)
-    assert list_non_empty_tables(database_engine) == list(metadata.tables), "create_user_data must fill every table"
 
     await run_job(Job.SEND_QUEUED_MAIL)
     await run_job(Job.PURGE_DELETED_USERS)
