@@ -1,4 +1,4 @@
-"""Production entry point of the Celery worker: `celery -A pasapas.worker worker`."""
+"""Production entry point of the Celery worker: `celery -A pasapas.worker worker --without-gossip`."""
 
 from pasapas.jobs.tasks import create_worker
 from pasapas.production import create_services
