@@ -89,6 +89,13 @@ def test_layout_with_an_inserted_row_is_refused(row_y, row_height):
     assert identify_page(build_page(anchors)) is None
 
 
+def test_edition_that_moves_rows_around_unchanged_legal_text_is_refused():
+    bottom_half = [anchor for anchor in list_anchors("caf_rent_certificate", 1) if anchor.y > 505]
+    anchors = [Anchor(token, x / 2, y - 30) if y < 520 else Anchor(token, x, y) for token, x, y in bottom_half]
+
+    assert identify_page(build_page(anchors)) is None
+
+
 def test_form_that_only_shares_a_section_is_refused():
     top = [anchor for anchor in list_anchors("2042", 3) if anchor.y < 400]
     bottom = [anchor for anchor in list_anchors("13750", 1) if anchor.y >= 400]

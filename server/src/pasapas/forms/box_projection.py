@@ -7,7 +7,8 @@ import numpy as np
 
 from pasapas.forms.alignment import Alignment
 from pasapas.forms.geometry import Box, get_bounding_box, transform_points
-from pasapas.recognized_text import RecognizedPage, Rectangle
+from pasapas.forms.outline import Outline, Point
+from pasapas.recognized_text import RecognizedPage
 
 MAX_EXTRAPOLATION = 80.0
 MIN_VISIBLE_RATIO = 0.6
@@ -16,9 +17,9 @@ MIN_VISIBLE_RATIO = 0.6
 @dataclass(frozen=True)
 class MatchedBox:
     field_id: str
-    rectangle: Rectangle
+    rectangle: Outline
     """On the photo as it was recognised, whatever its rotation. It encloses the options, if there are any."""
-    option_rectangles: dict[str, Rectangle]
+    option_rectangles: dict[str, Outline]
     """The box to tick for each value. A lone tick box has the single value yes. Empty for a field to write in."""
 
 
@@ -41,10 +42,10 @@ def project_boxes(alignment: Alignment, page: RecognizedPage) -> list[MatchedBox
     return boxes
 
 
-def _project_box(box: Box, alignment: Alignment, page: RecognizedPage) -> Rectangle | None:
+def _project_box(box: Box, alignment: Alignment, page: RecognizedPage) -> Outline | None:
     offset = alignment.residuals.estimate_offsets(np.array([box.center]))
     corners = transform_points(alignment.template_to_photo, box.corners + offset) / (page.width, page.height)
     full, visible = get_bounding_box(corners), get_bounding_box(corners.clip(0, 1))
     if visible.w * visible.h < MIN_VISIBLE_RATIO * full.w * full.h:
         return None
-    return Rectangle(x=visible.x, y=visible.y, w=visible.w, h=visible.h)
+    return Outline(x=visible.x, y=visible.y, w=visible.w, h=visible.h, corners=[Point(x=x, y=y) for x, y in corners])
