@@ -7,13 +7,16 @@ export type TextRecognizerName = "fake" | "tesseract";
 
 export const RECOGNITION_TIMEOUT_MS = 90_000;
 
-/** Points the development entry point at this run's API. */
+/** Points the development entry point at this run's API, at every start: the app's first start clears its storage. */
 export async function configureDevice(context: BrowserContext, textRecognizer: TextRecognizerName): Promise<void> {
-  const localStorage = [
-    { name: "dev/apiUrl", value: API_URL },
-    { name: "dev/textRecognizer", value: textRecognizer },
-  ];
-  await context.setStorageState({ cookies: [], origins: [{ origin: APP_URL, localStorage }] });
+  await context.addInitScript(
+    (settings) => {
+      if (location.origin !== settings.appUrl) return;
+      localStorage.setItem("dev/apiUrl", settings.apiUrl);
+      localStorage.setItem("dev/textRecognizer", settings.textRecognizer);
+    },
+    { appUrl: APP_URL, apiUrl: API_URL, textRecognizer },
+  );
 }
 
 /** Airplane mode. The app's own files still load, as on a phone, so `page.reload()` is an offline cold start. */

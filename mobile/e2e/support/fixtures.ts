@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its first parameter's pattern. */
 import { test as base, type BrowserContext, expect, type Page } from "@playwright/test";
 
 import { ApiClient } from "./apiClient";
