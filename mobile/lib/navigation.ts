@@ -5,3 +5,9 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
+
+/** Closes whatever is pushed over the tabs. */
+export function openTab(path: "/" | "/deadlines"): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { Pressable, StyleSheet, Text, View, type ViewStyle } from "react-native";
 
 import { MASK } from "@/components/fields/MaskedText";
-import { CANVAS_WIDTH } from "@/components/photos/ZoomableView";
-import { getRegionStyle } from "@/components/scans/ScanPhoto";
+import { getPageSize, ScanPhoto } from "@/components/scans/ScanPhoto";
+import type { ScanResponse } from "@/lib/api/generated";
 import { isFilledByUser } from "@/lib/fields/fieldValue";
-import type { Region } from "@/lib/photos/zoomGeometry";
 import { type FormBox, getWrittenText } from "@/lib/scans/formBoxes";
+import { type BoxFrame, getBoxFrame, getCanvasRegion, getPageLayout, type Outline } from "@/lib/scans/pageGeometry";
 import { overlayColors } from "@/lib/theme/colors";
 import { fontFamilies } from "@/lib/theme/typography";
 
@@ -15,11 +15,16 @@ const TAG_SIZE = 24;
 const MAX_PREVIEW_FONT_SIZE = 20;
 const CHARACTER_WIDTH_RATIO = 0.66;
 
-function ValuePreview({ text, region, aspectRatio }: { text: string; region: Region; aspectRatio: number }) {
-  const fittingWidthSize = (region.w * CANVAS_WIDTH) / (text.length + 1) / CHARACTER_WIDTH_RATIO;
-  const fontSize = Math.min((0.75 * region.h * CANVAS_WIDTH) / aspectRatio, fittingWidthSize, MAX_PREVIEW_FONT_SIZE);
+function getFrameStyle({ center, width, height, angle }: BoxFrame): ViewStyle {
+  const position = { left: center.x - width / 2, top: center.y - height / 2 };
+  return { position: "absolute", ...position, width, height, transform: [{ rotate: `${angle}rad` }] };
+}
+
+function ValuePreview({ text, frame }: { text: string; frame: BoxFrame }) {
+  const fittingWidthSize = frame.width / (text.length + 1) / CHARACTER_WIDTH_RATIO;
+  const fontSize = Math.min(0.75 * frame.height, fittingWidthSize, MAX_PREVIEW_FONT_SIZE);
   return (
-    <View aria-hidden style={[getRegionStyle(region), styles.preview]}>
+    <View aria-hidden style={[getFrameStyle(frame), styles.preview]}>
       <Text
         numberOfLines={1}
         ellipsizeMode="clip"
@@ -33,25 +38,31 @@ function ValuePreview({ text, region, aspectRatio }: { text: string; region: Reg
 }
 
 type Props = {
+  scan: ScanResponse;
   boxes: FormBox[];
   currentBox: FormBox;
-  aspectRatio: number;
   isMasked: boolean;
   onSelect: (index: number) => void;
 };
 
-export function BoxOverlays({ boxes, currentBox, aspectRatio, isMasked, onSelect }: Props) {
+/** The form's photo, turned upright, with its numbered boxes. */
+export function BoxOverlays({ scan, boxes, currentBox, isMasked, onSelect }: Props) {
   const { t } = useTranslation();
+  const pageSize = getPageSize(scan, 0);
+  const pageAngle = getBoxFrame(scan.boxes[0] ?? currentBox.box, pageSize, scan.quarterTurns).angle;
+  const layout = getPageLayout(pageSize, -pageAngle);
+  const getFrame = (outline: Outline) => getBoxFrame(outline, layout.photo, scan.quarterTurns);
+  const currentFrame = getFrame(currentBox.box);
   // On an unknown form an overlay marks the printed label, which a preview would cover.
   const previewText =
     currentBox.box.fieldId !== null && isFilledByUser(currentBox.definition) ? getWrittenText(currentBox) : null;
+
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-      {previewText !== null && (
-        <ValuePreview text={isMasked ? MASK : previewText} region={currentBox.region} aspectRatio={aspectRatio} />
-      )}
-      {currentBox.tickRegion && <ValuePreview text="X" region={currentBox.tickRegion} aspectRatio={aspectRatio} />}
-      {boxes.map(({ box, region }, index) => {
+    <ScanPhoto scan={scan} pageIndex={0} layout={layout} focusRegion={getCanvasRegion(currentFrame, layout)}>
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      {previewText !== null && <ValuePreview text={isMasked ? MASK : previewText} frame={currentFrame} />}
+      {currentBox.tickedOption && <ValuePreview text="X" frame={getFrame(currentBox.tickedOption)} />}
+      {boxes.map(({ box }, index) => {
         const isCurrent = box.n === currentBox.box.n;
         const restingColor = box.done ? overlayColors.done : overlayColors.ink;
         const color = isCurrent ? overlayColors.current : restingColor;
@@ -61,7 +72,7 @@ export function BoxOverlays({ boxes, currentBox, aspectRatio, isMasked, onSelect
             role="button"
             aria-label={t("formLens.boxLabel", { number: index + 1, label: box.fieldLabel })}
             onPress={() => onSelect(index)}
-            style={[getRegionStyle(region), isCurrent && styles.currentBox]}
+            style={[getFrameStyle(getFrame(box)), isCurrent && styles.currentBox]}
           >
             <View style={[styles.outline, isCurrent && styles.currentOutline, { borderColor: color }]} />
             <View style={[styles.tag, { backgroundColor: color }]}>
@@ -72,7 +83,7 @@ export function BoxOverlays({ boxes, currentBox, aspectRatio, isMasked, onSelect
           </Pressable>
         );
       })}
-    </View>
+    </ScanPhoto>
   );
 }
 

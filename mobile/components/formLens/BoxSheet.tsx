@@ -20,9 +20,9 @@ import { type FormBox, getWrittenText } from "@/lib/scans/formBoxes";
 import { spacing } from "@/lib/theme/metrics";
 
 function describeEntry(formBox: FormBox): string {
-  const { definition, value, box, tickRegion } = formBox;
+  const { definition, value, box, tickedOption } = formBox;
   if (value === "") return t(box.options.length > 0 ? "formLens.chooseValue" : "formLens.enterValue");
-  if (tickRegion)
+  if (tickedOption)
     return joinDetails(t("formLens.tick"), definition.options.find((option) => option.value === value)?.officialLabel);
   if (box.options.length > 0) return t("formLens.leaveUnticked");
   return getWrittenText(formBox) ?? formatValue(definition, value);

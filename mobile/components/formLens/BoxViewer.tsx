@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Footer } from "@/components/layout/Footer";
-import { getUprightAspectRatio, ScanPhoto } from "@/components/scans/ScanPhoto";
 import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { StatusLine } from "@/components/ui/StatusLine";
@@ -51,15 +50,14 @@ export function BoxViewer({ scan, boxes, currentBox, onSelect, onDone }: Props) 
           <StatusLine tone="warning" text={t("formLens.unknownNotice")} />
         </View>
       )}
-      <ScanPhoto scan={scan} pageIndex={0} focusRegion={currentBox.region}>
-        <BoxOverlays
-          boxes={boxes}
-          currentBox={currentBox}
-          aspectRatio={getUprightAspectRatio(scan, 0)}
-          isMasked={isMasked(currentBox)}
-          onSelect={selectBox}
-        />
-      </ScanPhoto>
+      <BoxOverlays
+        scan={scan}
+        boxes={boxes}
+        currentBox={currentBox}
+
+        isMasked={isMasked(currentBox)}
+        onSelect={selectBox}
+      />
       <View style={styles.sheet}>
         <ProgressBar doneCount={index + 1} totalCount={boxes.length} />
         <Pager key={boxes.length} pageIndex={index} onPageChange={selectBox}>

@@ -1,14 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Footer } from "@/components/layout/Footer";
 import { Screen } from "@/components/layout/Screen";
-import { getRegionStyle, ScanPhoto } from "@/components/scans/ScanPhoto";
+import { getPageSize, ScanPhoto } from "@/components/scans/ScanPhoto";
 import { Button } from "@/components/ui/Button";
 import type { Evidence, ScanResponse } from "@/lib/api/generated";
-import { getBoundingRegion } from "@/lib/photos/zoomGeometry";
+import { getBoundingRegion, type Region } from "@/lib/photos/zoomGeometry";
+import { getPageLayout } from "@/lib/scans/pageGeometry";
 import { overlayColors } from "@/lib/theme/colors";
+
+function getRegionStyle({ x, y, w, h }: Region): ViewStyle {
+  return { position: "absolute", left: `${x * 100}%`, top: `${y * 100}%`, width: `${w * 100}%`, height: `${h * 100}%` };
+}
 
 /** A letter's photos, opened on `evidence` and with its lines highlighted. */
 export function LetterPages({ scan, evidence }: { scan: ScanResponse; evidence: Evidence | null }) {
@@ -17,7 +22,13 @@ export function LetterPages({ scan, evidence }: { scan: ScanResponse; evidence: 
   const regions = evidence?.pageIndex === pageIndex ? evidence.regions : [];
   return (
     <Screen title={t("letterLens.title")} subtitle={t("capture.page", { number: pageIndex + 1 })}>
-      <ScanPhoto key={pageIndex} scan={scan} pageIndex={pageIndex} focusRegion={getBoundingRegion(regions)}>
+      <ScanPhoto
+        key={pageIndex}
+        scan={scan}
+        pageIndex={pageIndex}
+        layout={getPageLayout(getPageSize(scan, pageIndex), 0)}
+        focusRegion={getBoundingRegion(regions)}
+      >
         {regions.map((region, index) => (
           <View
             key={index}

@@ -3,10 +3,15 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { clampZoom, fitInside, getFocusZoom, type Region, type Size, type Zoom } from "@/lib/photos/zoomGeometry";
-
-/** Content is laid out at this width and scaled down, so that it stays sharp when zoomed in. */
-export const CANVAS_WIDTH = 1000;
+import {
+  CANVAS_WIDTH,
+  clampZoom,
+  fitInside,
+  getFocusZoom,
+  type Region,
+  type Size,
+  type Zoom,
+} from "@/lib/photos/zoomGeometry";
 
 const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 const DOUBLE_TAP_SCALE = 2.5;
@@ -47,7 +52,9 @@ function ZoomableContent({ aspectRatio, focusRegion, viewport, children }: Props
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch, doubleTap)}>
       <View collapsable={false} style={[StyleSheet.absoluteFill, styles.centered]}>
-        <Animated.View style={[{ width: CANVAS_WIDTH, height: CANVAS_WIDTH / aspectRatio }, animatedStyle]}>
+        <Animated.View
+          style={[styles.centered, { width: CANVAS_WIDTH, height: CANVAS_WIDTH / aspectRatio }, animatedStyle]}
+        >
           {children}
         </Animated.View>
       </View>

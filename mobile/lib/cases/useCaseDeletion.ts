@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { invalidateCaseLists } from "@/lib/api/cacheUpdates";
 import { deleteCase } from "@/lib/api/generated";
 import { queryClient } from "@/lib/api/queryClient";
+import { openTab } from "@/lib/navigation";
 import { requestConfirmation } from "@/lib/store/confirmationStore";
 import { removeUnsentMessages } from "@/lib/store/conversationStore";
 import { setDraft } from "@/lib/store/draftStore";
@@ -21,7 +21,7 @@ export function useCaseDeletion(caseId: string): () => void {
       removeUnsentMessages((message) => message.caseId === caseId);
       setDraft(caseId, "");
       useLetterDraftStore.setState({ [caseId]: undefined });
-      router.dismissTo("/");
+      openTab("/");
       await invalidateCaseLists();
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(caseId) });
     },

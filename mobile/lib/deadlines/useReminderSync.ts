@@ -1,9 +1,9 @@
 import { focusManager } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { reportError } from "@/lib/errorReporting";
+import { openTab } from "@/lib/navigation";
 import { useServices } from "@/lib/services/ServicesContext";
 import { usePromptStore } from "@/lib/store/promptStore";
 
@@ -18,7 +18,7 @@ export function useReminderSync(): void {
   const { agenda } = useAgenda();
   const { permission } = useReminderPermissionStore();
 
-  useEffect(() => reminderScheduler.addOpenListener(() => router.dismissTo("/deadlines")), [reminderScheduler]);
+  useEffect(() => reminderScheduler.addOpenListener(() => openTab("/deadlines")), [reminderScheduler]);
 
   useEffect(() => {
     const refreshPermission = () => void refreshReminderPermission(reminderScheduler).catch(reportError);

@@ -4,6 +4,9 @@ export type Region = { x: number; y: number; w: number; h: number };
 /** Scale and offset of content whose centre rests on the viewport's centre. */
 export type Zoom = { scale: number; x: number; y: number };
 
+/** Zoomable content is laid out at this width and scaled down, so that it stays sharp when zoomed in. */
+export const CANVAS_WIDTH = 1000;
+
 const MAX_SCALE = 8;
 /** The share of the viewport that a focused region may fill. */
 const FOCUS_FILL_RATIO = 0.8;
@@ -39,9 +42,4 @@ export function getBoundingRegion(regions: Region[]): Region | undefined {
   const right = Math.max(...regions.map(({ x, w }) => x + w));
   const bottom = Math.max(...regions.map(({ y, h }) => y + h));
   return { x: left, y: top, w: right - left, h: bottom - top };
-}
-
-/** Where `region` lies once its image is turned clockwise by `quarterTurns`. */
-export function rotateRegion({ x, y, w, h }: Region, quarterTurns: number): Region {
-  return quarterTurns === 0 ? { x, y, w, h } : rotateRegion({ x: 1 - y - h, y: x, w: h, h: w }, quarterTurns - 1);
 }

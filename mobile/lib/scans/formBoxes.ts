@@ -1,19 +1,16 @@
-import type { FieldAnswerResponse, FieldDefinition, ScanBoxResponse, ScanResponse } from "@/lib/api/generated";
+import type { BoxOption, FieldAnswerResponse, FieldDefinition, ScanBoxResponse } from "@/lib/api/generated";
 import { collectKnownValues, getEnteredValue } from "@/lib/cases/caseFields";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { mayApply } from "@/lib/catalog/conditions";
 import type { Dossier } from "@/lib/dossier/dossier";
 import { buildFieldDefinition, type FilledField, fillField } from "@/lib/fields/fieldValue";
-import { type Region, rotateRegion } from "@/lib/photos/zoomGeometry";
 
 export type FormBox = FilledField & {
   box: ScanBoxResponse;
   /** The case's answer to the same field, which holds the value in place of the box. */
   answer?: FieldAnswerResponse;
   applies: boolean;
-  /** Positions on the upright photo. */
-  region: Region;
-  tickRegion?: Region;
+  tickedOption?: BoxOption;
 };
 
 function getDefinition(box: ScanBoxResponse, catalog: Catalog): FieldDefinition {
@@ -35,24 +32,22 @@ function getDefinition(box: ScanBoxResponse, catalog: Catalog): FieldDefinition 
 
 /** Gives each box its value on the phone, since the server suggests no sensitive one. */
 export function listFormBoxes(
-  scan: Pick<ScanResponse, "boxes" | "quarterTurns">,
+  boxes: ScanBoxResponse[],
   answers: FieldAnswerResponse[],
   catalog: Catalog,
   dossier: Dossier,
 ): FormBox[] {
-  const knownValues = collectKnownValues([...scan.boxes, ...answers], dossier);
-  return scan.boxes.map((box) => {
+  const knownValues = collectKnownValues([...boxes, ...answers], dossier);
+  return boxes.map((box) => {
     const definition = getDefinition(box, catalog);
     const answer = answers.find(({ fieldId }) => fieldId !== null && fieldId === box.fieldId);
     const field = fillField(definition, (answer && getEnteredValue(answer)) ?? box.value, dossier);
-    const tickedOption = box.options.find(({ value }) => value === field.value);
     return {
       ...field,
       box,
       answer,
       applies: definition.filledBy !== "office" && mayApply(definition, knownValues),
-      region: rotateRegion(box, scan.quarterTurns),
-      tickRegion: tickedOption && rotateRegion(tickedOption, scan.quarterTurns),
+      tickedOption: box.options.find(({ value }) => value === field.value),
     };
   });
 }

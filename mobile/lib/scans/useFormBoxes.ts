@@ -18,7 +18,7 @@ export function useFormBoxes(scan: ScanResponse) {
     ...box,
     ...pendingEdits.find(({ recordId }) => recordId === getRecordId(box))?.body,
   }));
-  const formBoxes = listFormBoxes({ ...scan, boxes }, answers, useCatalog(), useDossier());
+  const formBoxes = listFormBoxes(boxes, answers, useCatalog(), useDossier());
 
   function saveBox(box: ScanBoxResponse, change: Partial<SaveScanBoxRequest>) {
     const body = { done: box.done, value: box.value, ...change, updatedAt: createEditTimestamp(box.updatedAt) };

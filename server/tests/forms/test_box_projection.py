@@ -92,3 +92,11 @@ def test_boxes_far_from_the_recognised_text_are_left_out():
 
 def test_page_of_instructions_has_no_boxes():
     assert match_boxes(build_page(list_anchors("s3704", 2))) == {}
+
+
+def test_corners_start_at_the_printed_top_left_of_a_sideways_page():
+    outline = match_boxes(build_page(list_anchors("2042", 3), build_rotation(90)))["2042.salary"].rectangle
+
+    coordinates = [value * PHOTO_SIDE for corner in outline.corners for value in (corner.x, corner.y)]
+
+    assert coordinates == pytest.approx([944.5, 239, 944.5, 295.5, 934, 295.5, 934, 239], abs=1)

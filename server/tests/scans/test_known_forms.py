@@ -49,7 +49,7 @@ async def test_choice_has_a_rectangle_for_each_option(client):
     box = find_box(await scan_known_form(client, page_number=2), "family.marital_status")
 
     assert {"married", "single"} <= {option["value"] for option in box["options"]}
-    assert set(box["options"][0]) == {"value", "x", "y", "w", "h"}
+    assert set(box["options"][0]) == {"value", "x", "y", "w", "h", "corners"}
 
 
 async def test_explanation_follows_the_language_setting(client):

@@ -4,8 +4,9 @@ from pasapas.catalog.loader import load_catalog
 from pasapas.forms.box_projection import MatchedBox
 from pasapas.forms.common_labels import find_common_labels
 from pasapas.forms.matching import match_form_template
+from pasapas.forms.outline import Outline
 from pasapas.language import Language
-from pasapas.recognized_text import RecognizedPage, Rectangle
+from pasapas.recognized_text import RecognizedPage
 from pasapas.scans.reading_order import estimate_quarter_turns, rotate_upright, sort_boxes
 from pasapas.scans.results import BoxOption, FormBox, FormResult
 
@@ -41,7 +42,7 @@ def build_label_box(
     block = page.blocks[block_index]
     return FormBox(
         key=build_label_key(block_index),
-        rectangle=Rectangle(x=block.x, y=block.y, w=block.w, h=block.h),
+        rectangle=Outline(x=block.x, y=block.y, w=block.w, h=block.h),
         field_label=block.text.rstrip(_LABEL_SUFFIX_CHARACTERS),
         explanation=explanation,
         dossier_key=dossier_key,

@@ -4,12 +4,12 @@ from datetime import date
 
 from pasapas.api_model import ApiModel
 from pasapas.assistant.actions import Action
+from pasapas.forms.outline import Outline
 from pasapas.language import Language
 from pasapas.letters.facts import LetterFacts
-from pasapas.recognized_text import Rectangle
 
 
-class BoxOption(Rectangle):
+class BoxOption(Outline):
     """The box to tick for `value`. A lone tick box has the single value `yes`."""
 
     value: str
@@ -18,7 +18,7 @@ class BoxOption(Rectangle):
 class FormBox(ApiModel):
     key: str
     """Identifies the box when a later analysis renumbers it: its field id, or `line:<block index>`."""
-    rectangle: Rectangle
+    rectangle: Outline
     field_label: str
     explanation: dict[Language, str]
     dossier_key: str | None

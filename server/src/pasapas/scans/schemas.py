@@ -7,9 +7,10 @@ from pydantic import AwareDatetime, Field, model_validator
 from pasapas.api_model import ApiModel
 from pasapas.assistant.actions import Action
 from pasapas.assistant.reply import Referral
+from pasapas.forms.outline import Outline
 from pasapas.letters.facts import Caution, Evidence, KeyDate, LetterAmount, ScamFinding, SenderType, SeriousKind
 from pasapas.pagination import Page
-from pasapas.recognized_text import RecognizedPage, Rectangle
+from pasapas.recognized_text import RecognizedPage
 from pasapas.request_text import ValueText
 from pasapas.scans.models import ScanKind, ScanStatus
 from pasapas.scans.results import BoxOption
@@ -60,7 +61,7 @@ class ScanPageSize(ApiModel):
     height: int
 
 
-class ScanBoxResponse(Rectangle):
+class ScanBoxResponse(Outline):
     """`n` counts from 1 in reading order. On an unknown form, `fieldId` is null and the rectangle marks the label."""
 
     n: int
