@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 
+import englishPermissions from "./assets/permissions/en.json";
 import type { BuildSettings } from "./lib/services/native";
 
 const APPLICATION_ID = "app.pasapas.mobile";
@@ -31,15 +32,15 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: "./GoogleService-Info.plist",
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { ...englishPermissions.ios, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: "./google-services.json",
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: NAVY },
     allowBackup: false,
-    // Added by expo-screen-capture for screenshot detection, which the app does not use.
-    blockedPermissions: ["android.permission.READ_MEDIA_IMAGES"],
+    // Added by expo-screen-capture and by the project template. The app uses neither.
+    blockedPermissions: ["android.permission.READ_MEDIA_IMAGES", "android.permission.SYSTEM_ALERT_WINDOW"],
   },
   plugins: [
     "expo-router",
