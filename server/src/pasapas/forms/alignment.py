@@ -19,7 +19,7 @@ MAX_TOKEN_OCCURRENCES = 3
 MIN_TOKEN_SIMILARITY = 75
 COARSE_TOLERANCE = 10.0
 MATCH_TOLERANCE = 6.0
-REFINEMENT_COUNT = 3
+REFINEMENT_COUNT = 4
 NEIGHBOR_COUNT = 7
 MAX_SCALE_RATIO = 2.0
 """The largest ratio between the scales of two page edges that a photo of readable text can have."""
