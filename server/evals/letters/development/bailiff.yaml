@@ -371,3 +371,146 @@
     Monsieur,
     Mandatés pour recouvrer une facture du 12 décembre 2025, nous vous sommons de régler sous dix jours 415,72 € (principal
     389,00 €, frais 26,72 €).
+- id: bailiff_021
+  sender_type: bailiff
+  letter_date: 2026-09-08
+  deadline: 2026-10-20
+  amount: {eur: 2318.64, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SELARL MARCHAND & VIDAL
+    Commissaires de justice associés
+    12 cours Gambetta, Montpellier
+    COMMANDEMENT DE PAYER LES LOYERS
+    L'AN DEUX MILLE VINGT-SIX ET LE HUIT SEPTEMBRE
+    À la demande de la SCI Les Arceaux, bailleur
+    À M. TRAORE Sekou
+    En vertu d'un bail du 15 janvier 2024,
+    je vous fais commandement de payer dans le
+    délai de SIX SEMAINES :
+    Loyers et charges 2 160,00
+    Droit proportionnel 21,40
+    Coût de l'acte 137,24
+    TOTAL 2 318,64 €
+    À défaut la clause résolutoire sera acquise.
+- id: bailiff_022
+  sender_type: bailiff
+  letter_date: 2026-02-24
+  deadline: 2026-03-04
+  amount: {eur: 611.09, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SCP LEROY - BASTIEN
+    Huissiers de Justice
+    4 place Stanislas, Nancy
+    Dossier 260311 MOBITEL / GARCIA
+    Nancy, le 24 fevrier 2O26
+    DERNIER AVIS AVANT SAISlE
+    Monsieur,
+    L'ordonnance du 9 octobre 2025 est executoire.
+    Principal 640,00
+    Frais et interets 121,09
+    Acomptes -150,00
+    Solde 611,09 €
+    Faute de reglement a l'etude sous huitaine,
+    nous procederons a la saisie de vos meubles.
+    Etude ouverte de 9h a 12h
+- id: bailiff_023
+  sender_type: bailiff
+  letter_date: 2026-04-20
+  deadline: 2026-05-10
+  amount: {eur: 1440.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    Maître Claire DUVAL
+    Commissaire de justice
+    9 rue Jeanne d'Arc, Orléans
+    Affaire URSSAF / MENDY
+    Orléans, le 20 avril 2026
+    Monsieur,
+    Mon client accepte votre proposition du 13 avril.
+    La contrainte signifiée le 17 mars 2026 laisse
+    un solde de 1.440,00 euros.
+    Vous verserez 12 mensualités de 120,00 euros,
+    la première le 10 mai 2026 et la dernière
+    le 10 avril 2027, par virement à l'étude.
+    Un seul impayé entraînera la reprise
+    immédiate des poursuites.
+    C. Duval
+- id: bailiff_024
+  sender_type: bailiff
+  letter_date: 2026-05-29
+  deadline: 2026-06-29
+  amount: {eur: 1764.22, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SAS ACTALEX
+    Commissaires de Justice à Limoges
+    SIGNIFICATION D'ORDONNANCE
+    D'INJONCTION DE PAYER
+    Le vingt-neuf mai deux mille vingt-six
+    À Mme SYLLA Fanta, née le 30/08/1989
+    À la requête de la SA Crédiplus
+    Je vous remets copie de l'ordonnance rendue le
+    7 avril 2026 par le tribunal judiciaire de Limoges.
+    Je vous fais sommation soit de payer :
+    Principal 1 620,00
+    Intérêts au 27/05/2026 70,94
+    Présent acte 73,28
+    Total dû 1 764,22 €
+    soit de former opposition dans le délai d'UN MOIS
+    qui suit le présent acte, remis à votre personne.
+    À défaut vous ne pourrez plus exercer aucun recours.
+- id: bailiff_025
+  sender_type: bailiff
+  letter_date: 2026-10-19
+  deadline: 2026-12-15
+  amount: {eur: 3480.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SELARL HUIS-OUEST
+    Commissaires de justice - Le Mans
+    ASSIGNATlON EN REFERE
+    L'an deux mille vingt-six, le dix-neuf octobre
+    A la demande de Sarthe Logement, bailleur
+    J'ai donne assignation a M. OUATTARA Issa
+    d'avoir a comparaitre le
+    MARDI QUINZE DECEMBRE DEUX MILLE VINGT-SIX a 9h
+    devant le juge des contentieux de la protection
+    du tribunal judiciaire du Mans.
+    Un commandement du 6 juillet 2026 est reste
+    sans effet pendant six semaines.
+    Somme due au titre des loyers : 3 48O,00 €
+    selon decompte arrete au 30 septembre 2026.
+    Faute de comparaitre, une decision sera rendue sur
+    les seuls elements fournis par votre adversaire.
+    Me Girard, commissaire de justice
+- id: bailiff_026
+  sender_type: bailiff
+  letter_date: 2026-07-07
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    SCP ROCHE & AUBERT
+    Commissaires de justice
+    2 quai Saint-Laurent, Mâcon
+    Mâcon, le 7 juillet 2026
+    Mme Tatiana CEBAN
+    Dossier 25.1877 - Eaux du Mâconnais
+    Madame,
+    Nous accusons réception de votre dernier versement
+    du 30 juin 2026, conforme à l'échéancier
+    convenu le 8 décembre 2025.
+    Votre dossier est intégralement soldé.
+    La mainlevée de la saisie sera adressée à votre
+    banque sous huit jours.
+    Nous procédons à l'archivage.
+    Veuillez agréer nos salutations.
+    Me Aubert

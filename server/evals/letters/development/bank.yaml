@@ -557,3 +557,191 @@
     Votre agence déménagera le 14 juin 2027. Votre nouvelle conseillère prendra contact avec vous avant le 30 juin.
     Cordialement
     CIC Est, SA au capital de 225 000 000 €
+- id: bank_031
+  sender_type: bank
+  letter_date: 2026-10-20
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE POPULAIRE DU LITTORAL
+    Agence Sète Centre
+    M. ADEYEMI Tunde
+    Sète, le 20 octobre 2026
+    Votre sécurité
+    Cher client,
+    Des escrocs se font passer pour nos conseillers.
+    Ils écrivent par exemple : « votre compte sera
+    bloqué sous 48 heures, confirmez votre carte ».
+    Nous ne vous demanderons jamais votre code secret
+    ni de remettre votre carte à un coursier.
+    Notre application évoluera le 3 novembre 2026.
+    Vous n'avez rien à faire.
+    Votre directrice d'agence
+    SA au capital de 412 000 000 €
+- id: bank_032
+  sender_type: bank
+  letter_date: 2026-01-19
+  deadline: 2026-02-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    LA BANQUE POSTALE
+    Centre financier d'Orléans
+    Mme IVANOVA Olena
+    Le 19 janvier 2026
+    Mise à jour de votre dossier
+    Madame,
+    Le titre de séjour que nous détenons a expiré
+    le 31 décembre 2025.
+    Nous vous saurions gré de déposer le nouveau,
+    avec votre dernier avis d'impôt, dans votre bureau
+    de poste d'ici fin février 2026.
+    Sinon l'usage de votre compte pourra être restreint.
+    Ne communiquez jamais vos codes.
+    Article L561-5 du code monétaire et financier
+    Votre service clients
+- id: bank_033
+  sender_type: bank
+  letter_date: 2026-08-11
+  deadline: 2026-08-28
+  amount: {eur: 436.18, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'EPARGNE
+    Agence Amiens Cathedrale
+    Amiens, le 11 aout 2026
+    M. KONE Ibrahim
+    Monsieur,
+    Depuis le 2 juillet 2026 votre compte depasse
+    le decouvert autorise de 200,00 EUR.
+    Au 10/08/2026 il est debiteur de 436,18 EUR.
+    Nous comptons sur un versement couvrant cette
+    somme le 28 a0ut 2026 au plus tard.
+    Chaque incident peut etre facture 8,00 EUR.
+    A defaut nous pourrons resilier l'autorisation
+    et informer la Banque de France.
+    Votre conseiller
+    Capital de 1 000 000 000 euros
+- id: bank_034
+  sender_type: bank
+  letter_date: 2026-04-08
+  deadline: null
+  amount: {eur: 45.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Crédit Mutuel
+    Caisse de Laval Centre
+    Le 8 avril 2026
+    Mme WANJIRU Grace
+    Renouvellement de votre carte
+    Madame,
+    Votre carte expire le 31 mai 2026.
+    La nouvelle vous sera expédiée avant le 15 mai.
+    Vos plafonds restent inchangés :
+    Paiement 1 500 € sur 30 jours
+    Retrait 400 € sur 7 jours
+    La cotisation annuelle de 45,00 € sera débitée
+    de votre compte le 5 juin 2026.
+    Sincères salutations
+    Votre conseillère
+- id: bank_035
+  sender_type: bank
+  letter_date: 2026-09-10
+  deadline: 2026-11-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    SOCIETE GENERALE
+    Agence Toulon Liberte
+    Lettre recommandee avec AR
+    M. GHARBI Anis
+    Toulon, le 1O septembre 2026
+    Objet : preavis de cloture
+    Monsieur,
+    Nous n'avons plus convenance a maintenir votre
+    compte ouvert le 14 fevrier 2023.
+    Vous disposez d'un de1ai de deux mois a compter de
+    ce jour pour nous restituer carte et chequier et
+    nous communiquer vos nouvelles coordonnees bancaires.
+    Pensez a prevenir vos organismes (CAF, CPAM, impots).
+    Le solde vous sera vire dans les 30 jours
+    suivant la cloture.
+    Le directeur d'agence
+    Article L312-1-1 du Code monetaire et financier
+- id: bank_036
+  sender_type: bank
+  letter_date: 2026-06-30
+  deadline: null
+  amount: {eur: 842.16, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    CRÉDIT AGRICOLE CENTRE LOIRE
+    Relevé de compte n° 6 édité le 30 juin 2026
+    M. SAID Ahmed
+    Compte de dépôt 7001 4428 913
+    Ancien solde au 31.05.2026 310,56
+    Date Libellé Débit Crédit
+    02.06 Virement salaire 1 480,00
+    05.06 Virement CAF du Loiret 112,00
+    06.06 Prélèvement loyer 590,00
+    15.06 DGFIP impôt 38,00
+    29.06 Paiements carte 432,40
+    Total des opérations 1 060,40 1 592,00
+    Nouveau solde créditeur au 30.06.2026 842,16 €
+    Découvert autorisé : 300 €
+    Vos dépôts sont garantis jusqu'à 100 000 €.
+    Page 1/1
+- id: bank_037
+  sender_type: bank
+  letter_date: 2026-11-24
+  deadline: 2026-11-27
+  amount: {eur: 173.40, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    LCL
+    Agence Nancy Saint-Jean
+    Nancy, le 24 novembre 2026
+    Mme MBALLA Estelle
+    URGENT - Information préalable au rejet d'un chèque
+    Madame,
+    Le chèque n° 4410027 de 450,00 €, émis le 12/11/2026,
+    s'est présenté ce jour. Votre solde est de 276,60 €.
+    Pour éviter son rejet, vous devez verser 173,40 €
+    sur votre compte avant le 27/11/2026 à 12 heures.
+    Un rejet entraînerait une interdiction d'émettre
+    des chèques pendant cinq ans et 50 € de frais.
+    Contactez votre agence à son numéro habituel.
+    Le directeur d'agence
+    Article L131-73 du code monétaire et financier
+- id: bank_038
+  sender_type: bank
+  letter_date: 2026-02-02
+  deadline: 2026-03-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    BNP PARIBAS
+    Agence Rennes Gare
+    Rennes, le 2 février 2026
+    M. John MILLER
+    Autocertification de résidence fiscale
+    Monsieur,
+    Nous devons transmettre à l'administration fiscale,
+    avant le 31 juillet de chaque année, la liste des comptes
+    de nos clients imposables à l'étranger.
+    Nous vous remercions de bien vouloir nous renvoyer,
+    daté, signé et complété de votre numéro fiscal
+    étranger, le formulaire ci-joint, et ce avant
+    le lundi 2 mars prochain.
+    Le défaut de réponse est passible d'une amende de 1 500 €.
+    Une enveloppe T est jointe.
+    Votre conseillère

@@ -1044,3 +1044,238 @@
     Pour juin, juillet et août 2026, votre prime d'activité s'élève à 198,77 € mensuels.
     Prochain versement : 6 juillet 2026
     Délais et voies de recours : deux mois à compter de la réception, devant la commission de recours amiable.
+- id: caf_052
+  sender_type: caf
+  letter_date: 2026-03-12
+  deadline: 2026-04-01
+  amount: {eur: 684.30, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Rhône
+    67 bd Vivier Merle 69409 Lyon
+    N° allocataire 4471902
+    Mme HADDAD Rima
+    Le 12 mars 2026
+    Madame,
+    Nous avons recalculé vos droits à partir du 01.09.2025.
+    Vous avez reçu 1 926,30 € alors que vous aviez
+    droit à 1 242,00 €.
+    Vous nous devez 684,30 €.
+    Vous ne percevez plus de prestations. Votre règlement
+    doit donc nous parvenir sous vingt jours.
+    En cas de désaccord, vous disposez de deux mois pour
+    saisir la commission de recours amiable.
+    Votre caisse d'Allocations familiales
+- id: caf_053
+  sender_type: caf
+  letter_date: 2026-09-03
+  deadline: null
+  amount: {eur: 238.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMILIALES
+    Caf de l'Hérault
+    M. ROJAS Mateo
+    Résidence Vert-Bois, Montpellier
+    Le 3 septembre 2026
+    Monsieur,
+    Nous avons étudié votre demande du 10 août 2026.
+    Pour un loyer de 495 €, votre aide au logement
+    s'élève à 238,00 € par mois.
+    Vous recevrez le premier versement le 5 octobre.
+    Signalez sans attendre tout changement.
+    Cette décision peut être contestée dans un délai
+    de deux mois à compter de sa réception.
+    Le directeur
+    caf.fr - 3230
+- id: caf_054
+  sender_type: caf
+  letter_date: 2026-12-18
+  deadline: 2027-01-07
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Bas-Rhin
+    Service contrôle
+    Strasbourg, le 18 décembre 2026
+    Mme GRIGORYAN Ani
+    Dossier 1190442
+    Madame,
+    Je me suis présenté chez vous le 15 décembre
+    sans vous trouver.
+    Je repasserai à votre domicile le jeudi 7 janvier
+    entre 9 h et 12 h. Votre présence est indispensable.
+    Préparez vos relevés bancaires depuis le
+    1er janvier 2025 et votre bail.
+    Tout refus entraîne la suspension des prestations.
+    Le contrôleur assermenté
+    Article L114-10 du code de la sécurité sociale
+- id: caf_055
+  sender_type: caf
+  letter_date: 2026-11-09
+  deadline: 2026-12-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE LA GIR0NDE
+    Rue du Docteur Gabriel Peri
+    Mme SOW Aminata
+    Le O9/11/2026
+    Votre titre de sejour
+    Madame,
+    Votre titre est valable jusqu'au 20 novembre 2026.
+    Pour continuer a recevoir vos prestations
+    (actuellement 512,44 € par mois), transmettez
+    le nouveau titre ou le recepisse de la prefecture.
+    Document attendu pour le : 01 DEC 2026
+    Rubrique Mon Compte sur caf.fr
+    Inutile de vous deplacer.
+    Votre Caf
+    Loi du 6 janvier 1978 modifiee
+- id: caf_056
+  sender_type: caf
+  letter_date: 2026-06-30
+  deadline: 2026-08-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'allocations familiales du Gard
+    Nîmes, le 30 juin 2026
+    M. EL FASSI Hamid
+    N° 0882231
+    Objet : prime d'activité
+    Monsieur,
+    Vous avez fait une demande le 4 juin 2026.
+    Vous ne remplissez pas la condition de durée
+    de séjour. Vous ne pouvez donc pas en bénéficier.
+    Vos autres droits ne changent pas.
+    VOIES DE RECOURS
+    La commission de recours amiable peut être saisie
+    dans les 2 mois qui suivent cette notification.
+    La directrice
+    Article L842-2 du code de la sécurité sociale
+- id: caf_057
+  sender_type: caf
+  letter_date: 2026-04-27
+  deadline: null
+  amount: {eur: 573.18, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de Loire-Atlantique
+    22 rue de Malville 44937 Nantes Cedex 9
+    Vos prestations Caf
+    N° 2093317 B
+    Mme MUKENDI Grâce
+    Le 27/04/2026
+    Madame,
+    Nous vous avions demandé votre bail pour le 15 avril 2026.
+    Nous l'avons bien reçu et votre dossier est à jour.
+    Vos droits changent à partir du 01.01.2026.
+    Janvier 191,06
+    Février 191,06
+    Mars 191,06
+    Nous vous devons 573,18 €.
+    Cette somme sera sur votre compte d'ici le 6 mai 2026.
+    Votre caisse d'Allocations familiales
+    Recours : deux mois à compter de la réception.
+- id: caf_058
+  sender_type: caf
+  letter_date: 2026-07-13
+  deadline: null
+  amount: {eur: 432.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf des Yvelines
+    Allocataire 7702154
+    M. et Mme THAPA
+    Le 13 juillet 2026
+    Madame, Monsieur,
+    France Travail nous a signalé une reprise d'emploi
+    au 2 mars 2026.
+    Vous avez perçu 432,00 € en trop.
+    Pour rembourser cette dette, nous retiendrons
+    54,00 € chaque mois sur vos allocations à partir
+    du 5 août 2026.
+    Vous n'avez aucun paiement à nous envoyer.
+    La dernière retenue aura lieu le 5 mars 2027.
+    Suivez votre solde dans Mon Compte.
+    Votre Caf
+    caf.fr
+- id: caf_059
+  sender_type: caf
+  letter_date: 2026-01-22
+  deadline: 2026-02-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DU PAS-DE-CALAlS
+    Antenne de Lens
+    Mme AL KHATIB Lina
+    Lens, le 22 janvier 2O26
+    Madame,
+    Vous nous avez signale votre separation
+    intervenue le 3 janvier 2026.
+    Comme convenu par telephone, Mme Caron,
+    travailleuse sociale, vous accueillera
+    jeudi 5 fevrier a 14 h 30
+    au point d'accueil, rue de la Gare.
+    Apportez votre livret de famille et, si vous
+    l'avez, le jugement du tribunal.
+    Nos bureaux seront fermes le 30 janvier.
+    Votre Caf
+    3230 prix d'un appel local
+- id: caf_060
+  sender_type: caf
+  letter_date: 2026-08-28
+  deadline: 2026-09-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'allocations familiales
+    de Meurthe-et-Moselle
+    Le 28 août 2026
+    M. LI Jun
+    Dossier 1408823
+    RAPPEL
+    Monsieur,
+    Par lettre du 24 juillet 2026, nous vous demandions de
+    fournir avant le 14 août 2026 l'attestation de loyer
+    remplie par votre bailleur.
+    Elle ne nous est pas parvenue.
+    Nous vous accordons un délai supplémentaire de
+    15 jours à compter de la date de ce courrier.
+    Ensuite, votre demande d'aide au logement sera classée.
+    Si vous l'avez déjà envoyée, ignorez ce rappel.
+    Votre Caf
+- id: caf_061
+  sender_type: caf
+  letter_date: 2026-10-02
+  deadline: null
+  amount: {eur: 687.52, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMlLIALES
+    Caf de la Somme
+    ATTESTATION DE PAIEMENT
+    Le O2/10/2026
+    Le directeur certifie que
+    Mme YILDIZ Derya, nee le 04/12/1990,
+    a percu pour le mois de septembre 2026 :
+    Aide personnalisee au logement 339,87 €
+    Allocation de base - Paje 196,60 €
+    Allocations familiales 151,05 €
+    Soit au total 687,52 €
+    Quotient familial : 548 €
+    Enfants : Can, ne le 11/10/2020 ; Ela, nee le 15/11/2025
+    Attestation delivree compte tenu des informations
+    connues a ce jour, pour faire valoir ce que de droit.

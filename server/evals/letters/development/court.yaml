@@ -369,3 +369,145 @@
     Madame,
     Votre requête du 14 juin en restitution du dépôt de garantie sera examinée à l'audience du 21 septembre 2027 à 9h30.
     Vacations judiciaires du 12 juillet au 27 août.
+- id: court_022
+  sender_type: court
+  letter_date: 2026-11-17
+  deadline: 2027-01-21
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE METZ
+    Pôle social
+    RG 26/01184
+    Metz, le 17 novembre 2026
+    Mme HOXHA Elira
+    c/ CAF de la Moselle
+    CONVOCATION
+    Le greffier vous avise que le recours formé le
+    2 juillet 2026 contre la décision du 11 mai 2026
+    sera appelé à l'audience du
+    21 janvier
+    2027 à 9 heures, salle 25.
+    Vous pouvez vous faire assister d'un avocat.
+    En votre absence un jugement pourra être rendu.
+    Le greffier
+- id: court_023
+  sender_type: court
+  letter_date: 2026-05-21
+  deadline: 2026-06-05
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMINISTRATlF
+    DE TOULOUSE
+    Toulouse, le 21/O5/2026
+    Dossier n° 2603318
+    Monsieur Idriss MAHAMAT c/ PREFECTURE DU TARN
+    DEMANDE DE REGULARISATION
+    Monsieur,
+    Votre requete relative a l'echange de votre permis,
+    enregistree le 18/05/2026, n'est pas accompagnee
+    de la decision attaquee.
+    Je vous invite a la produire dans le delai de l5 jours
+    suivant la reception de cette lettre.
+    A defaut elle pourra etre rejetee comme irrecevable.
+    Le greffier en chef
+    Art. R. 412-1 du code de justice administrative
+- id: court_024
+  sender_type: court
+  letter_date: 2026-03-10
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    COUR D'APPEL DE DOUAI
+    Tribunal judiciaire de Lille
+    Bureau d'aide juridictionnelle
+    Décision du 10 mars 2026
+    Demande n° 2026/002214 du 22 janvier 2026
+    Mme BOUZID Nadia
+    Le bureau constate un revenu fiscal de 9 310 €.
+    ACCORDE L'AIDE JURIDICTIONNELLE TOTALE
+    pour l'instance déjà engagée devant le juge
+    aux affaires familiales.
+    Maître Lefebvre, désignée, prendra contact
+    avec vous sous quinze jours.
+    Aucune somme ne vous est demandée.
+    Loi n° 91-647 du 10 juillet 1991
+    Le greffier
+- id: court_025
+  sender_type: court
+  letter_date: 2026-06-15
+  deadline: 2026-07-31
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    CONSEIL DE PRUD'HOMMES DE BOBIGNY
+    Section commerce
+    N° RG F 26/02291
+    Bobigny, le 15 juin 2026
+    Demandeur : M. Bakary DOUMBIA
+    Défendeur : SARL Net Services
+    BULLETIN DE RENVOI
+    Monsieur DOUMBIA,
+    Aucun accord n'a été trouvé à la séance du 11 juin 2026.
+    L'affaire est renvoyée devant le bureau de jugement
+    du 3 décembre 2026 à 13h30.
+    Vous devrez communiquer vos pièces à la partie adverse
+    avant le 31 juillet 2026.
+    Le défendeur répondra avant le 30 septembre 2026.
+    Les pièces tardives pourront être écartées.
+    La greffière
+- id: court_026
+  sender_type: court
+  letter_date: 2026-02-27
+  deadline: 2026-03-27
+  amount: {eur: 1850.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE VALENCE
+    Greffe du pôle social
+    Valence, le 27 février 2026
+    M. Davit SARGSYAN
+    RG 25/00612
+    NOTIFICATION D'UNE DÉCISION
+    Monsieur,
+    Veuillez trouver copie du jugement du 12 février 2026,
+    rendu après l'audience du 11 décembre 2025 dans le
+    litige qui vous oppose à l'Urssaf.
+    Le tribunal vous condamne à payer 1 850 euros
+    sur les 6 200 euros initialement réclamés.
+    Cette décision est susceptible d'appel dans le délai
+    d'un mois à compter de la présente notification,
+    devant la cour d'appel de Grenoble.
+    Le greffier
+    Article 538 du code de procédure civile
+- id: court_027
+  sender_type: court
+  letter_date: 2026-09-02
+  deadline: 2026-10-06
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Cour nationale du droit d'asile
+    Montreuil
+    N° 26031877
+    Le 02/09/2026
+    M. Abdul WARDAK
+    AVIS D'AUDIENCE
+    Monsieur,
+    Votre recours enregistré le 19 mai 2026 contre la
+    décision de l'OFPRA du 21 avril 2026 est inscrit au
+    rôle de l'audience du 06/10/2026 à 14:00, salle 9.
+    Vous êtes invité à vous y présenter.
+    Un interprète en pachto sera mis gratuitement
+    à votre disposition.
+    La décision sera lue le 27/10/2026.
+    Votre avocat a reçu copie du présent avis.
+    Le secrétaire d'audience

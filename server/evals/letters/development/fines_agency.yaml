@@ -589,3 +589,191 @@
     Montant initial : 68 €
     Montant majoré : 180 €
     Montant diminué de 20 % si vous payez dans les trente jours : 144 €
+- id: fines_agency_032
+  sender_type: fines_agency
+  letter_date: 2026-04-14
+  deadline: 2026-04-29
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    www.antai.gouv.fr
+    N° de l'avis Date de l'avis
+    3718820456 14/04/2026
+    M. KOVAL Andriy
+    Excès de vitesse inférieur à 20 km/h
+    Le 06/04/2026 à 17h52, RD 6, Melun
+    Appareil vérifié le 19/11/2025
+    VOUS RECONNAISSEZ L'INFRACTION
+    Amende minorée : 90 € si vous payez dans les 15 jours
+    Amende forfaitaire : 135 € entre 16 et 45 jours
+    Amende majorée : 375 € au-delà
+    VOUS CONTESTEZ
+    Ne payez pas. Envoyez votre requête sous 45 jours.
+    CS 41101 35911 Rennes Cedex 9
+- id: fines_agency_033
+  sender_type: fines_agency
+  letter_date: 2026-09-17
+  deadline: 2026-10-17
+  amount: {eur: 300.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TRÉSORERIE CONTRÔLE AUTOMATISÉ
+    Finances publiques - CS 81239 Rennes
+    AMENDE FORFAITAIRE MAJORÉE
+    Date d'envoi : 17/09/2026
+    Mme LOPEZ Carmen
+    Infraction du 03/05/2026 : feu rouge
+    Avis initial du 11/05/2026 resté impayé
+    Titre exécutoire du 28/08/2026
+    Montant de l'amende 375,00 €
+    Si vous payez dans les 30 jours de la date d'envoi,
+    ce montant est diminué de 20 %,
+    soit 300,00 €.
+    À défaut une saisie pourra être pratiquée.
+    www.amendes.gouv.fr
+    Télépaiement 0350 4126 7719 clé 42
+- id: fines_agency_034
+  sender_type: fines_agency
+  letter_date: 2026-06-09
+  deadline: 2026-09-14
+  amount: {eur: 33.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Agence nationale de traitement automatisé
+    des infractions
+    AVIS DE PAIEMENT
+    Forfait de post-stationnement
+    Collectivité : Ville de Bordeaux
+    M. MORALES Diego
+    Constaté le 02/06/2026 à 11h08
+    Date d'envoi de l'avis :
+    09/06/2026
+    Forfait 35,00 € - redevance déjà réglée 2,00 €
+    Le montant du FPS dû est égal à 33,00 €
+    Date limite pour payer votre FPS :
+    14/09/2026
+    Sans paiement, une majoration de 50 € s'ajoute.
+    stationnement.gouv.fr
+- id: fines_agency_035
+  sender_type: fines_agency
+  letter_date: 2026-12-10
+  deadline: 2027-01-24
+  amount: {eur: 35.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    REPUBLIQUE FRANCAISE
+    AVIS DE C0NTRAVENTION
+    Date de l'avis : 1O/12/2026
+    M. HASSAN Ali
+    Stationnement genant sur emplacement livraison
+    Constate le 01/12/2026 par la police municipale
+    de la Ville de Roubaix
+    Aucun retrait de point
+    Amende forfaitaire 35 €
+    a regler jusqu'au 24/O1/2027 inclus
+    Amende majoree 75 €
+    a partir du 25/01/2027
+    Le paiement vaut reconnaissance de l'infraction.
+    Centre d'encaissement des amendes
+    amendes.gouv.fr
+- id: fines_agency_036
+  sender_type: fines_agency
+  letter_date: 2026-07-20
+  deadline: 2026-08-04
+  amount: {eur: 45.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Liberte Egalite Fraternite
+    AVIS DE CONTRAVENTlON
+    Numero 6129 0043 87
+    Date de l'avis de contravention
+    2O/07/2026
+    Mme OYELARAN Bisi
+    Vitesse limite 110 km/h - retenue 118 km/h
+    le 12/07/2026 a 08h31, A63
+    Montant de l'amende
+    Minoree Forfaitaire Majoree
+    45 € 68 € 180 €
+    jusqu'au jusqu'au apres le
+    O4/08/2026 03/09/2026 03/09/2026
+    Cette infraction entraine un retrait de 1 point.
+    Paiement : www.amendes.gouv.fr
+    Contestation : www.antai.gouv.fr
+    Officier du ministere public - Rennes
+- id: fines_agency_037
+  sender_type: fines_agency
+  letter_date: 2026-05-06
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICIER DU MINISTÈRE PUBLIC
+    Contrôle automatisé
+    Centre national de traitement - ANTAI
+    CS 41101 35911 Rennes Cedex 9
+    Rennes, le 06/05/2026
+    M. PETROV Ivan
+    Avis n° 3620 1187 45 du 02/03/2026
+    Monsieur,
+    Vous avez contesté le 20 mars 2026, dans le délai de
+    45 jours, l'infraction relevée le 22 février 2026.
+    L'usurpation de vos plaques étant établie,
+    j'ai décidé de classer ce dossier sans suite.
+    Vous n'avez rien à payer et aucun point
+    ne sera retiré de votre permis.
+    Conservez ce courrier.
+    L'officier du ministère public
+- id: fines_agency_038
+  sender_type: fines_agency
+  letter_date: 2026-01-26
+  deadline: 2026-03-12
+  amount: {eur: 135.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAI
+    AVIS DE CONTRAVENTION
+    N° 6044 9921 03
+    Édité le 26.01.2026
+    M. RAMOS Felipe
+    Stationnement très gênant sur un trottoir
+    Art. R. 417-11 du code de la route
+    Le 17.01.2026 à 21h14, rue d'Alsace, Toulouse
+    Cette infraction ne donne pas lieu à minoration.
+    Vous devez payer l'amende forfaitaire de 135 €
+    ou contester dans les quarante-cinq jours suivant
+    la date de cet avis.
+    À défaut, le montant sera porté à 375 €.
+    Payer met fin à toute contestation.
+    Chèque à l'ordre du Trésor public
+    amendes.gouv.fr
+- id: fines_agency_039
+  sender_type: fines_agency
+  letter_date: 2026-10-30
+  deadline: 2026-11-14
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Agence nationa1e de traitement automatise des infractions
+    AVIS DE CONTRAVENTION
+    Date de l'avis 3O/10/2026
+    Mme BAH Oumou
+    Usage d'un telephone tenu en main
+    Date de l'infraction 24/10/2026
+    Service verbalisateur : gendarmerie de Meaux
+    Si vous payez dans les l5 jours a compter de la date
+    de l'avis, le montant est minore a 9O €.
+    (delai porte a 30 jours par telepaiement)
+    Ensuite, et jusqu'a 45 jours : 135 €
+    Au-dela : 375 €
+    Retrait de 3 points
+    CARTE DE PAIEMENT
+    N° de telepaiement 3336 1180 4472 91 cle 08

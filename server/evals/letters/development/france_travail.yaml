@@ -568,3 +568,190 @@
     Madame,
     Au titre d'octobre 2026 (31 jours à 27,90 €), nous avons viré 864,90 € sur votre compte le 3 novembre.
     Fin prévisionnelle de vos droits : 18 mai 2027.
+- id: france_travail_032
+  sender_type: france_travail
+  letter_date: 2026-06-08
+  deadline: 2026-06-25
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail
+    Agence Lille Vaucanson
+    Mme DIALLO Mariama
+    Identifiant 5520918K
+    Lille, le 08 juin 2026
+    Objet : modification de votre entretien
+    Madame,
+    Le rendez-vous prévu le 16 juin 2026 à 10h00
+    ne peut être maintenu. Votre conseillère vous
+    recevra le 25 juin 2026 à 14h15.
+    Apportez votre CV.
+    Une absence sans motif légitime peut entraîner
+    une sanction.
+    Le directeur d'agence
+    francetravail.fr - 3949
+- id: france_travail_033
+  sender_type: france_travail
+  letter_date: 2026-10-05
+  deadline: 2026-10-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAlL OCCITANIE
+    Controle de la recherche d'emploi
+    M. MBEKI Paul
+    Balma, le 5 0ctobre 2026
+    Avertissement avant sanction
+    Monsieur,
+    Vous deviez retourner un questionnaire avant le
+    25 septembre 2026. Nous ne l'avons pas recu.
+    J'envisage de suspendre votre allocation pour
+    une duree d'un mois.
+    Vous disposez de dix jours pour presenter vos
+    observations ecrites ou demander a etre entendu.
+    Je statuerai ensuite dans les quinze jours.
+    La responsable d'equipe
+    Ref. GL 26-7731
+- id: france_travail_034
+  sender_type: france_travail
+  letter_date: 2026-02-03
+  deadline: null
+  amount: {eur: 36.42, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Normandie
+    Mme DA COSTA Lucia
+    Caen, le 3 février 2026
+    Ouverture de droit à l'allocation d'aide
+    au retour à l'emploi
+    Madame,
+    Suite à la fin de votre contrat du 9 janvier 2026,
+    vous percevrez une allocation de 36,42 euros
+    nets par jour, calculée sur un salaire journalier
+    de référence de 58,10 euros.
+    Vous êtes indemnisable à partir du 27 janvier 2026
+    pour 410 jours au maximum.
+    Une réclamation reste possible dans les deux mois.
+    Le directeur
+    Document à conserver
+- id: france_travail_035
+  sender_type: france_travail
+  letter_date: 2026-08-31
+  deadline: 2026-09-30
+  amount: {eur: 847.55, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travai1 Grand Est
+    M. JOVANOVIC Marko
+    Mulhouse, le 31 aout 2026
+    Notification de trop-percu
+    Monsieur,
+    Du 1er mai au 30 juin 2026, nous vous avons verse
+    en trop la somme de 847,55 euros.
+    Motif : activite salariee non declaree
+    Percu 2 104,20
+    Du 1 256,65
+    Vous devez nous rembourser dans un de1ai d'un mois.
+    Vous pouvez demander un echelonnement.
+    Contestation : dans les deux mois.
+    Le directeur d'agence
+    Identifiant 7781204P
+- id: france_travail_036
+  sender_type: france_travail
+  letter_date: 2026-11-02
+  deadline: 2026-11-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    Agence de Saint-Denis Pleyel
+    M. HOSSAIN Imran
+    Le O2 novembre 2026
+    Objet : confirmation d'inscription
+    Monsieur,
+    Vous etes inscrit depuis le 19 octobre 2026
+    en categorie 1.
+    Pour le rester, actualisez votre situation
+    d'octobre entre le 28 octobre et le l5
+    novembre 2026 minuit sur francetravail.fr.
+    Votre titre de sejour, verifie aupres de la
+    prefecture, expire le 4 mars 2027.
+    Un conseiller vous contactera sous 3 semaines.
+    Le directeur d'agence
+    3949 service gratuit
+- id: france_travail_037
+  sender_type: france_travail
+  letter_date: 2026-03-24
+  deadline: 2026-04-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Bretagne
+    Service indemnisation
+    Brest, le 24 mars 2026
+    Mme KOWALSKA Marta
+    Objet : votre demande d'allocations
+    Madame,
+    Nous ne pouvons pas étudier votre demande du 17 mars.
+    Il manque l'attestation employeur pour la période
+    du 2 juin 2025 au 27 février 2026, ainsi que le
+    formulaire U1 pour votre emploi en Pologne.
+    La date butoir de réception de ces pièces est
+    fixée au 10 avr. 2026.
+    Nous vous répondrons dans les dix jours suivant
+    leur réception.
+    Veuillez agréer nos salutations distinguées.
+    La directrice
+- id: france_travail_038
+  sender_type: france_travail
+  letter_date: 2026-12-29
+  deadline: 2027-02-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Auvergne-Rhône-Alpes
+    Agence d'Annemasse
+    Le 29 décembre 2026
+    M. Tenzin DORJE
+    Refus de l'allocation d'aide au retour à l'emploi
+    Monsieur,
+    Nous ne pouvons donner une suite favorable à votre
+    demande du 14 décembre 2026.
+    Vous justifiez de 74 jours travaillés entre le
+    1er décembre 2024 et le 30 novembre 2026,
+    ce qui est insuffisant.
+    Si vous n'êtes pas d'accord, adressez-nous une
+    réclamation dans les deux mois suivant ce courrier.
+    Renseignez-vous auprès de la Caf sur le RSA.
+    Le directeur d'agence
+- id: france_travail_039
+  sender_type: france_travail
+  letter_date: 2026-05-27
+  deadline: 2026-06-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travai1
+    Agence Perpignan Sud
+    Le 27/O5/2026
+    Mme BENALI Souad
+    Objet : atelier « Reussir son CV »
+    Madame,
+    Lors de l'entretien du 21 mai 2026 vous avez
+    accepte de suivre cet atelier.
+    Votre place est reservee pour la session
+    du O9/06/2026, de 9h00 a 12h30,
+    chez Forma Sud, 18 avenue d'Espagne.
+    Votre participation est obligatoire au titre
+    de votre contrat d'engagement.
+    Un bilan aura lieu le 30/06/2026.
+    Votre conseiller
+    Loi du 18 decembre 2023 pour le plein emploi

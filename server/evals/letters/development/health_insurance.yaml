@@ -848,3 +848,192 @@
     Vous n'avez pas effectué 150 heures de travail au cours des trois mois précédant l'arrêt. Aucune indemnité ne peut
     donc vous être versée.
     Vous pouvez contester cette décision pendant deux mois en écrivant à la commission de recours amiable.
+- id: health_insurance_044
+  sender_type: health_insurance
+  letter_date: 2026-05-04
+  deadline: 2026-06-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Ma1adie
+    SEINE-SAINT-DENIS
+    M. RAHMAN Tarek
+    Bobigny, le O4/O5/2026
+    Objet : ouverture de droits
+    Monsieur,
+    Votre demande recue le 17 mars 2026 est incomplete.
+    I1 manque :
+    - acte de naissance traduit
+    - titre de sejour delivre par la prefecture
+    Sans retour de votre part d'ici le ler
+    juin 2026, votre dossier sera classe sans suite.
+    Avec toute mon attention,
+    Votre correspondant
+    3646 service gratuit + prix appel
+- id: health_insurance_045
+  sender_type: health_insurance
+  letter_date: 2026-08-18
+  deadline: 2026-10-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de la Loire
+    Service Complémentaire santé solidaire
+    Mme AIT ALI Samira
+    Saint-Étienne, le 18 août 2026
+    Madame,
+    Vous avez déposé une demande le 2 juillet 2026.
+    Vos ressources du 01/06/2025 au 31/05/2026,
+    soit 16 914 €, dépassent le plafond applicable.
+    Je ne peux donc y réserver une suite favorable.
+    Si vous souhaitez contester, vous avez deux mois
+    à réception de ce courrier pour écrire à la
+    commission de recours amiable.
+    Vos droits actuels cessent le 30 septembre 2026.
+    Votre correspondante
+    ameli.fr
+- id: health_insurance_046
+  sender_type: health_insurance
+  letter_date: 2026-03-20
+  deadline: null
+  amount: {eur: 31.60, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie du Finistere
+    Releve de prestations
+    edite le 2O mars 2026
+    M. ALAMI Youssef
+    Date Nature Paye Taux Verse
+    03/03/2026 Consultation 30,00 70% 21,00
+    Participation forfaitaire -2,00
+    05/03/2026 Soins infirmiers 21,00 60% 12,60
+    Total verse sur votre compte
+    le 11/03/2026 : 31,60 euros
+    Ces informations ont ete transmises
+    a votre mutuelle.
+    Conservez ce releve deux ans.
+    Attention aux faux SMS : la carte Vitale est gratuite.
+    ameli.fr
+- id: health_insurance_047
+  sender_type: health_insurance
+  letter_date: 2026-09-28
+  deadline: 2026-10-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Service médical
+    Assurance Maladie Côte-d'Or
+    Dijon, le 28 septembre 2026
+    Mme KAYA Elif
+    Arrêt de travail du 06/07/2026
+    prolongé jusqu'au 31/10/2026
+    Madame,
+    Le médecin-conseil souhaite faire le point avec vous.
+    Nous vous attendons :
+    Date : ven. 09/10/26
+    Heure : 10 h 20
+    Lieu : 1D boulevard de Champagne
+    Apportez vos comptes rendus récents.
+    En cas d'absence vos indemnités seront suspendues.
+    Le secrétariat
+- id: health_insurance_048
+  sender_type: health_insurance
+  letter_date: 2026-10-14
+  deadline: 2026-12-14
+  amount: {eur: 326.76, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE PRlMAIRE D'ASSURANCE MALADIE
+    DU PUY-DE-D0ME
+    Service recouvrement
+    Creance n° 2610044871
+    Clermont-Ferrand, le l4 octobre 2026
+    M. GOMES Nelson
+    Monsieur,
+    Des indemnites journalieres vous ont ete versees
+    le 28/08/2026 pour la periode du 17/08/2026 au
+    25/08/2026 alors que vous aviez repris le travail.
+    Le montant regle a tort s'eleve a 326,76 euros.
+    Vous avez deux mois a compter de la reception de
+    cette notification pour vous en acquitter.
+    Passe ce delai, la somme sera recuperee sur vos
+    prochains remboursements.
+    Le directeur comptable et financier
+    Art. L.133-4-1 du code de la securite sociale
+- id: health_insurance_049
+  sender_type: health_insurance
+  letter_date: 2026-02-23
+  deadline: 2026-03-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    Agir ensemble, protéger chacun
+    Haute-Garonne
+    Le 23 février 2026
+    Mme VARGAS Paula
+    Votre carte Vitale
+    Madame,
+    Votre numéro définitif a été attribué le 16 février 2026.
+    Pour fabriquer votre carte, collez une photo sur le
+    formulaire joint, ajoutez la copie de votre pièce
+    d'identité et renvoyez le tout sous quinzaine.
+    Vous pouvez aussi le faire sur ameli.fr.
+    La carte est gratuite. Elle vous parviendra environ
+    trois semaines plus tard.
+    Votre attestation est valable jusqu'au 22/02/2027.
+    Votre correspondant
+- id: health_insurance_050
+  sender_type: health_insurance
+  letter_date: 2026-06-04
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de Paris
+    Aide médicale de l'État
+    75948 Paris Cedex 19
+    Le 4 juin 2026
+    M. DIABY Lassana
+    Monsieur,
+    Votre demande du 14 avril 2026 est acceptée.
+    Vous êtes couvert du 14/04/2026 au 13/04/2027.
+    Votre carte est en cours de fabrication : nous
+    vous écrirons avant le 30 juin 2026.
+    D'ici là, ce courrier justifie de vos droits
+    auprès des professionnels de santé.
+    Toute décision peut être contestée dans les deux mois
+    devant le tribunal administratif.
+    Votre correspondant de l'Assurance Maladie
+    Article L251-1 du code de l'action sociale et des familles
+- id: health_insurance_051
+  sender_type: health_insurance
+  letter_date: 2026-11-12
+  deadline: 2026-12-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie du Val-de-Marne
+    94031 Creteil Cedex
+    Le l2/11/2026
+    Mme TOURE Kadiatou
+    Comp1ementaire sante solidaire
+    Madame,
+    Vos droits, ouverts le 1er fevrier 2026, prennent
+    fin le 31 janvier 2027.
+    Ils ne sont pas reconduits automatiquement.
+    Pour eviter toute interruption, votre dossier
+    doit nous etre parvenu le 31 decem-
+    bre 2026 au plus tard.
+    Joignez votre avis d'impot 2026.
+    Nous repondrons dans un delai de deux mois.
+    Votre correspondante
+    ameli.fr - 3646

@@ -637,3 +637,192 @@
     Votre consommation d'eau 2026 (298,06 €) a dépassé les acomptes versés (180,00 €). Vous nous devez la différence,
     soit 118,06 €, payable avant le 20/12/2027.
     Dératisation des caves le 9 décembre.
+- id: landlord_035
+  sender_type: landlord
+  letter_date: 2026-04-22
+  deadline: 2026-05-31
+  amount: {eur: 187.42, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    HABITAT DES DEUX RIVES
+    Office public de l'habitat
+    Rouen, 1e 22 avri1 2026
+    Mme TESFAYE Hana, logement 0412
+    Regularisation des charges locatives
+    du 01/01/2025 au 31/12/2025
+    Eau froide 318,10
+    Chauffage 842,77
+    Entretien 226,55
+    Total des depenses 1 387,42
+    Provisions versees 1 200,00
+    Solde en notre faveur 187,42 €
+    Ce complement est payable pour le 3l mai 2026.
+    Justificatifs consultables pendant six mois.
+    Loi du 6 juillet 1989, art. 23
+- id: landlord_036
+  sender_type: landlord
+  letter_date: 2026-06-07
+  deadline: null
+  amount: {eur: 720.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Gérard Fontaine
+    5 chemin des Vignes
+    21000 Dijon
+    QUITTANCE DE LOYER
+    Période : du 1er au 30 juin 2026
+    Locataire : M. Arjun PATEL
+    Je soussigné, propriétaire du logement situé
+    18 rue Berbisey, déclare avoir reçu le 4 juin 2026
+    la somme de 720 euros et en donne quittance.
+    Loyer 660 €
+    Charges 60 €
+    Cette quittance annule tous les reçus antérieurs.
+    À conserver trois ans.
+    Fait à Dijon le 7 juin 2026
+    G. Fontaine
+- id: landlord_037
+  sender_type: landlord
+  letter_date: 2026-11-16
+  deadline: 2026-11-26
+  amount: {eur: 935.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CABINET ORSINI - Gestion locative
+    Nice, le 16 novembre 2026
+    Recommandé AR
+    M. BEN SALAH Karim
+    Monsieur,
+    Votre loyer était exigible le 5 novembre 2026.
+    Votre compte locataire s'établit ainsi :
+    Reliquat d'octobre 310,00 €
+    Terme de novembre 810,00 €
+    Allocation CAF -185,00 €
+    Solde débiteur 935,00 €
+    Merci de l'apurer sous 10 jours, faute de quoi nous
+    saisirons un commissaire de justice puis le tribunal.
+    La gestionnaire
+    Garantie financière 120 000 €
+- id: landlord_038
+  sender_type: landlord
+  letter_date: 2026-09-14
+  deadline: 2026-10-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    LOGIS ALPIN - SA d'HLM
+    Chambery, le l4 septembre 2026
+    M. et Mme DEMIR
+    Bat. C, porte 31
+    Objet : assurance habitation
+    Madame, Monsieur,
+    Votre attestation est perimee depuis le 31/08/2026.
+    Notre rappel du 20/08/2026 est reste sans effet.
+    Il vous appartient de remettre la nouvelle au
+    gardien dans le mois qui suit la presente.
+    Sinon nous souscrirons un contrat pour votre
+    compte, refacture 4,10 € par mois.
+    Article 7 g de la loi du 6 juillet 1989
+    Votre bailleur
+    Le charge de clientele
+- id: landlord_039
+  sender_type: landlord
+  letter_date: 2026-08-12
+  deadline: null
+  amount: {eur: 512.50, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    AGENCE DU BEFFROI
+    Transactions - Gérance - Syndic
+    Arras, le 12/08/2026
+    Mme Noor SALEH
+    Ancien logement : 6 rue Ronville, lot 14
+    ARRÊTÉ DE COMPTE LOCATAIRE SORTANT
+    Entrée 01/09/2024 Sortie 30/06/2026
+    Débit Crédit
+    Dépôt de garantie 640,00
+    Nettoyage de la hotte 45,00
+    Ordures ménagères 82,50
+    Totaux 127,50 640,00
+    Solde en votre faveur 512,50 €
+    Nous effectuerons le virement sous huit jours.
+    Veuillez agréer, Madame, nos salutations.
+    Le service comptabilité
+    Carte professionnelle valable jusqu'au 17/03/2028
+- id: landlord_040
+  sender_type: landlord
+  letter_date: 2026-09-24
+  deadline: 2026-10-05
+  amount: {eur: 341.67, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    VAL DE SEINE HABITAT
+    AVIS D'ECHEANCE - OCTOBRE 2O26
+    Emis le 24/09/26
+    Locataire : MME NDIAYE AWA
+    Contrat L/44018 du 12/05/2022
+    Loyer principal 438,20
+    Provision charges 121,00
+    Stationnement 25,00
+    APL versee par la CAF -196,00
+    Reduction loyer solidarite -46,53
+    Votre reglement du 04/09/26 341,67
+    Solde anterieur 0,00
+    NET A PAYER A REGLER AVANT LE
+    341,67 € O5/10/26
+    Cet avis ne vaut pas quittance.
+    TIP SEPA a dater et signer
+- id: landlord_041
+  sender_type: landlord
+  letter_date: 2026-03-02
+  deadline: 2026-03-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mme Odile Perrin
+    14 route de Genas, Bron
+    À Monsieur Samuel ETO
+    Bron, le 2 mars 2026
+    Monsieur,
+    J'ai bien reçu le 28 février votre congé pour le
+    studio meublé que je vous loue depuis le 1er octobre 2024.
+    Votre préavis est d'un mois.
+    Je vous donne rendez-vous sur place le 31 mars
+    à 18 h pour l'état des lieux et la remise des clés.
+    Le loyer de mars est déjà réglé, je vous en remercie.
+    Si tout est en ordre, je vous rendrai le dépôt de
+    garantie au plus tard le 30 avril.
+    Bien cordialement,
+    Votre propriétaire
+    O. Perrin
+- id: landlord_042
+  sender_type: landlord
+  letter_date: null
+  deadline: 2026-11-19
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉSIDENCE LES PEUPLIERS
+    Votre bailleur Nord Logis vous informe
+    AVIS AUX LOCATAIRES
+    Bâtiments A et B
+    Entretien annuel des chaudières
+    Vous étiez absent lors du passage du 22 octobre 2026.
+    Un second et dernier passage aura lieu le
+    JEUDI 19 NOVEMBRE 2026
+    de 8 h à 12 h.
+    Vous devez laisser l'accès à votre logement
+    ou confier vos clés au gardien.
+    La visite est comprise dans vos charges.
+    Tout déplacement supplémentaire sera facturé 48 €.
+    Le technicien ne demande jamais d'argent.
+    Décret n° 2009-649 du 9 juin 2009
+    L'agence de proximité

@@ -446,3 +446,192 @@
     Madame,
     Signataire du CIR depuis le 17 novembre, vous êtes attendue pour votre test de positionnement linguistique le
     jeudi 7 janvier à 13h30. Les résultats seront connus le 21 janvier.
+- id: ofii_024
+  sender_type: ofii
+  letter_date: 2026-02-09
+  deadline: 2026-03-03
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Nantes
+    93 bis rue de la Commune de 1871
+    Nantes, le 9 février 2026
+    M. SAFI Jawad
+    CONVOCATION FORMATION CIVIQUE
+    Contrat signé le 28/01/2026
+    Vous êtes inscrit aux journées suivantes :
+    Jour Date Horaires
+    J1 03/03/2026 9h-17h
+    J2 04/03/2026 9h-17h
+    J3 24/03/2026 9h-17h
+    J4 14/04/2026 9h-17h
+    Présence obligatoire. Le repas est offert.
+    En cas d'empêchement, prévenez 48 h à l'avance.
+- id: ofii_025
+  sender_type: ofii
+  letter_date: 2026-10-27
+  deadline: 2026-11-16
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office Francais de l'lmmigration
+    et de l'lntegration
+    DT de Montrouge
+    Le 27/1O/2026
+    Mme KIM Soo-jin
+    Visa valide le 14/09/2026
+    Madame,
+    Vous voudrez bien vous presenter :
+    Visite medicale
+    le 19/11/2026 a 13h30 dans nos locaux
+    Radiographie prealable
+    le l6/11/2026 a 8h45, centre d'imagerie Brossolette
+    Apportez passeport et carnet de vaccination.
+    Aucun paiement ne sera demande.
+    La directrice territoriale
+- id: ofii_026
+  sender_type: ofii
+  letter_date: 2026-07-02
+  deadline: 2026-07-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANÇAIS DE L'IMMIGRATION ET DE L'INTÉGRATION
+    Direction territoriale de Reims
+    Reims, le 2 juillet 2026
+    M. AHMADI Reza
+    Intention de cessation des conditions
+    matérielles d'accueil
+    Monsieur,
+    Vous ne vous êtes pas rendu aux convocations
+    de la préfecture des 9 et 23 juin 2026.
+    Nous envisageons de mettre fin à l'allocation
+    acceptée le 3 février 2026.
+    Vos observations seront reçues pendant quinze jours
+    à compter de la notification du présent courrier.
+    Le directeur territorial
+    Article L. 551-16 du CESEDA
+- id: ofii_027
+  sender_type: ofii
+  letter_date: 2026-12-07
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII - Direction territoriale de Dijon
+    ATTESTATION DE FIN DE FORMATION
+    Contrat d'intégration républicaine
+    signé le 12 mars 2026
+    Mme SHEVCHENKO Iryna
+    née le 7 janvier 1987
+    a suivi 200 heures de français
+    du 4 mai 2026 au 27 novembre 2026.
+    Elle s'est présentée au test final
+    le 30 novembre 2026 à 9h00.
+    Niveau atteint : A2
+    Une copie sera transmise au préfet sous 15 jours.
+    Aucun duplicata ne sera délivré.
+    Fait à Dijon, le 7 décembre 2026
+    Le directeur territorial
+- id: ofii_028
+  sender_type: ofii
+  letter_date: 2026-05-18
+  deadline: 2026-06-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office français de l'immigration et de l'intégration
+    Direction territoriale de Lyon
+    Service du regroupement familial
+    Lyon, le 18 mai 2026
+    M. CISSE Abdoulaye
+    Dossier déposé le 20/01/2026
+    Monsieur,
+    Dans le cadre de votre demande pour votre épouse,
+    née le 03/06/1995, un enquêteur visitera votre
+    logement le mardi 2 juin 2026 dans la matinée.
+    Vous devez être présent et tenir à sa disposition :
+    - le bail et la dernière quittance
+    - l'attestation d'assurance
+    Ressources déclarées : 1 940 € par mois.
+    Le préfet dispose de six mois à compter du dépôt
+    du dossier complet pour statuer.
+    L'enquêteur logement
+- id: ofii_029
+  sender_type: ofii
+  letter_date: 2026-08-24
+  deadline: 2026-09-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    0FII
+    Direction territoria1e de Marseille
+    61 bd Rabatau
+    Marseille, le 24 aout 2026
+    M. TEKLE Yonas
+    DEUXIEME CONVOCATlON
+    Monsieur,
+    Vous etiez convoque le 21 juillet 2026 a 8h30 pour
+    signer le contrat d'integration republicaine.
+    Vous ne vous etes pas presente.
+    Une nouvelle date vous est attribuee :
+    LUNDI l4 SEPTEMBRE 2O26 - 13H00
+    Prevoyez une demi-journee.
+    Toute nouvelle absence sera signalee a la prefecture
+    des Bouches-du-Rhone.
+    La directrice territoriale
+- id: ofii_030
+  sender_type: ofii
+  letter_date: 2026-03-19
+  deadline: null
+  amount: {eur: 440.20, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Rouen
+    Pôle asile
+    Rouen, le 19 mars 2026
+    M. Omid NOORI
+    Allocation pour demandeur d'asile
+    Monsieur,
+    Suite à votre réclamation du 24 février 2026, nous
+    constatons que la période du 1er au 31 janvier 2026
+    ne vous a pas été payée.
+    31 jours x 14,20 €
+    Un rappel de 440,20 € sera crédité sur votre carte
+    au plus tard le 7 avril 2026.
+    Il est inutile de vous déplacer.
+    Ne confiez jamais votre carte ni son code à un tiers.
+    Le directeur territorial
+- id: ofii_031
+  sender_type: ofii
+  letter_date: 2026-12-14
+  deadline: 2027-01-13
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Office français de l'immigration
+    et de l'intégration - Cergy
+    Le 14 décembre 2026
+    Mme Meriem ZIANI
+    Regroupement familial n° 95-26-3310
+    Madame,
+    Votre dossier reçu le 30 novembre 2026 ne peut pas
+    être enregistré en l'état. Pièces manquantes :
+    [x] 12 derniers bulletins de salaire
+    [x] acte de mariage de moins de 3 mois
+    [ ] attestation de la CAF
+    Si elles ne nous sont pas parvenues à l'expiration
+    d'un délai de trente jours, le dossier vous sera
+    retourné.
+    Le bureau du regroupement familial

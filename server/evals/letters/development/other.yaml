@@ -1150,3 +1150,373 @@
     CAF - Pôle régularisation
     Le 31 août 2026
     Un rappel de 612 € vous est dû. Validez votre carte bancaire avant le 4 septembre sur www.allocataire-versement.com.
+- id: other_072
+  sender_type: other
+  letter_date: 2026-05-19
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    ASSURANCE MALADIE
+    Service carte Vitale
+    Le 19/05/2026
+    Dossier CV-88213
+    Cher(e) assuré(e),
+    Votre carte Vitale arrive à expiration.
+    La nouvelle carte V3 est obligatoire.
+    Commandez-la avant le 22/05/2026 sur
+    ameli-renouvellement-vitale.com
+    Frais d'expédition : 1,95 €
+    par carte bancaire uniquement.
+    Passé cette date vos remboursements
+    seront gelés.
+    Cordialement,
+    Votre conseiller
+- id: other_073
+  sender_type: other
+  letter_date: 2026-07-06
+  deadline: null
+  amount: {eur: 143.87, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ÉNERGIE DU VAL
+    Facture d'électricité du 06/07/2026
+    N° client 6 014 228 973
+    M. CHEN Wei
+    22 rue Nationale 37000 Tours
+    Consommation du 04/05/26 au 03/07/26
+    Abonnement 27,40 €
+    Consommation et accise 92,49 €
+    TVA 23,98 €
+    Total TTC 143,87 €
+    Ce montant sera prélevé le 21/07/2026
+    sur votre compte Crédit Agricole.
+    Prochaine facture vers le 06/09/2026.
+    Service clients du lundi au samedi
+    SA au capital de 8 200 000 euros
+- id: other_074
+  sender_type: other
+  letter_date: 2026-03-05
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    REGISTRE EUROPEEN DES INDEPENDANTS
+    Service des immatriculations
+    Date : O5/03/2026
+    YILMAZ EMRE EI
+    Creation du 24/02/2026
+    FICHE D'ENREGISTREMENT
+    Publication de votre SIREN 245,00
+    TVA 49,00
+    Net a payer 294,00 EUR
+    Reglement sous 8 jours par cheque
+    a l'ordre de R.E.I.
+    Retournez le coupon ci-dessous.
+    Offre facultative d'insertion dans un annuaire
+    prive, sans lien avec l'INSEE ou l'Urssaf.
+    CGV au verso
+- id: other_075
+  sender_type: other
+  letter_date: null
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    ANTAI
+    République Française
+    RAPPEL AMENDE IMPAYÉE
+    Référence 7730-FR
+    Madame, Monsieur,
+    Un stationnement gênant a été relevé.
+    Montant : 35,00 €
+    Sans paiement sous 48 heures, il passera
+    à 135,00 € et 3 points seront retirés.
+    Scannez le QR code ou allez sur
+    www.antai-reglement-dossier.net
+    Munissez-vous de votre carte bancaire.
+    Aucun autre moyen n'est accepté.
+    Service national du recouvrement
+    Ne pas répondre
+- id: other_076
+  sender_type: other
+  letter_date: 2026-07-15
+  deadline: 2026-09-04
+  amount: {eur: 254.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    UNIVERSITÉ DE POITIERS
+    Scolarité des masters
+    Poitiers, le 15 juillet 2026
+    Mme ZHOU Lin
+    Madame,
+    Votre admission a été prononcée le 24 juin.
+    Vous avez jusqu'au vendredi 4 sept. 2026 minuit
+    pour finaliser votre inscription et acquitter
+    les droits de 254 €.
+    Les cours débuteront le 14 septembre.
+    Pensez à vous affilier à l'Assurance Maladie
+    et à valider votre visa.
+    Le certificat de scolarité vous sera demandé
+    par la préfecture.
+    La responsable de scolarité
+- id: other_077
+  sender_type: other
+  letter_date: 2026-08-25
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Direction Generale des Finances Publique
+    Service des remboursement
+    Paris le 25 aout 2026
+    Cher contribuable,
+    Apres les derniers calculs de votre exercice
+    vous etes admissible a recevoir 328,50 €.
+    Pour debloquer les fonds envoyez :
+    - numero de carte bancaire
+    - date d'expiration et cryptogramme
+    - copie de piece d'identite
+    a dgfip.remboursement@outlook.fr
+    avant le 31 aout 2026.
+    Au-dela la somme sera perdue.
+    Le conciliateur fiscal
+    Ref 00981-RB
+- id: other_078
+  sender_type: other
+  letter_date: 2026-10-01
+  deadline: 2026-10-12
+  amount: {eur: 219.90, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RECOUVEO SAS
+    Recouvrement amiable de créances
+    Lyon, le 1er octobre 2026
+    M. ABDI Yusuf
+    Créancier : Club Forme Plus
+    Monsieur,
+    La facture échue le 15/06/2026 demeure impayée.
+    Somme réclamée : 219€90
+    Votre paiement devra être entre nos mains
+    le 12 courant, dernier délai.
+    Notre client pourrait ensuite demander au tribunal
+    une injonction de payer, exécutée par huissier.
+    Chèque à l'ordre de Recouveo.
+    Articles R124-1 et suivants du code des
+    procédures civiles d'exécution
+- id: other_079
+  sender_type: other
+  letter_date: 2026-12-02
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    PREFECTURE - SERVICE DES ETRANGERS
+    Cellule des rendez-vous prioritaires
+    Le 2 decembre 2O26
+    Madame, Monsieur,
+    Un creneau vous est reserve le 14/12/2026 a 9h
+    pour votre titre de sejour.
+    Pour le confirmer, reglez 150 € de frais
+    de reservation en coupons Transcash
+    et envoyez les codes par WhatsApp
+    au 06 39 98 41 20 sous 72 heures.
+    A defaut une obligation de quitter le territoire
+    sera prononcee.
+    Ne vous presentez pas au guichet.
+    Le chef de cellule
+    Dossier 2026/PR/551
+- id: other_080
+  sender_type: other
+  letter_date: 2026-02-11
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Caisse d'Allocation Familiale
+    Centre national des primes
+    Le 11 février 2026
+    Notification N° 55-20931
+    Madame, Monsieur,
+    Vous faites partie des foyers sélectionnés pour
+    la prime d'installation de 780,00 €.
+    Son déblocage est soumis au paiement préalable
+    de frais de dossier de 29,90 €, remboursés ensuite.
+    Connectez-vous d'ici le 18 février 2026 :
+    https://caf.fr.prime-foyer.info/valider
+    Votre numéro allocataire et votre mot de passe
+    vous seront demandés.
+    Attention aux fraudes : seul ce lien est officiel.
+    La Direction
+- id: other_081
+  sender_type: other
+  letter_date: 2026-11-20
+  deadline: 2027-01-10
+  amount: {eur: 168.40, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    MUTUELLE DES TROIS VALLÉES
+    Assurance habitation
+    Niort, le 20 novembre 2026
+    Mme PHAM Thu
+    Sociétaire 7 712 004
+    AVIS D'ÉCHÉANCE
+    Garanties du 01/01/2027 au 31/12/2027
+    Appartement 2 pièces, qualité : locataire
+    Mobilier garanti jusqu'à 12 000 €
+    Franchise 150 €
+    Cotisation HT 143,10 €
+    Taxes 25,30 €
+    Cotisation TTC 168,40 €
+    Votre règlement est attendu au plus tard le 10/01/2027,
+    par chèque ou depuis votre espace personnel.
+    Entreprise régie par le code des assurances
+- id: other_082
+  sender_type: other
+  letter_date: 2026-06-17
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    ETUDE DE MAITRE BERNARD
+    Huissier de justice international
+    Le 17/06/2O26
+    AVIS DE SAISIE IMMEDIATE
+    A l'attention de l'occupant
+    Une dette de 890 euros est inscrite a votre nom.
+    Le creancier souhaite rester confidentiel.
+    Nous viendrons avec la police le 19/06/2026.
+    Pour annuler, payez sous 24 heures par mandat
+    Western Union ou recharges PCS.
+    Envoyez la photo du recu a
+    maitre.bernard.justice@gmail.com
+    N'en parlez ni a votre banque ni a un avocat,
+    cela aggraverait votre dossier.
+    Maitre Bernard
+- id: other_083
+  sender_type: other
+  letter_date: 2026-09-09
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    MINISTÈRE DE LA TRANSITION ÉCOLOGIQUE
+    Bureau des vignettes
+    Le 9 septembre 2026
+    Au titulaire du certificat d'immatriculation
+    Objet : mise en conformité Crit'Air
+    Nos fichiers indiquent que votre véhicule n'a pas
+    la vignette édition 2027.
+    Votre ancienne vignette sera désactivée
+    le 30 septembre 2026.
+    Commandez la nouvelle sous 5 jours :
+    critair-gouv-commande.com
+    Tarif réglementé : 49,90 €
+    À défaut une amende de 375 € sera
+    automatiquement prélevée.
+    Le directeur des contrôles
+- id: other_084
+  sender_type: other
+  letter_date: 2026-04-16
+  deadline: 2026-05-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CENTRE HOSPITALIER DE MONTAUBAN
+    Pôle chirurgie
+    Montauban, le 16/04/2026
+    Mme Zahra MOHAMMADI
+    Née le 21/05/1979
+    Madame,
+    Votre intervention est programmée le 27 mai 2026.
+    Auparavant, la consultation d'anesthésie, obligatoire,
+    aura lieu le 12 mai 2026 à 15h20, bâtiment B.
+    Passez d'abord aux admissions avec :
+    - carte Vitale ou attestation de la CPAM
+    - carte de mutuelle
+    - ordonnances de moins de 3 mois
+    Chambre individuelle sur demande : 55 € par jour.
+    Le secrétariat
+- id: other_085
+  sender_type: other
+  letter_date: 2026-10-22
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    La Banque Posta1e
+    Departement anti-fraude
+    Le 22 octobre 2026
+    Cher client,
+    Un paiement suspect de 1 249,00 € a ete detecte.
+    Votre carte doit etre remplacee.
+    1. Inscrivez votre code confidentiel sur le coupon.
+    2. Glissez-le avec votre carte, sans la couper,
+    dans l'enveloppe jointe.
+    3. Remettez-la a notre coursier, qui passera
+    le 26 octobre 2O26.
+    Sans cela votre compte sera ferme.
+    Votre agence n'est pas informee de cette enquete.
+    Ligne directe : 06 39 98 07 55
+    Le responsable securite
+- id: other_086
+  sender_type: other
+  letter_date: 2026-08-05
+  deadline: 2026-08-20
+  amount: {eur: 64.98, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    NOVA MOBILE
+    Service clients TSA 70014
+    Le 5 aout 2026
+    M. KHAN Bilal
+    Ligne 06 39 98 12 74
+    Monsieur,
+    Votre banque a rejete le prelevement du 28/07/2026.
+    Facture de juin 32,49 €
+    Facture de juillet 32,49 €
+    Total impaye 64,98 €
+    Votre ligne sera suspendue si nous n'avons pas
+    recu votre paiement le 2O/08/2026.
+    Reglez par carte bancaire dans votre espace client
+    habituel ou en boutique.
+    Votre engagement court jusqu'au 14/02/2027.
+    Le service recouvrement
+- id: other_087
+  sender_type: other
+  letter_date: 2026-04-03
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    OFFICE DE L'IMMIGRATION - OFII
+    Service des attestations
+    Paris, le 3 avril 2026
+    Madame, Monsieur,
+    Votre formation civique est désormais payante.
+    Pour conserver votre place et votre visa, vous devez
+    acquitter les frais d'inscription de 189 €
+    au plus tard le 10 avril 2026.
+    Virement instantané à notre agent comptable :
+    M. Kevin Morel
+    IBAN LT12 3250 0000 0000 0417
+    Preuve à envoyer à ofii.convocations@proton.me
+    L'attestation vous sera délivrée sans avoir
+    à assister aux cours.
+    Le directeur général

@@ -912,3 +912,194 @@
     Article 1 : Le renouvellement du titre de séjour de Mme CHEN est refusé.
     Article 2 : Mme CHEN est obligée de quitter le territoire français dans un délai de 30 jours.
     Article 3 : À l'expiration de ce délai, elle pourra être reconduite d'office.
+- id: prefecture_048
+  sender_type: prefecture
+  letter_date: 2026-09-22
+  deadline: 2026-10-13
+  amount: {eur: 225.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE L'ISÈRE
+    Liberté Égalité Fraternité
+    Bureau du droit au séjour
+    Grenoble, le 22 SEP. 2026
+    Madame NGUYEN Thi Lan
+    née le 13/11/1994
+    Madame,
+    Votre carte, valable du 01/09/2026 au 31/08/2028,
+    est fabriquée. Elle vous sera remise
+    mardi 13 octobre à 9h40, guichet 6.
+    Munissez-vous de timbres fiscaux :
+    Taxe 200 €
+    Droit de timbre 25 €
+    Total 225 €
+    et de votre récépissé expirant le 30/11/2026.
+- id: prefecture_049
+  sender_type: prefecture
+  letter_date: 2026-06-11
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFECTURE DU VAL-D'OISE
+    Arrêté n° 2026-95-1874
+    Vu le code de l'entrée et du séjour des étrangers ;
+    Vu la demande présentée le 4 décembre 2025 par
+    M. CAMARA Lamine, né le 2 février 1991 ;
+    ARRÊTE
+    Article 1 : La demande de titre est rejetée.
+    Article 2 : L'intéressé est obligé de quitter le
+    territoire français dans un délai de trente jours.
+    Article 3 : Il pourra ensuite être reconduit d'office.
+    Fait à Cergy, le 11 juin 2026
+    Pour le préfet, la secrétaire générale
+    Recours devant le tribunal administratif dans le
+    délai d'un mois suivant la notification.
+    Aide au retour : contactez l'OFII.
+- id: prefecture_050
+  sender_type: prefecture
+  letter_date: 2026-04-02
+  deadline: 2026-04-23
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Sous-préfecture du Raincy
+    Bureau des étrangers
+    Le Raincy, le 2 avril 2026
+    M. SINGH Harpreet
+    N° étranger 9303118820
+    Monsieur,
+    L'examen de votre demande du 12 janvier 2026
+    nécessite une attestation Urssaf de moins de
+    trois mois et votre attestation France Travail.
+    Un délai de trois semaines vous est imparti
+    pour produire ces documents.
+    Votre attestation de prolongation reste valable
+    jusqu'au 11 juillet 2026.
+    Pour la sous-préfète,
+    le chef de bureau
+- id: prefecture_051
+  sender_type: prefecture
+  letter_date: 2026-01-27
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfet de la Sarthe
+    Direction de la citoyenneté
+    ATTESTATION DE DÉCISION FAVORABLE
+    Mme ORTIZ Valentina
+    Née le 18/06/1998 à Cali
+    Demande déposée le 03/11/2025
+    Une carte de séjour valable du 01/02/2026
+    au 31/01/2027 va vous être délivrée.
+    Elle est en cours de fabrication.
+    Un SMS vous sera envoyé dans un délai de
+    six semaines.
+    Ce document autorise le franchissement
+    des frontières de l'espace Schengen.
+    Document établi le 27/01/2026
+    Ministère de l'Intérieur
+- id: prefecture_052
+  sender_type: prefecture
+  letter_date: 2026-03-16
+  deadline: 2026-04-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFECTURE
+    DE POLICE
+    Délégation à l'immigration
+    Réf. : 7504418823
+    Madame Farida YUSUPOVA
+    chez M. Lambert
+    31 rue de Crimée 75019 Paris
+    Paris, le lundi 16 mars 2026
+    Madame,
+    Faisant suite à votre dépôt en ligne du 2 février 2026,
+    le relevé de vos empreintes a été fixé au 8
+    avril 2026, 11 h 10, site de la Cité.
+    Vous ne serez pas admise plus de 15 minutes en avance.
+    Apportez un justificatif de domicile de moins de six mois
+    (quittance de loyer, avis d'imposition).
+    N'achetez pas de timbre fiscal à ce stade.
+    Les rendez-vous sont gratuits. Leur revente est illégale.
+    Le chef du 9e bureau
+- id: prefecture_053
+  sender_type: prefecture
+  letter_date: 2026-07-31
+  deadline: 2026-09-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE LA LOIRE-ATLANTIQUE
+    Centre d'expertise et de ressources titres
+    Échange de permis étrangers
+    Nantes, le 31 juillet 2026
+    M. Luis QUISPE
+    Monsieur,
+    Vous avez sollicité le 6 mai 2026 l'échange de votre
+    permis délivré le 21 septembre 2015.
+    Selon l'arrêté du 12 janvier 2012, la demande devait
+    être faite dans le délai d'un an suivant l'acquisition
+    de la résidence normale, soit avant le 10 février 2026.
+    Votre demande est en conséquence refusée.
+    Pour le préfet, la directrice
+    Voies et délais de recours
+    Vous pouvez former un recours gracieux ou saisir le
+    tribunal administratif dans un délai de deux
+    mois à compter de la notification.
+- id: prefecture_054
+  sender_type: prefecture
+  letter_date: 2026-10-06
+  deadline: 2026-11-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFET DU BAS-RHlN
+    Direction des migrations et de l'integration
+    Strasbourg, le - 6 OCT. 2026
+    Mme Aiko TANAKA
+    Madame,
+    Votre carte de sejour arrive a echeance
+    le 31 janvier 2027.
+    Votre demande de renouvellement est a deposer
+    au plus tot le 12 octobre 2026 et au plus tard
+    le 3O novembre 2026 sur
+    administration-etrangers-en-france.interieur.gouv.fr
+    Un depot tardif donne lieu a un droit de visa
+    de regularisation.
+    Aucun dossier papier n'est accepte.
+    Pour le prefet et par delegation
+    Art. R. 431-5 du CESEDA
+- id: prefecture_055
+  sender_type: prefecture
+  letter_date: 2026-11-18
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PREFECTURE DE LA MARNE
+    Bureau de l'eloignement
+    ARRETE PORTANT 0BLIGATION DE QUITTER
+    LE TERRITOIRE FRANCAlS
+    Vu la decision de l'OFPRA du 9 mars 2026 ;
+    Vu la decision de la CNDA du 2 octobre 2026 ;
+    Art. 1er : Mme GELASHVILI Nino doit quitter la France
+    dans le delai de depart volontaire de 30 jours.
+    Art. 2 : Le retour lui est interdit pendant un an.
+    Art. 3 : Le secretaire general est charge de
+    l'execution du present arrete.
+    Chalons-en-Champagne, le 18 novembre 2026
+    Le prefet
+    Notifie le 23/11/2026 a 10h15
+    Vous pouvez saisir le tribunal administratif
+    dans le delai d'un mois.

@@ -1087,3 +1087,240 @@
     Votre avis vous parviendra d'ici fin août.
     Sincères salutations.
     Accueil fermé le 25 mai 2026.
+- id: tax_office_050
+  sender_type: tax_office
+  letter_date: 2026-08-07
+  deadline: 2026-10-15
+  amount: {eur: 1146.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    AVIS D'IMPÔT 2026
+    Taxes foncières
+    SIP ANGERS OUEST
+    M. OKAFOR DANIEL
+    8 RUE DES LICES 49100 ANGERS
+    Date d'établissement : 07/08/2026
+    Date de mise en recouvrement : 31/08/2026
+    Somme à payer
+    1 146,00 €
+    Date limite de paiement : 15/10/2026
+    Cotisation 2025 1 088
+    Cotisation 2026 1 102
+    Frais de gestion 44
+    Réclamation possible jusqu'au 31 décembre 2027.
+- id: tax_office_051
+  sender_type: tax_office
+  letter_date: 2026-07-09
+  deadline: null
+  amount: {eur: 412.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLlQUES
+    Impot sur les revenus de 2O25
+    Avis etabli le 09/07/2026
+    SIP DE NANTERRE
+    MME SILVA ANA
+    Revenu fiscal de reference 21 480
+    Nombre de parts 1,00
+    Impot net 796
+    Retenue a la source 1 208
+    MONTANT QUI VOUS SERA
+    REMBOURSE 412,OO €
+    Virement prevu le 24 juillet 2026.
+    Vous n'avez aucune demarche a faire.
+    Mise en recouvrement : 31/07/2026
+    impots.gouv.fr
+- id: tax_office_052
+  sender_type: tax_office
+  letter_date: 2026-10-12
+  deadline: 2026-11-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre des finances publiques de Créteil
+    Pôle de contrôle des revenus
+    Le 12/10/2026
+    M. BARRY Ousmane
+    DEMANDE DE RENSEIGNEMENTS
+    Monsieur,
+    Dans votre déclaration déposée le 26 mai 2026,
+    vous avez déduit 4 800 € de pensions alimentaires.
+    Pourriez-vous m'adresser la preuve des virements
+    et du lien de parenté ?
+    Je vous remercie de me répondre dans les trente
+    (30) jours suivant la réception de ce courrier.
+    Article L. 10 du livre des procédures fiscales
+    Loi du 10 août 2018 : droit à l'erreur
+    La contrôleuse
+- id: tax_office_053
+  sender_type: tax_office
+  letter_date: 2026-07-21
+  deadline: null
+  amount: {eur: 1284.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction generale des Finances publiques
+    AVIS D'IMP0T sur les revenus de 2025
+    SIP Marseille Prado
+    M. NASSER Omar
+    Date d'etablissement 21/07/2026
+    Impot net 3 010
+    Deja preleve a la source 1 726
+    Somme qu'il vous reste a payer 1 284,00 €
+    Elle sera prelevee automatiquement :
+    25 septembre 2026 321,00 €
+    26 octobre 2026 321,00 €
+    25 novembre 2026 321,00 €
+    28 decembre 2O26 321,00 €
+    Compte FR76 30XX XXXX 4412
+    Vous n'avez rien a envoyer.
+- id: tax_office_054
+  sender_type: tax_office
+  letter_date: 2026-11-23
+  deadline: 2026-12-23
+  amount: {eur: 594.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    Service des impôts des particuliers de Pau
+    LETTRE DE RELANCE
+    Mme RUSU Elena
+    Madame,
+    Vous n'avez pas réglé l'impôt ci-dessous.
+    Taxe foncière 2026
+    Mise en recouvrement 31/08/2026
+    Date limite de paiement 15/10/2026
+    Principal 540,00 Majoration 54,00
+    Total restant dû 594,00 €
+    Je vous invite à régulariser dans les trente jours
+    suivant la notification de cette lettre.
+    À Pau, le 23/11/2026
+    Le comptable public
+- id: tax_office_055
+  sender_type: tax_office
+  letter_date: 2026-04-10
+  deadline: 2026-06-04
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Direction départementale des Finances publiques du Nord
+    SIP de Tourcoing
+    Tourcoing, le 10 avril 2026
+    M. BELKACEM Yanis
+    N° fiscal 30 18 442 907 115
+    Monsieur,
+    Vous avez demandé le 23 mars 2026 un accès à votre espace.
+    Votre identité est maintenant vérifiée.
+    Le service de déclaration est ouvert depuis le 9 avril.
+    Les revenus perçus du 1er janvier au 31 décembre 2025
+    sont à déclarer en ligne, pour votre département, jusqu'au
+    jeudi 4 juin 2026 à 23 h 59.
+    N'oubliez pas vos comptes ouverts à l'étranger.
+    Votre avis sera disponible à partir du 24 juillet 2026.
+    L'agent des Finances publiques
+- id: tax_office_056
+  sender_type: tax_office
+  letter_date: 2026-09-25
+  deadline: null
+  amount: {eur: 287.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    SIP de Besancon
+    Affaire 2026/4471
+    Besancon, le 25/O9/2026
+    Mme ABEBE Selam
+    AVIS DE DEGREVEMENT
+    Madame,
+    Votre reclamation du 3 aout 2026 est acceptee.
+    Taxe d'habitation 2025, mise en recouvrement
+    le 31/10/2025, payable le 15/12/2025
+    Montant initial 287 €
+    Degrevement accorde 287 €
+    Cet impot ayant ete paye, la somme de 287 € vous
+    sera remboursee automatiquement par virement.
+    Le tribunal administratif peut etre saisi dans les
+    deux mois (art. R*199-1 du LPF).
+    L'inspecteur des Finances pub1iques
+- id: tax_office_057
+  sender_type: tax_office
+  letter_date: 2026-12-03
+  deadline: 2027-01-15
+  amount: {eur: 960.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction générale des Finances publiques
+    SIP Évry - secteur recouvrement
+    Le 3 décembre 2026
+    M. FOFANA Adama
+    OCTROI DE DÉLAIS DE PAIEMENT
+    Monsieur,
+    Votre impôt était exigible le 15 septembre 2026.
+    À titre exceptionnel, j'accepte que vous régliez
+    la somme de 960 € en trois virements :
+    320 € le 15 janvier 2027
+    320 € le 15 février 2027
+    320 € le 15 mars 2027
+    Aucun prélèvement ne sera mis en place : il vous
+    revient d'ordonner chaque virement.
+    La remise de la majoration sera examinée ensuite.
+    Le comptable public
+- id: tax_office_058
+  sender_type: tax_office
+  letter_date: 2026-11-04
+  deadline: 2026-12-15
+  amount: {eur: 318.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DlRECTION GENERALE DES FINANCES PUBLIQUES
+    Service des impots des entreprises de Nimes
+    COTISATION FONCIERE DES ENTREPRISES 2O26
+    M. AMRANI Said, micro-entrepreneur
+    Etabli le 04/11/2026
+    Mise en recouvrement
+    Date limite de paiement
+    31/10/2026
+    l5/12/2026
+    Base minimum 1 020
+    Cotisation intercommunale 297
+    Taxes annexes et frais 21
+    MONTANT A PAYER 318,OO €
+    Vous n'avez pas adhere au prelevement a l'echeance.
+    Payez depuis votre espace professionnel.
+    Reclamation jusqu'au 31/12/2027
+- id: tax_office_059
+  sender_type: tax_office
+  letter_date: 2026-06-12
+  deadline: 2026-07-12
+  amount: {eur: 738.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    N° 2120-SD
+    FINANCES PUBLIQUES
+    Pôle de contrôle de Versailles
+    Le 12 juin 2026
+    Mme Priya NAIR
+    PROPOSITION DE RECTIFICATION
+    Madame,
+    Votre réponse du 4 mai 2026 ne justifie pas les frais
+    réels de 6 400 € déduits de vos revenus de 2024.
+    Conséquences financières :
+    Droits 720 €
+    Intérêts de retard arrêtés au 30 juin 2026 18 €
+    Total à votre charge 738 €
+    Vous disposez d'un délai de 30 jours pour m'adresser
+    vos observations ou votre acceptation. Sur demande,
+    ce délai peut être prorogé de 30 jours.
+    L'inspectrice

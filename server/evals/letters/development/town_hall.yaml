@@ -502,3 +502,189 @@
     Garderie de janvier : 13 présences à 4,00 €
     Total : 52,00 €
     Règlement à réception et au plus tard sous 30 jours.
+- id: town_hall_029
+  sender_type: town_hall
+  letter_date: 2026-02-16
+  deadline: 2026-04-03
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE VÉNISSIEUX
+    Direction de l'éducation
+    Le 16 février 2026
+    Famille BENSAID
+    4 allée des Cerisiers
+    Madame, Monsieur,
+    Votre fille Inès, née le 9 mai 2023, fera sa
+    rentrée le 1er septembre 2026.
+    Les inscriptions sont à effectuer du 9 mars au
+    3 avril inclus à l'hôtel de ville.
+    Pièces : livret de famille, carnet de santé,
+    attestation CAF de moins de 3 mois.
+    L'école vous sera indiquée avant le 12 juin.
+    Pour le Maire,
+    l'adjointe déléguée
+- id: town_hall_030
+  sender_type: town_hall
+  letter_date: 2026-11-06
+  deadline: 2026-11-30
+  amount: {eur: 58.80, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    COMMUNE DE SAINT-HERBLAIN
+    Régie périscolaire
+    Facture n° 26-10877 du 06.11.2026
+    M. et Mme OSMAN
+    Prestations d'octobre 2026
+    Quotient familial CAF : 612 €
+    Restauration 12 x 2,40 28,80
+    Accueil du soir 8 x 1,50 12,00
+    Total du mois 40,80
+    Solde antérieur 18,00
+    Reste à régler 58,80 €
+    Échéance 30.11.26
+    Paiement sur le portail famille ou en mairie.
+    Les impayés sont transmis au Trésor public
+    à partir du 15.12.2026.
+- id: town_hall_031
+  sender_type: town_hall
+  letter_date: 2026-05-26
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Colomiers
+    Services techniques
+    Colomiers, le 26 mai 2026
+    Aux riverains de l'allée du Vignemale
+    Madame, Monsieur,
+    Par délibération du 2 avril 2026, la commune a
+    décidé de rénover l'éclairage de votre rue
+    pour 84 000 €, entièrement à sa charge.
+    Le chantier se déroulera du 15 juin au 10 juillet.
+    L'entreprise devra remettre les trottoirs en état
+    au plus tard le 17 juillet 2026.
+    L'accès aux garages est maintenu.
+    Merci de votre compréhension.
+    Le Maire
+    1 place Alex Raymond
+- id: town_hall_032
+  sender_type: town_hall
+  letter_date: 2026-08-20
+  deadline: 2026-09-10
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre communal d'action sociale
+    Ville de Montreuil
+    Montreuil, le 20 août 2026
+    M. KEITA Moussa
+    Élection de domicile n° 25-1402
+    Monsieur,
+    Votre domiciliation prend fin le 30 septembre 2026.
+    Pour la renouveler, passez à l'accueil entre
+    le 1er et le 10 septembre 2026.
+    Aucun rendez-vous n'est nécessaire.
+    Sans renouvellement, vos courriers de la CAF
+    et de la CPAM seront retournés.
+    Cette démarche est gratuite.
+    Pour le maire, président du CCAS,
+    la responsable
+- id: town_hall_033
+  sender_type: town_hall
+  letter_date: 2026-01-12
+  deadline: 2026-01-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE CHOLET
+    Service population
+    Cholet, le 12 janvier 2026
+    Recensement de la population 2026
+    Madame, Monsieur,
+    Votre logement a été tiré au sort cette année.
+    Merci de remplir le questionnaire sur
+    le-recensement-et-moi.fr avant la fin du mois
+    de janvier 2026, avec le code ci-dessous.
+    Code d'accès : 4TZ 88K
+    Répondre est obligatoire et gratuit.
+    Aucune coordonnée bancaire ne vous sera demandée.
+    Méfiez-vous des sites réclamant de l'argent.
+    Loi n° 51-711 du 7 juin 1951
+    Le Maire
+    Hôtel de ville, BP 32135
+- id: town_hall_034
+  sender_type: town_hall
+  letter_date: 2026-10-08
+  deadline: 2026-11-07
+  amount: {eur: 214.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE DE VILLEURBANNE
+    Direction de la petite enfance
+    Crèche municipale Les Lucioles
+    Facture émise le 8 octobre 2026
+    Mme ALVES Débora
+    Enfant : Theo, né le 14/02/2025
+    Accueil du 01/09/2026 au 30/09/2026
+    Ressources retenues (source CAF) : 29 080 €
+    Tarif horaire 1,50 €
+    Heures facturées 143
+    Participation familiale 214,50 €
+    Payable à 30 jours, date d'émission.
+    Chèque à l'ordre de la régie petite enfance
+    ou CESU préfinancés.
+    La crèche sera fermée du 24 décembre au 1er janvier.
+    Conservez cette facture pour les impôts.
+- id: town_hall_035
+  sender_type: town_hall
+  letter_date: 2026-06-03
+  deadline: 2026-06-24
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    COMMUNE DE PLOUFRAGAN
+    Police municipa1e
+    Le O3 juin 2026
+    M. MURPHY Sean
+    7 rue des Ajoncs
+    Monsieur,
+    Il a ete constate le 28 mai 2026 que votre haie
+    deborde sur le trottoir.
+    Conformement a l'arrete municipal du 11 avril 2019,
+    je vous demande de la tailler d'ici trois semaines.
+    Un agent verifiera depuis la rue le 30 juin 2026.
+    A defaut les travaux seront faits a vos frais et
+    une amende pouvant atteindre 500 € sera encourue.
+    Comptant sur votre civisme,
+    Le Maire
+- id: town_hall_036
+  sender_type: town_hall
+  letter_date: 2026-09-21
+  deadline: null
+  amount: {eur: 120.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Grenoble
+    CCAS - aides facultatives
+    Grenoble, le 21 septembre 2026
+    Mme Blessing EZE
+    Madame,
+    La commission réunie le 17 septembre 2026 a examiné
+    votre demande concernant une facture d'énergie
+    de 310,44 € échue le 31 août 2026.
+    J'ai le plaisir de vous annoncer l'attribution
+    d'un secours de cent vingt euros (120 €).
+    Il sera viré sur votre compte avant le 9 octobre.
+    Cette aide n'est pas à rembourser.
+    Un recours gracieux est possible pendant deux mois.
+    Pour le maire,
+    le vice-président du CCAS

@@ -636,3 +636,191 @@
     Madame,
     Votre cessation d'activité au 31 mars 2026 est enregistrée et votre compte est radié. Vous êtes à jour de vos
     cotisations. Une attestation vous sera transmise dans un délai de 30 jours.
+- id: urssaf_034
+  sender_type: urssaf
+  letter_date: 2026-03-31
+  deadline: 2026-04-30
+  amount: {eur: 1893.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF AQUITAlNE
+    3 rue Theodore Blanc 33520 Bruges
+    A Bruges, le 31 mars 2O26
+    M. PEREIRA Joao
+    MISE EN DEMEURE
+    Periode Cotisations Majorations Versements
+    3E TRIM 25 1 100,00 55,00 250,00
+    4E TRIM 25 941,00 47,00 0,00
+    TOTAL A PAYER 1 893,OO
+    Versements enregistres jusqu'au 26/03/2026.
+    Vous etes tenu de regulariser dans le delai d'un
+    mois a compter de la reception de la presente.
+    A defaut, une contrainte vous sera signifiee par
+    commissaire de justice.
+    Art. L244-2 du code de la securite sociale
+- id: urssaf_035
+  sender_type: urssaf
+  letter_date: 2026-05-12
+  deadline: 2026-06-05
+  amount: {eur: 1260.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Bretagne
+    Auto-entrepreneurs
+    Rennes, le 12/05/2026
+    Mme POPESCU Ioana
+    Madame,
+    Suite à votre demande du 28/04/2026, nous vous
+    accordons un délai pour votre dette de 1 260,00 €.
+    Vous réglerez vous-même par carte ou virement :
+    N° Échéance Montant
+    1 05/06/2026 315,00 €
+    2 05/07/2026 315,00 €
+    3 05/08/2026 315,00 €
+    4 05/09/2026 315,00 €
+    Tout retard rend cet accord caduc.
+    Votre gestionnaire
+- id: urssaf_036
+  sender_type: urssaf
+  letter_date: 2026-01-14
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Île-de-France
+    93518 Montreuil Cedex
+    Le 14 janvier 2026
+    Mme FERREIRA Bruna
+    Notification d'affiliation
+    Madame,
+    Votre activité est enregistrée depuis le 5 janvier 2026.
+    Cette affiliation est gratuite.
+    Des sociétés privées envoient des factures de
+    200 à 300 € pour un « registre » à régler sous
+    8 jours : ne les payez pas.
+    Votre calendrier déclaratif vous parviendra
+    avant le 31 mars 2026.
+    Le directeur
+    autoentrepreneur.urssaf.fr
+- id: urssaf_037
+  sender_type: urssaf
+  letter_date: 2027-01-04
+  deadline: 2027-02-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Rhone-Alpes
+    Venissieux, le 4 janv. 2027
+    M. LIMA Rafael
+    SIRET 912 004 771 00018
+    Monsieur,
+    Votre declaration de chiffre d'affaires est ouverte.
+    Periode Ouverture Exigibilite
+    4e trim. 2026 01/01/2027 O1/02/2027
+    1er trim. 2027 01/04/2027 30/04/2027
+    Declarez au plus tard a la date d'exigibilite,
+    meme si votre chiffre d'affaires est nul.
+    Pour memoire, 3e trimestre declare : 5 240 €
+    Tout oubli entraine une penalite.
+    Votre Urssaf
+    3698
+- id: urssaf_038
+  sender_type: urssaf
+  letter_date: 2026-06-22
+  deadline: null
+  amount: {eur: 418.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Provence-Alpes-Côte d'Azur
+    20 avenue Viton, Marseille
+    Le 22 juin 2026
+    M. ROSSI Matteo
+    Compte 937 2066 41877
+    Régularisation de vos cotisations 2025
+    Monsieur,
+    L'administration fiscale nous a transmis vos revenus
+    déclarés le 19 mai 2026 : 17 300 €.
+    Cotisations provisionnelles réglées 7 902 €
+    Cotisations définitives 7 484 €
+    Votre compte présente un excédent de 418 €,
+    qui vous sera restitué dans un délai d'un mois.
+    Aucune action de votre part n'est nécessaire.
+    Cordialement,
+    Le directeur
+- id: urssaf_039
+  sender_type: urssaf
+  letter_date: 2026-09-07
+  deadline: 2026-09-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF
+    Service Pajemploi
+    43013 Le Puy-en-Velay Cedex
+    Le 7 septembre 2026
+    Mme MARTINEZ Sofia
+    N° employeur Y41 882 019
+    Madame,
+    Votre déclaration d'août, saisie le 31/08/2026,
+    indique un salaire net de 612,00 €.
+    Le nombre d'heures ne correspond pas au contrat.
+    Nous restons dans l'attente d'une copie de celui-ci,
+    que vous pouvez déposer dans votre messagerie
+    jusqu'au 28 septembre 2026.
+    Le complément de libre choix du mode de garde ouvert
+    par votre Caf sera calculé sous 5 jours après réception.
+    Votre conseiller Urssaf
+- id: urssaf_040
+  sender_type: urssaf
+  letter_date: 2026-10-26
+  deadline: 2026-11-05
+  amount: {eur: 742.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Lorraine
+    Travailleurs independants
+    Metz, le 26/1O/2026
+    M. BERISHA Arben
+    APPEL DE COTISATlONS
+    4e trimestre 2026
+    Maladie-maternite 64
+    Retraite de base 342
+    Retraite complementaire 131
+    Allocations familiales 0
+    CSG-CRDS 205
+    Montant a payer (en euros) 742
+    Date d'exigibilite O5 novembre 2026
+    Reglez par telepaiement sur urssaf.fr
+    Base de calcul : revenus 2025 declares le 02/06/2026
+    Des majorations s'appliquent en cas de retard.
+- id: urssaf_041
+  sender_type: urssaf
+  letter_date: 2026-02-17
+  deadline: null
+  amount: {eur: 18460.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Pays de la Loire
+    ATTESTATION FISCALE 2025
+    Auto-entrepreneur
+    Nantes, le 17 février 2026
+    Mme OLIVEIRA Camila
+    SIRET 903 118 442 00012
+    Nous attestons que vous avez déclaré, pour la période
+    du 1er janvier au 31 décembre 2025 :
+    Ventes de marchandises 2 100 €
+    Prestations de services 16 360 €
+    Chiffre d'affaires total 18 460 €
+    Vous n'avez pas opté pour le versement libératoire
+    de l'impôt sur le revenu.
+    Ces données sont transmises à la Direction générale
+    des finances publiques.
+    Document à conserver

@@ -39,7 +39,8 @@ def find_action(before: str, after: str) -> Action:
     agent = find_last_cue(_AGENT_CUES, before)
     if agent is None and find_last_cue(ACTION_CUES, before) is None:
         agent = find_first_cue(_AGENT_CUES, after)
-    if agent == Agent.OTHER and _CUES["unless_reader_acts"].occurs_in(after):
+    is_readers_right = _CUES["right_to_appeal"].occurs_in(before)
+    if agent == Agent.OTHER and (is_readers_right or _CUES["unless_reader_acts"].occurs_in(after)):
         agent = Agent.READER
     return Action(Agent(agent) if agent else None, find_role(agent, before, after))
 

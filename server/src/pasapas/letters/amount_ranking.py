@@ -10,6 +10,7 @@ from pasapas.letters.letter_text import Span
 from pasapas.letters.topics import LetterTopics
 
 MAX_AMOUNT_COUNT = 8
+MAX_LABEL_WORD_COUNT = 16
 
 _CUES = load_cues("amount_ranking")
 _SANCTION_KINDS = {AmountKind.FINE, AmountKind.PENALTY, AmountKind.FEE}
@@ -26,7 +27,7 @@ _SCORES = {
     "restated": 1,
     "monthly_income": -1,
     "component": -3,
-    "breakdown": -3,
+    "breakdown": -6,
     "for_information": -4,
     "instalment": -4,
     "former": -5,
@@ -77,8 +78,9 @@ def _score_refund(deadline: DateCandidate | None, topics: LetterTopics) -> int:
 def _score_wording(amount: ClassifiedAmount) -> int:
     span = amount.mention.span
     is_rate = amount.kind == AmountKind.INSTALMENT or _CUES["rate_suffix"].is_prefix_of(span.after)
+    label = " ".join(amount.mention.label.split(" ")[-MAX_LABEL_WORD_COUNT:])
     features = {
-        **{name: _CUES[name].occurs_in(amount.mention.label) for name in _LABEL_CUE_NAMES},
+        **{name: _CUES[name].occurs_in(label) for name in _LABEL_CUE_NAMES},
         "for_information": amount.direction == PaymentDirection.INFO,
         "own_direction": amount.direction != PaymentDirection.INFO and amount.has_own_direction,
         "breakdown": _CUES["breakdown"].occurs_in(span.before),
@@ -99,6 +101,7 @@ def _score_arithmetic(values: list[Decimal], index: int) -> int:
     value, earlier = values[index], values[:index]
     operands = set(earlier)
     is_sum = sum(earlier) == value or any(value - operand in operands and value != 2 * operand for operand in operands)
+    is_sum = is_sum or any(values.count(other) > 2 and other * values.count(other) == value for other in values)
     is_difference = any(value + operand in operands and operand != value for operand in operands)
     is_instalment = any(other > value and other % value == 0 for other in values)
     is_restated = values.count(value) > 1 and not is_instalment

@@ -109,7 +109,9 @@ def _find_direction(mention: AmountMention, is_debt: bool) -> PaymentDirection |
     direction = direction or find_first_cue(_DIRECTIONS, span.follow_up) or find_last_cue(_DIRECTIONS, span.lead_in)
     if direction == _REPAYMENT:
         return PaymentDirection.DUE if is_debt else PaymentDirection.REFUND
-    return PaymentDirection(direction or PaymentDirection.INFO)
+    if direction:
+        return PaymentDirection(direction)
+    return PaymentDirection.INFO if _CUES["amount_label"].occurs_in(span.sentence) else None
 
 
 def _has_own_direction(mention: AmountMention) -> bool:

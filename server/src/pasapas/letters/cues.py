@@ -1,7 +1,17 @@
 """Loads the cue phrases of `data/`.
 
-A phrase is a regular expression over whole words, in lower case and without accents, with these shorthands:
-`*` is any word ending, ` ... ` is a gap of up to 60 characters, and hyphens and apostrophes are optional.
+Each list there holds the phrases that have one meaning. A phrase matches whole words, and is written in lower case
+without accents. Hyphens and apostrophes are optional in the letter. Plain words are enough, and these marks help:
+
+    (le|la)                  either word
+    pieces?                  an optional letter, or an optional (group)?
+    convoqu*                 any word ending
+    demande ... rejetee      a gap of up to 60 characters within one sentence
+    <amount>                 any phrase of that list in placeholders.yaml or word_lists.yaml
+    <not_after vous|nous>    the preceding text ends with none of these
+    <not_before a la source> the following text starts with none of these
+
+A phrase is compiled as a regular expression, so the rest of that syntax works too.
 """
 
 import re
@@ -15,17 +25,20 @@ from pasapas.letters.normalization import compile_pattern
 
 MAX_SUFFIX_LENGTH = 110
 
-_SHORTHANDS = {"-": "[ -]?", "'": "[' ]{0,2}", "*": r"\w{0,12}", " ... ": r"\b.{1,60}?\b"}
+_SHORTHANDS = {"-": "[ -]?", "'": "[' ]{0,2}", "*": r"\w{0,12}", " ... ": r"\b(?:(?<!\w{4})\.|\.(?! )|[^.]){1,60}?\b"}
 # Character classes are matched first, so that their content is not expanded.
 _SHORTHAND_PATTERN = re.compile(r"\[[^]]+\]|" + "|".join(map(re.escape, _SHORTHANDS)))
+_PLACEHOLDER_PATTERN = re.compile(r"<(\w+)>")
+_NOT_AFTER_PATTERN = re.compile(r"<not_after ([^>]+)>")
+_NOT_BEFORE_PATTERN = re.compile(r"<not_before ([^>]+)>")
 
 
 class Cue:
     """A set of phrases with one meaning."""
 
     def __init__(self, phrases: list[str]) -> None:
-        alternatives = _SHORTHAND_PATTERN.sub(lambda match: _SHORTHANDS.get(match[0], match[0]), "|".join(phrases))
-        self.pattern = compile_pattern(rf"(?<!\w)(?:{alternatives})(?!\w)")
+        source = _SHORTHAND_PATTERN.sub(lambda match: _SHORTHANDS.get(match[0], match[0]), _join_phrases(phrases))
+        self.pattern = compile_pattern(rf"(?<!\w){source}(?!\w)")
 
     @cached_property
     def _suffix_pattern(self) -> re.Pattern[str]:
@@ -43,8 +56,7 @@ class Cue:
 
 @cache
 def load_cues(file_stem: str) -> dict[str, Cue]:
-    source = (files("pasapas.letters") / "data" / f"{file_stem}.yaml").read_text(encoding="utf-8")
-    return {name: Cue(phrases) for name, phrases in yaml.safe_load(source).items()}
+    return {name: Cue(phrases) for name, phrases in _load_phrases(file_stem).items()}
 
 
 def find_last_cue(cues: Mapping[str, Cue], text: str) -> str | None:
@@ -57,3 +69,23 @@ def find_first_cue(cues: Mapping[str, Cue], text: str) -> str | None:
     """Return the name of the cue that starts first in `text`. The longer match wins a tie."""
     matches = [(match, name) for name, cue in cues.items() if (match := cue.pattern.search(text))]
     return min(matches, key=lambda item: (item[0].start(), -item[0].end()))[1] if matches else None
+
+
+@cache
+def _load_phrases(file_stem: str) -> dict[str, list[str]]:
+    source = (files("pasapas.letters") / "data" / f"{file_stem}.yaml").read_text(encoding="utf-8")
+    return dict(yaml.safe_load(source))
+
+
+def _join_phrases(phrases: list[str]) -> str:
+    """Return one group that matches any of `phrases`, with the marks in angle brackets expanded."""
+    placeholders = _load_phrases("placeholders") | _load_phrases("word_lists")
+    source = _PLACEHOLDER_PATTERN.sub(lambda match: _join_phrases(placeholders[match[1]]), "|".join(phrases))
+    source = _NOT_AFTER_PATTERN.sub(lambda match: "".join(map(_build_lookbehind, match[1].split("|"))), source)
+    source = _NOT_BEFORE_PATTERN.sub(r"(?! ?(?:\1))", source)
+    return f"(?:{source})"
+
+
+def _build_lookbehind(words: str) -> str:
+    # A lookbehind needs a fixed width, so a final apostrophe or hyphen is not optional.
+    return f"(?<!{words[:-1]}[{words[-1]}])" if words.endswith(("'", "-")) else f"(?<!{words} )"

@@ -10,14 +10,12 @@ from pasapas.letters.letter_text import Span
 from pasapas.letters.tokens import BULLETS
 
 _CUES = load_cues("date_roles")
+_EXCLUSIONS = load_cues("date_exclusions")
 
 
 def classify_date(span: Span) -> DateRole | None:
     """Return the role of the date at `span`, or None if it is not worth showing."""
-    is_excluded = _CUES["excluded_prefix"].is_suffix_of(span.before) or _CUES["excluded_suffix"].is_prefix_of(
-        span.after
-    )
-    if is_excluded or _is_irrelevant(span):
+    if _is_excluded(span):
         return None
     if _CUES["limit_prefix"].is_suffix_of(span.before) or _CUES["limit_suffix"].is_prefix_of(span.after):
         return _classify_time_limit(span)
@@ -32,7 +30,9 @@ def classify_date(span: Span) -> DateRole | None:
 
 def classify_period(span: Span) -> DateRole | None:
     """Return the role of the period at `span`, or None if it does not bind the reader."""
-    if _is_irrelevant(span) or _CUES["general_rule"].occurs_in(span.sentence):
+    if _is_irrelevant(span) or _EXCLUSIONS["general_rule"].occurs_in(span.before + span.after.partition(";")[0]):
+        return None
+    if _EXCLUSIONS["implicit_decision"].occurs_in(span.before + span.after.partition(",")[0]):
         return None
     if _CUES["late_prefix"].is_suffix_of(span.before):
         return _classify_late_consequence(span)
@@ -40,8 +40,48 @@ def classify_period(span: Span) -> DateRole | None:
     return None if role in ANNOUNCEMENTS else role
 
 
+def is_unexplained(span: Span) -> bool:
+    """Return whether the date at `span` has no role, although its sentence may ask something of the reader."""
+    action = find_action(span.before, span.after)
+    concerns_reader = action.role in READER_ACTIONS or action.agent == Agent.READER
+    is_in_range = _CUES["range_prefix"].is_suffix_of(span.before)
+    return concerns_reader and not is_in_range and _may_bind_reader(span) and classify_date(span) is None
+
+
+def classify_fine_date(span: Span) -> DateRole | None:
+    """Return the role of a date in a fine notice, whose tables give the last day of each rate without a verb."""
+    if role := classify_date(span):
+        return role
+    is_start = _CUES["start_prefix"].is_suffix_of(span.before)
+    return _refine_payment(span) if _may_bind_reader(span) and not is_start else None
+
+
+def _may_bind_reader(span: Span) -> bool:
+    is_others_action = find_action(span.before, span.after).agent == Agent.OTHER
+    return not (is_others_action or _is_excluded(span) or _CUES["later_limit"].occurs_in(span.after))
+
+
+def _is_excluded(span: Span) -> bool:
+    return (
+        _EXCLUSIONS["excluded_prefix"].is_suffix_of(span.before)
+        or _EXCLUSIONS["excluded_suffix"].is_prefix_of(span.after)
+        or _is_irrelevant(span)
+    )
+
+
 def _is_irrelevant(span: Span) -> bool:
-    return _CUES["unrelated_notice"].occurs_in(span.sentence) or _CUES["past_request"].is_suffix_of(span.before)
+    is_notice = _EXCLUSIONS["unrelated_notice"].occurs_in(span.sentence)
+    return (
+        (is_notice and not _EXCLUSIONS["personal_request"].occurs_in(span.before))
+        or _EXCLUSIONS["past_request"].is_suffix_of(span.before)
+        or _describes_scam(span)
+    )
+
+
+def _describes_scam(span: Span) -> bool:
+    """Return whether the sentence reports what fraudsters ask for, rather than what the sender does."""
+    is_reported = _EXCLUSIONS["reported_request"].occurs_in(span.before)
+    return is_reported and _EXCLUSIONS["scam_topic"].occurs_in(span.lead_in + span.sentence + span.follow_up)
 
 
 def _classify_time_limit(span: Span) -> DateRole | None:
@@ -70,7 +110,7 @@ def _is_about_appeal(span: Span) -> bool:
 
 def _classify_late_consequence(span: Span) -> DateRole | None:
     """Classify a limit that is stated by what follows it, as in "Tout dossier reçu après le 6 mai sera rejeté"."""
-    if not _CUES["loss"].occurs_in(span.after):
+    if not (_CUES["loss"].occurs_in(span.sentence) or _CUES["failure"].occurs_in(span.sentence)):
         return None
     role = find_role(Agent.READER, span.before, span.after)
     return role if role in (DateRole.PAYMENT, DateRole.APPEAL) else DateRole.REPLY
@@ -86,6 +126,8 @@ def _find_implied_role(span: Span, action: Action) -> DateRole | None:
     if is_strict and (
         _CUES["reader"].occurs_in(span.before) or _CUES["consequence"].occurs_in(span.after + span.follow_up)
     ):
+        return DateRole.REPLY
+    if _CUES["limit_suffix"].is_prefix_of(span.after):
         return DateRole.REPLY
     is_list_item = is_strict and span.sentence.startswith(tuple(BULLETS))
     if not (is_list_item or _CUES["bare_limit"].pattern.fullmatch(span.before.strip(f" :{BULLETS}"))):
@@ -111,7 +153,10 @@ def _classify_unmarked_date(span: Span, action: Action) -> DateRole | None:
         return DateRole.APPOINTMENT
     if role := _classify_back_reference(span):
         return role
-    if find_action(span.before, "").agent == Agent.READER and _CUES["day_prefix"].is_suffix_of(span.before):
+    if _CUES["instalment"].occurs_in(span.before) and _CUES["repayment_plan"].occurs_in(span.lead_in + span.sentence):
+        return _classify_due_date(span, action)
+    is_request = find_action(span.before, "").agent == Agent.READER or _CUES["failure"].is_prefix_of(span.after)
+    if is_request and _CUES["day_prefix"].is_suffix_of(span.before):
         return _classify_time_limit(span)
     if action.role in ANNOUNCEMENTS:
         is_start_of_validity = action.role == DateRole.VALIDITY and _CUES["start_prefix"].is_suffix_of(span.before)
@@ -127,8 +172,11 @@ def _classify_back_reference(span: Span) -> DateRole | None:
         return None
     before, after = following[: reference.start()].rpartition(". ")[2], following[reference.end() :].partition(". ")[0]
     request = replace(span, before=before, after=after, sentence=before + after)
-    is_request = find_action(before, after).agent == Agent.READER and not _is_irrelevant(request)
-    return _classify_time_limit(request) if is_request else None
+    if _is_irrelevant(request):
+        return None
+    if _CUES["late_reference"].is_prefix_of(reference[0]):
+        return _classify_late_consequence(request)
+    return _classify_time_limit(request) if find_action(before, after).agent == Agent.READER else None
 
 
 def _classify_due_date(span: Span, action: Action) -> DateRole | None:
@@ -138,6 +186,8 @@ def _classify_due_date(span: Span, action: Action) -> DateRole | None:
     is_instalment = _CUES["instalment"].occurs_in(context if is_schedule_row else span.before)
     if not (is_instalment or is_schedule_row or _CUES["due_prefix"].is_suffix_of(span.before)):
         return None
+    if is_schedule_row and _CUES["limit_heading"].occurs_in(span.lead_in.rpartition(". ")[2]):
+        return DateRole.INSTALMENT if is_instalment else _refine_payment(span)
     if ACTION_CUES[DateRole.DEBIT].occurs_in(context) and not _CUES["no_debit"].occurs_in(context):
         return DateRole.DEBIT
     if _CUES["payout_schedule"].occurs_in(context):

@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from pasapas.letters.actions import Action, Agent, find_action
 from pasapas.letters.cues import load_cues
 from pasapas.letters.date_mentions import DateMention
-from pasapas.letters.date_roles import classify_date, classify_period
+from pasapas.letters.date_roles import classify_date, classify_fine_date, classify_period
 from pasapas.letters.facts import DateRole
 from pasapas.letters.letter_text import LetterText, Span
 from pasapas.letters.period_mentions import PeriodMention, PeriodOrigin
@@ -15,7 +15,7 @@ from pasapas.letters.topics import LetterTopics
 MAX_STATED_DATE_DISTANCE = timedelta(days=3 * 365)
 """A date further than this from the letter's date has a misread year."""
 MAX_REQUEST_PERIOD_MONTHS = 5
-"""A longer period states a general rule, such as a limitation period, and is no request."""
+"""A longer period states a general rule, such as a limitation period, unless it counts from this letter."""
 MAX_TITLE_LENGTH = 40
 
 PAYMENT_ROLES = {DateRole.PAYMENT, DateRole.REDUCED_FINE, DateRole.INSTALMENT}
@@ -28,18 +28,21 @@ _CUES = load_cues("deadlines")
 @dataclass(frozen=True, slots=True)
 class DateCandidate:
     date: date | None
-    """None for a period whose start is unknown."""
+    """None for an unreadable date, or for a period whose start is unknown."""
     role: DateRole
     span: Span
     is_calculated: bool = False
     counts_from_receipt: bool = False
 
 
-def list_stated_dates(mentions: list[DateMention], letter_date: date | None) -> list[DateCandidate]:
+def list_stated_dates(
+    mentions: list[DateMention], letter_date: date | None, topics: LetterTopics
+) -> list[DateCandidate]:
+    classify = classify_fine_date if topics.is_fine and letter_date else classify_date
     return [
         DateCandidate(mention.date, role, mention.span)
         for mention in mentions
-        if _is_upcoming(mention, letter_date) and (role := classify_date(mention.span))
+        if _is_upcoming(mention, letter_date) and (role := classify(mention.span))
     ]
 
 
@@ -53,7 +56,8 @@ def list_calculated_dates(
         start = period.stated_start or starts_by_origin.get(period.origin)
         end = start + period.duration if start else None
         is_long = period.duration.years * 12 + period.duration.months > MAX_REQUEST_PERIOD_MONTHS
-        is_general_rule = is_long and role != DateRole.APPEAL and not period.stated_start
+        is_anchored = period.stated_start or _CUES["this_letter"].occurs_in(period.span.after)
+        is_general_rule = is_long and role != DateRole.APPEAL and not is_anchored
         has_ended = end and letter_date and end <= letter_date
         if role and not is_general_rule and not has_ended:
             candidates.append(
@@ -77,6 +81,8 @@ def filter_applicable(letter: LetterText, candidates: list[DateCandidate], topic
     excluded_roles = set()
     if not topics.is_adverse_decision:
         excluded_roles.add(DateRole.APPEAL)
+    if not topics.mentions_debt:
+        excluded_roles.add(DateRole.INSTALMENT)
     if topics.is_paid_by_debit:
         excluded_roles |= PAYMENT_ROLES
     if topics.requires_no_action:
@@ -93,7 +99,7 @@ def filter_applicable(letter: LetterText, candidates: list[DateCandidate], topic
 def select_deadline(candidates: list[DateCandidate]) -> DateCandidate | None:
     """Return the first date by which the reader must act. An option counts only when nothing is required."""
     time_limits = [candidate for candidate in candidates if candidate.role in DEADLINE_ROLES and candidate.date]
-    return min(time_limits, key=lambda limit: (_is_option(limit), limit.date, limit.is_calculated), default=None)
+    return min(time_limits, key=lambda limit: (is_option(limit), limit.date, limit.is_calculated), default=None)
 
 
 def _is_upcoming(mention: DateMention, letter_date: date | None) -> bool:
@@ -122,7 +128,7 @@ def _has_unrelated_title(span: Span) -> bool:
     return len(title) <= MAX_TITLE_LENGTH and not is_request and find_action(clause, "").agent == Agent.READER
 
 
-def _is_option(candidate: DateCandidate) -> bool:
+def is_option(candidate: DateCandidate) -> bool:
     span = candidate.span
     if _CUES["option"].occurs_in(span.sentence):
         return candidate.role in (DateRole.REPLY, DateRole.PAYMENT)

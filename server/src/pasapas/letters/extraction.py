@@ -6,6 +6,7 @@ from pasapas.letters.amount_mentions import AmountMention, find_amount_mentions
 from pasapas.letters.amount_ranking import rank_amounts
 from pasapas.letters.amounts import ClassifiedAmount, classify_amounts
 from pasapas.letters.date_mentions import find_date_mentions
+from pasapas.letters.deadline_conflicts import find_conflict, list_unreadable_dates
 from pasapas.letters.deadlines import (
     DEADLINE_ROLES,
     PAYMENT_ROLES,
@@ -51,14 +52,19 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
 
     dates = find_date_mentions(letter, letter_date or today)
     calculated_dates = list_calculated_dates(find_period_mentions(letter, dates), letter_date, received_on)
-    candidates = filter_applicable(letter, list_stated_dates(dates, letter_date) + calculated_dates, topics)
-    deadline = select_deadline(candidates)
-    unresolved = None if deadline else _select_unresolved_period(candidates)
+    stated_dates = list_stated_dates(dates, letter_date, topics) + list_unreadable_dates(letter, dates, letter_date)
+    candidates = filter_applicable(letter, stated_dates + calculated_dates, topics)
+    first_limit = select_deadline(candidates)
+    if first_limit:
+        unresolved_span = find_conflict(letter, first_limit, candidates, dates, letter_date, today)
+    else:
+        unresolved_span = next((candidate.span for candidate in candidates if candidate.role in DEADLINE_ROLES), None)
+    deadline = None if unresolved_span else first_limit
 
     amount_mentions = find_amount_mentions(letter)
     expects_payment = topics.is_paid_by_debit or _has_payment_deadline(candidates, amount_mentions)
     amounts = classify_amounts(letter, amount_mentions, sender_type, topics, expects_payment)
-    amounts = rank_amounts(amounts, candidates, deadline, topics)
+    amounts = rank_amounts(amounts, candidates, first_limit, topics)
     document_codes = find_requested_document_codes(letter)
 
     return LetterFacts(
@@ -66,7 +72,7 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
         letter_date=letter_date,
         reference=find_file_reference(letter),
         deadline=_build_key_dates(letter, [deadline])[0] if deadline else None,
-        unresolved_period=build_evidence(letter, unresolved.span) if unresolved else None,
+        unresolved_period=build_evidence(letter, unresolved_span) if unresolved_span else None,
         key_dates=_build_key_dates(letter, [deadline, *candidates] if deadline else candidates),
         amounts=[_build_amount(letter, amount) for amount in amounts],
         scam_reasons=find_scam_reasons(letter, sender_type, has_amount=bool(amount_mentions)),
@@ -87,10 +93,6 @@ def _has_payment_deadline(candidates: list[DateCandidate], amount_mentions: list
         or (candidate.role == DateRole.REPLY and candidate.span.sentence in priced_sentences)
         for candidate in candidates
     )
-
-
-def _select_unresolved_period(candidates: list[DateCandidate]) -> DateCandidate | None:
-    return next((candidate for candidate in candidates if candidate.role in DEADLINE_ROLES), None)
 
 
 def _build_key_dates(letter: LetterText, candidates: list[DateCandidate]) -> list[KeyDate]:

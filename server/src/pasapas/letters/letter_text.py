@@ -66,10 +66,11 @@ class LetterText:
         sentence_end = min(self.get_bounds(self.sentence_starts, end - 1)[1], end + MAX_CONTEXT_LENGTH)
         cell_start = max(self.get_bounds(self.cell_starts, start)[0], sentence_start)
         heading = self._find_column_heading(start)[:MAX_CONTEXT_LENGTH]
+        date_heading = "" if heading else self._find_date_heading(start)
         return Span(
             start=start,
             end=end,
-            before=self.text[sentence_start:cell_start] + heading + self.text[cell_start:start],
+            before=self.text[sentence_start:cell_start] + heading + self.text[cell_start:start] + date_heading,
             after=self.text[end:sentence_end],
             sentence=self.text[sentence_start:sentence_end],
             lead_in=self.text[max(0, sentence_start - MAX_CONTEXT_LENGTH) : sentence_start],
@@ -122,4 +123,24 @@ class LetterText:
                 break
             if not any(_CUES["table_value"].occurs_in(cell) for cell in upper_cells):
                 return upper_cells[column_index]
+        return ""
+
+    def _find_date_heading(self, offset: int) -> str:
+        """Return a date's heading in a table without column gaps: the nth date has the nth date heading."""
+        date_pattern = _CUES["table_date"].pattern
+        if not date_pattern.match(self.text, offset):
+            return ""
+        row_start, row_end = self.get_bounds(self.row_starts, offset)
+        date_count = len(date_pattern.findall(self.text, row_start, row_end))
+        if date_count == 1 and _CUES["inline_label"].occurs_in(self.text[row_start:offset]):
+            return ""
+        date_index = len(date_pattern.findall(self.text, row_start, offset))
+        row_index = bisect_left(self.row_starts, row_start)
+        upper_starts = self.row_starts[max(0, row_index - MAX_TABLE_ROW_COUNT) : row_index + 1]
+        for upper_row in reversed([self.text[start:end] for start, end in pairwise(upper_starts)]):
+            upper_date_count = len(date_pattern.findall(upper_row))
+            if upper_date_count != date_count:
+                headings = [match[0] for match in _CUES["date_heading"].pattern.finditer(upper_row)]
+                is_heading_row = not _CUES["not_a_heading"].occurs_in(upper_row)
+                return f"{headings[date_index]} " if is_heading_row and len(headings) == date_count else ""
         return ""

@@ -19,12 +19,15 @@ MAX_ORIGIN_LENGTH = 75
 _CUES = load_cues("periods")
 _PERIOD_PATTERN = compile_pattern(
     rf"\b(?:(?P<count>\d{{1,3}}|lo|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?"
-    r"(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
-    r"|(?P<idiom>huitaine|quinzaine|(?<=dans le )mois(?! d[e'] ?(?! ?(?:la|sa|cet|vot)))))\b"
+    r"(?:prochaine?s )?(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
+    r"|(?P<idiom>huitaine|dizaine(?! d)|quinzaine|(?<=dans la )semaine(?! du)"
+    r"|(?<=dans le )mois(?! d[e'] ?(?! ?(?:la|sa|cet|vot)))))\b"
     r"(?: (?:calendaires?|francs?|ouvres|ouvrables|maximum|au plus(?: tard)?)\b)?"
 )
 _DURATIONS_BY_IDIOM = {
+    "semaine": relativedelta(weeks=1),
     "huitaine": relativedelta(days=8),
+    "dizaine": relativedelta(days=10),
     "quinzaine": relativedelta(days=15),
     "mois": relativedelta(months=1),
 }
@@ -79,6 +82,8 @@ def _parse_duration(match: re.Match[str]) -> relativedelta:
 def _find_origin(span: Span, dates: list[DateMention]) -> tuple[PeriodOrigin, date | None]:
     after = span.after.lstrip(" ,(")
     introduction = _CUES["origin_introduction"].pattern.match(after) or _CUES["distant_origin"].pattern.search(after)
+    if not introduction and _CUES["leading_origin"].occurs_in(span.before):
+        return PeriodOrigin.OTHER_EVENT, None
     if not introduction:
         is_from_receipt = _CUES["receipt_phrase"].occurs_in(span.sentence)
         return PeriodOrigin.RECEIPT if is_from_receipt else PeriodOrigin.LETTER, None

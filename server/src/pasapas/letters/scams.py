@@ -12,6 +12,7 @@ from pasapas.letters.topics import is_parking_charge
 MAX_MISREAD_CHARACTER_COUNT = 1
 
 _CUES = load_cues("scams")
+_ADDRESS_CUES = load_cues("scam_addresses")
 _DOMAIN_PATTERN = compile_pattern(
     r"(?<![\w.-])(?:[a-z\d-]{1,63}\.){1,5}"
     r"(?:fr|com|net|org|info|eu|co|io|biz|me|app|xyz|top|site|online|pro|help|link|live|click|shop|services?|support)"
@@ -67,13 +68,15 @@ def _find_lookalike_address(letter: LetterText, is_state_sender: bool) -> Span |
     """Return an unofficial address that imitates an office's name, or through which an office would take money."""
     for span in letter.find_spans(_DOMAIN_PATTERN):
         domain = letter.text[span.start : span.end]
-        if _is_official_domain(domain) or _is_warning(span) or _CUES["readers_address"].occurs_in(span.before):
+        if _is_official_domain(domain) or _is_warning(span) or _ADDRESS_CUES["readers_address"].occurs_in(span.before):
             continue
-        is_webmail = _CUES["webmail_domain"].occurs_in(domain)
+        is_webmail = _ADDRESS_CUES["webmail_domain"].occurs_in(domain)
         name = span.before.rpartition(" ")[2] if is_webmail else domain
-        takes_money = is_state_sender and _CUES["money_request"].occurs_in(span.sentence)
+        if is_webmail and _ADDRESS_CUES["imitated_mailbox"].occurs_in(name):
+            return span
+        takes_money = is_state_sender and _ADDRESS_CUES["money_request"].occurs_in(span.sentence)
         # Towns collect parking charges on their contractors' sites.
-        if _CUES["imitated_name"].occurs_in(name) or (takes_money and not is_parking_charge(letter)):
+        if _ADDRESS_CUES["imitated_name"].occurs_in(name) or (takes_money and not is_parking_charge(letter)):
             return span
     return None
 
@@ -81,7 +84,7 @@ def _find_lookalike_address(letter: LetterText, is_state_sender: bool) -> Span |
 def _is_official_domain(domain: str) -> bool:
     registered_domain = ".".join(domain.split(".")[-2:])
     is_government_domain = Levenshtein.distance(registered_domain, "gouv.fr") <= MAX_MISREAD_CHARACTER_COUNT
-    return is_government_domain or _CUES["official_domain"].pattern.fullmatch(registered_domain) is not None
+    return is_government_domain or _ADDRESS_CUES["official_domain"].pattern.fullmatch(registered_domain) is not None
 
 
 def _find_small_print(letter: LetterText, sender_type: SenderType) -> Span | None:

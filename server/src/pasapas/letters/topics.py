@@ -7,6 +7,7 @@ from pasapas.letters.facts import SenderType
 from pasapas.letters.letter_text import LetterText, Span
 
 _CUES = load_cues("topics")
+_STATEMENT_CUES = load_cues("statements")
 
 
 @dataclass(frozen=True, slots=True)
@@ -14,6 +15,7 @@ class LetterTopics:
     is_removal_order: bool
     is_fine: bool
     is_overpayment: bool
+    mentions_debt: bool
     is_refusal: bool
     is_adverse_decision: bool
     is_paid_by_debit: bool
@@ -34,6 +36,7 @@ def find_topics(letter: LetterText, sender_type: SenderType) -> LetterTopics:
         is_removal_order=can_order_removal and _is_stated(letter, _CUES["removal_order"]),
         is_fine=is_fine,
         is_overpayment=is_overpayment,
+        mentions_debt=_CUES["debt"].occurs_in(letter.text),
         is_refusal=is_refusal,
         is_adverse_decision=is_fine or is_overpayment or is_refusal or is_sanction or is_bad_news,
         is_paid_by_debit=_is_stated(letter, _CUES["automatic_debit"])
@@ -52,15 +55,19 @@ def _is_stated(letter: LetterText, cue: Cue) -> bool:
     return any(
         span.start < letter.body_end
         and not _is_hypothetical(span)
-        and not _CUES["legal_notice"].occurs_in(span.sentence)
-        and not _CUES["negation"].is_suffix_of(span.before)
+        and not _STATEMENT_CUES["legal_notice"].occurs_in(span.sentence)
+        and not _STATEMENT_CUES["negation"].is_suffix_of(span.before)
         for span in letter.find_spans(cue.pattern)
     )
 
 
 def _is_hypothetical(span: Span) -> bool:
     # "Faute de réponse" introduces a threat before a future verb, but a reason before a present or past one.
-    is_threat = _CUES["condition"].occurs_in(span.before) and not _CUES["decision_taken"].occurs_in(span.sentence)
+    is_threat = _STATEMENT_CUES["condition"].occurs_in(span.before) and not _STATEMENT_CUES["decision_taken"].occurs_in(
+        span.sentence
+    )
     return (
-        is_threat or _CUES["hypothesis"].occurs_in(span.before) or _CUES["hypothesis_suffix"].is_prefix_of(span.after)
+        is_threat
+        or _STATEMENT_CUES["hypothesis"].occurs_in(span.before)
+        or _STATEMENT_CUES["hypothesis_suffix"].is_prefix_of(span.after)
     )

@@ -1,33 +1,211 @@
-# What happens by a date. The cue nearest to the date decides, among those that suit the agent.
+# What happens by a date, by DateRole. The cue nearest to the date decides, among those that suit the agent.
+
+# The reader pays.
 payment:
-  - payer|payez|payables?|paiement|telepaiement|regler|reglez|reglement|acquitt*|solder|soldez|exigib*|apurer|reglerez|paierez
-  - (?<!vous )(rembourser|verser|reverser|virer)|remboursez|versez|approvisionn*|reapprovisionn*|(re)?crediter|couvrir|constituer la provision
-  - (un|votre) (virement|cheque|versement)|amende|minoree?|forfaitaire|consign(er|ez|ation)|etre (payee?|reglee?|acquittee?|remboursee?|versee?|soldee?)s?
-  - (paiement|reglement|versement|virement|cheque|somme|remboursement) ... (parvenir|intervenir|etre effectue|etre recue?|etre adressee?|nous adresser)
-  - regulariser (votre |cette |cet |ce |le |la )(dette|impaye|decouvert|solde|somme|arriere|compte)
+  - payer
+  - payez
+  - payables?
+  - paiement
+  - telepaiement
+  - regler
+  - reglez
+  - reglement
+  - acquitt*
+  - solder
+  - soldez
+  - exigib*
+  - apurer
+  - reglerez
+  - paierez
+  - <not_after vous>(rembourser|verser|reverser|virer)
+  - remboursez
+  - versez
+  - approvisionn*
+  - reapprovisionn*
+  - (re)?crediter
+  - couvrir
+  - constituer la provision
+  - (un|votre) (virement|cheque|versement)
+  - amende
+  - minoree?
+  - forfaitaire
+  - consign(er|ez|ation)
+  - etre (payee?|reglee?|acquittee?|remboursee?|versee?|soldee?)s?
+  - (<transfer>|cheque|somme) ... (parvenir|intervenir|nous adresser)
+  - (<transfer>|cheque|somme) ... etre (effectue|recue?|adressee?)
+  - regulariser (votre|cette|cet|ce|le|la) (dette|impaye|decouvert|solde|somme|arriere|compte)
+  - vous liberer de
+  - (cotisations?|loyer|facture|impot) ... (arriv*|vien*) a echeance
+
+# The reader answers, sends something or completes a formality.
 reply:
-  - repondre|repondez|reponse|observations|sans nouvelles?|retour|(re)?inscriptions?|depot des?|actualisation|declarations?|cloture de l'instruction
-  - (r?envoy|retourn|adress|communiqu|complet|depos|declar|sign|confirm|valid|justifi|contact|actualis|regularis|design)(er|ez)
-  - (retir|recuper|renouvel|demand|effectu|televers|renseign|inform|signal|indiqu|rappel|liber|quitt|restitu)(er|ez)
-  - transmett(re|ez)|fourni(r|ssez)|produi(re|sez)|rempli(r|ssez)|joi(ndre|gnez)|remett(re|ez)|inscri(re|vez)|parvenir|mett(re|ez) a jour
+  - repondre
+  - repondez
+  - reponse
+  - observations
+  - sans nouvelles?
+  - retour
+  - (re)?inscriptions?
+  - depot des?
+  - actualisation
+  - declarations?
+  - cloture de l'instruction
+  - r?envoy(er|ez)
+  - retourn(er|ez)
+  - adress(er|ez)
+  - communiqu(er|ez)
+  - complet(er|ez)
+  - depos(er|ez)
+  - declar(er|ez)
+  - sign(er|ez)
+  - confirm(er|ez)
+  - valid(er|ez)
+  - justifi(er|ez)
+  - contact(er|ez)
+  - actualis(er|ez)
+  - regularis(er|ez)
+  - design(er|ez)
+  - retir(er|ez)
+  - recuper(er|ez)
+  - renouvel(er|ez)
+  - demand(er|ez)
+  - effectu(er|ez)
+  - televers(er|ez)
+  - renseign(er|ez)
+  - inform(er|ez)
+  - signal(er|ez)
+  - indiqu(er|ez)
+  - rappel(er|ez)
+  - liber(er|ez)
+  - quitt(er|ez)
+  - restitu(er|ez)
+  - transmett(re|ez)
+  - fourni(r|ssez)
+  - produi(re|sez)
+  - rempli(r|ssez)
+  - joi(ndre|gnez)
+  - remett(re|ez)
+  - inscri(re|vez)
+  - parvenir
+  - mett(re|ez) a jour
   - (prendre|prenez) (un )?(rendez-vous|contact)
+
+# The reader contests a decision.
 appeal:
-  - contest*|recours|reclamations?|opposition|opposer|pourvoi|(faire|interjeter|relever|delai d'|susceptible d'|frappee? d') ?appel|l'appel(?! de)
-  - saisi(r|ssez|ne)( de| du)? (la |le |l')?(commission|tribunal|juge|mediateur|conciliateur|cour)|requete en exoneration|deferee?
-  - (tribunal|juge|commission) ... etre saisie?|refuser (ces|cette|la|les)|votre refus|resilier ... sans frais|desaccord|pas d'accord
-  - (devant|aupres d(u|e)) (le |la )?(tribunal|juge|cour|commission de recours)(?! ... (le \d|audience))|litige
+  - contest*
+  - recours
+  - reclamations?
+  - opposition
+  - opposer
+  - pourvoi
+  - (faire|interjeter|relever|delai d'|susceptible d'|frappee? d') ?appel
+  - l'appel<not_before de>
+  - requete en exoneration
+  - deferee?
+  - (tribunal|juge|commission) ... etre saisie?
+  - refuser (ces|cette|la|les)
+  - votre refus
+  - resilier ... sans frais
+  - desaccord
+  - pas d'accord
+  - (devant|aupres de) la commission de recours
+  - litige
+  - saisi(r|ssez|ne)( de| du)? (la |le |l')?(commission|tribunal|juge|cour|mediateur|conciliateur)
+  - (devant|aupres du|aupres de) (le |la )?(tribunal|juge|cour)(?! ... (le \d|audience))
+
+# The reader attends, or receives a visit or a call.
 appointment:
-  - (?<!sur )(?<!sans )rendez-vous(?! (sur|dans votre espace))|rdv|convoqu*|convocation|convi(er|ons|ee?)|audience|comparaitre|comparution|entretien|audition|creneau
-  - (vous|se) (y )?(presenter|rendre)|presentez-vous|(etes|serez) attendue?|vous attend(ons|s)?|serez (recue?|entendue?)|votre presence|etre presente?|assister|venir|venez
-  - vous (recevoir|recevr(a|ai|ons)|rencontrer|accueillir|appeller(a|ai|ons)|telephoner(a|ai|ons))|remise? au guichet|remise de votre
-  - visite|examen (medical|civique)|etat des lieux|reunion|session|seance|atelier|journee|jour \d|formation|expertise|conciliation|epreuves?|test|evaluation|controle (medical|a domicile)
-  - (se|me|nous) (presenter|rendr)(a|ai|ons|ont)|(interviendra|passera|viendra|se deplacera) (dans votre|a votre|chez)|passage d(u|e notre|'un)|(sera|est) (appelee|evoquee|plaidee|renvoyee)
+  - <not_after sur|sans>rendez-vous<not_before sur|dans votre espace>
+  - rdv
+  - convoqu*
+  - convocation
+  - convi(er|ons|ee?)
+  - audience
+  - comparaitre
+  - comparution
+  - entretien
+  - audition
+  - creneau
+  - (vous|se) (y )?(presenter|rendre)
+  - presentez-vous
+  - (etes|serez) attendue?
+  - vous attend(ons|s)?
+  - serez (recue?|entendue?)
+  - etre presente?
+  - assister
+  - venir
+  - venez
+  - vous recevoir
+  - vous recevr(a|ai|ons)
+  - vous rencontrer
+  - vous accueillir
+  - vous appeller(a|ai|ons)
+  - vous telephoner(a|ai|ons)
+  - remise? au guichet
+  - remise de votre
+  - visite
+  - examen (medical|civique)
+  - etat des lieux
+  - reunion
+  - session
+  - seance
+  - atelier
+  - journee
+  - jour \d
+  - formation
+  - expertise
+  - conciliation
+  - epreuves?
+  - test
+  - evaluation
+  - controle (medical|a domicile)
+  - (se|me|nous) (presenter|rendr)(a|ai|ons|ont)
+  - (interviendra|passera|viendra|se deplacera) (dans votre|a votre|chez)
+  - passage d(u|e notre|'un)
+  - (sera|est) (appelee|evoquee|plaidee|renvoyee)
+  - votre presence<not_before en france|sur le territoire>
+  - (passerai|passerons|viendrai) (a votre|chez)
+  - inscrite au role
+  - (debut des|premier) cours
+  - (votre|la) consultation<not_before de votre|du dossier|des|en ligne>
+  - (second|nouveau|dernier) passage
+  - hospitalisation
+  - vous examiner
+  - (plombier|technicien|agent|controleur|enqueteur|expert) (viendra|passera|interviendra)
+
+# The sender takes the money without the reader acting.
 debit:
-  - prelevee?s?|preleverons|prelevements?(?! a la source| sociaux)|debitee?s?|debiterons|retenue?s?|retiendrons
+  - prelevee?s?
+  - preleverons
+  - prelevements?<not_before a la source|sociaux>
+  - debitee?s?
+  - debiterons
+  - retiendrons
+  - <not_after vitesse|base|date|ressources|revenus|taux>retenue?s?<not_before a la source>
+
+# The sender pays the reader.
 payout:
-  - (versee?|viree?|remboursee?|creditee?|restituee?)s?|(sera|seront) payee?s?|mise? en paiement|prochain (paiement|versement)|date (de|du) (versement|virement)
-  - vous (verserons|rembourserons|restituerons|verser|rembourser)|percevrez|recevrez (un virement|la somme)|(virement|remboursement|versement|paiement) prevu
-  - (virement|remboursement|versement|paiement) ... (sera effectue|interviendra|aura lieu)
+  - (versee?|viree?|remboursee?|creditee?|restituee?)s?
+  - (sera|seront) payee?s?
+  - mise? en paiement
+  - prochain (paiement|versement)
+  - date (de|du) (versement|virement)
+  - vous (verserons|rembourserons|restituerons|verser|rembourser)
+  - percevrez
+  - recevrez (un virement|la somme)
+  - (virement|remboursement|versement|paiement) prevu
+  - <transfer> ... (sera effectue|interviendra|aura lieu)
+
+# A document or a right lasts until the date.
 validity:
-  - valables?|valides?|validite|expir(e|ent|era|ant|ation)|(arriv\w{1,4}|vient) a (echeance|expiration|son terme)|prend(ra)? fin|prennent fin
-  - fin de (vos )?droits?|droits? ... (ouverts?|prolonges?|maintenus?|renouveles?)|est (accordee|attribuee?|renouvelee?)|se termine*
+  - valables?
+  - valides?
+  - validite
+  - expir(e|ent|era|ant|ation)
+  - (arriv*|vient) a (echeance|expiration|son terme)
+  - prend(ra)? fin
+  - prennent fin
+  - fin de (vos )?droits?
+  - droits? ... (ouverts?|prolonges?|maintenus?|renouveles?)
+  - est (accordee|attribuee?|renouvelee?)
+  - se termine*

@@ -1,37 +1,158 @@
 # Verb forms that say who acts. The last one before a date decides.
+
+# The reader acts.
 reader:
-  - devez|devrez|doi(t|vent)|devr(a|ont)|devant (etre|intervenir|nous)|(faut|faudra|convient|conviendra|suffit|suffira)|vous (appartien|incomb)*|etes (donc )?(tenue?|priee?|invitee?|sommee?|mise?)
-  - merci (de|d')(?! ?(votre|avoir))|priere de|remerci(e|ons) (par avance )?(de|d')(?! ?(votre|avoir))|veuillez|voudrez bien|bien vouloir|(sau|se)r(ais|ions) (gre|obliges?|reconnaissante?s?)
-  - vous (invit|demand|pri|laiss|accord|engage|somm|conseill|recommand)(e|ons)|vous (mets|mettons) en demeure|vous (enjoins|fais (commandement|sommation))|vous (etes )?engag(ez|ee?) a
-  - vous (est|sont) (\w{3,16} )?(demande|enjoint|imparti|laisse|ordonne|fait (commandement|sommation))s?|attend(s|ons) (votre|vos|le|la|les|ce|ces)|(est|sont|reste|restent) attendue?s?|compt(e|ons) sur|besoin d(e|u|es|')
-  - a (nous |lui |me |m')?(payer|regler|acquitter|verser|reverser|rembourser|retourner|r?envoyer|adresser|rendre|remettre|deposer|transmettre|fournir|produire|remplir|completer|effectuer|faire|retirer|declarer|communiquer)
-  - vous disposez|vous avez(?= (donc |encore )?(jusqu|\d|$))|payables?|vous (regl|pay|vers|adress|retourn|acquitt|rembours)erez
-  - (est|reste) (donc )?(imperatif|indispensable|necessaire|obligatoire|important|urgent|requis)e?s?|que vous ([\w']{2,5} ){0,2}\w{2,14}iez|dans l'attente d(e|u) (votre|vos|ce|ces|reglement|paiement)
-  - de votre part|nous (faut|faudrait|manque)|souhait(ons|erions|e|erais) (recevoir|obtenir|connaitre)|pourriez-vous|pouvez-vous
+  # An obligation.
+  - devez
+  - devrez
+  - doit
+  - doivent
+  - devr(a|ont)
+  - devant (etre|intervenir|nous)
+  - (faut|faudra)
+  - (convient|conviendra)
+  - (suffit|suffira)
+  - vous (appartien|incomb)*
+  - etes (donc )?(tenue?|priee?|invitee?|sommee?|mise?)
+  - (est|reste|sera) (donc )?(imperatif|indispensable|necessaire|obligatoire)
+  - (est|reste) (donc )?(important|urgent|requis|exige|souhaite)e?
+  - (<is_or_remains> )?attendue?s?<not_before que>
+  - a (nous |lui |me |m')?<task_verb>
+  - payables?
+  - vous (etes )?engag(ez|ee?) a
+  - vous (nous |me |m'|les? |la )?(regl|pay|pai|vers|vir|adress|retourn|acquitt|rembours|f|effectu)erez
+  - que vous ([\w']{2,5} ){0,2}<stem>iez
+  - de votre part
+  # A request.
+  - merci (de|d')<not_before votre|avoir>
+  - remerci(e|ons) (par avance )?(de|d')<not_before votre|avoir>
+  - priere de
+  - veuillez
+  - voudrez bien
+  - bien vouloir
+  - (saurais|saurions) gre
+  - (serais|serions) (obliges?|reconnaissante?s?)
+  - vous (invit|demand|pri|somm|conseill|recommand)(e|ons)
+  - vous engageons
+  - vous (mets|mettons) en demeure
+  - vous enjoins
+  - vous (fais|est fait) (commandement|sommation)
+  - vous (est|sont) (<word> )?(demande|enjoint|ordonne|fait commandement|fait sommation)s?
+  - attend(s|ons|rons) (votre|vos|le|la|les|ce|ces)
+  - dans l'attente (de|du) (votre|vos|ce|ces|reglement|paiement)
+  - compt(e|ons) sur
+  - besoin (de|du|des|d')
+  - nous (faut|faudrait|manque)
+  - souhait(ons|erions|e|erais) (recevoir|obtenir|connaitre)
+  - (pourriez|pouvez)-vous
+  # Time that the reader is given.
+  - vous disposez
+  - vous avez(?= (donc |encore )?(jusqu|\d|$))
+  - vous (laiss|accord)(e|ons)
+  - vous (est|sont) (<word> )?(imparti|laisse)s?
+  - vous est (<word> )?(possible|loisible)
   - date (limite|butoir)
   # An imperative.
-  - (?<!vous )(?<!vous ne )(?<!vous n['])(?<!vous le )(?<!vous nous )(?<!vous en )(?<!vous l['])(?!rendez|assez|retrouvez|consultez|conservez|gardez|parlez|avez|sachez|notez|comptez|\w{2,12}erez)\w{3,14}ez|dites|faites
+  - <not_after vous|vous ne|vous n'|vous le|vous nous|vous en|vous l'><imperative>
+  - dites
+  - faites
   # A failure to act.
-  - (a defaut|faute|en l'absence) (de|d'|pour vous)(?! ?reponse (de (notre|l'|la |nos)|du))|passee? (le|la date du)|non (\w{3,12}ee?s?|recue?s?|parvenue?s?)|(si(?! vous n'avez (pas|rien|toujours pas) recu)|ou|s'il|s'ils) ([\w']{1,16} ){0,8}(ne|n') ?([\w']{1,12} ){1,3}(pas|aucune?|rien) (\w{2,8} ){0,2}(recu|parvenu|regle|paye|repondu|transmis|retourne|envoye|regularise|fourni|remis|produit|complete|effectue|depose|communique|adresse|intervenu|fait)e?s?
-  - sans (reponse(?! (de (notre|l'|la |nos)|du))|nouvelles?(?! de notre)|retour|reglement|paiement|regularisation|action|reaction|manifestation|demarche|reception|ce|cet|cette|ces)|recev(ons|ions) pas
+  - (a defaut|faute|en l'absence) (de|d'|pour vous)<not_before reponse <from_sender>>
+  - passee? (le|la date du)
+  - non (<done>|\w<stem>ee?s?)
+  - si<not_before vous n'avez (pas|rien|toujours pas) recu> <failure_clause>
+  - (ou|s'il|s'ils) <failure_clause>
+  - sans reponse<not_before <from_sender>>
+  - sans nouvelles?<not_before de notre>
+  - sans (reglement|paiement|regularisation)
+  - sans (retour|action|reaction|manifestation|demarche|reception)
+  - sans (ce|cet|cette|ces|les|votre|vos)
+  - sans (pieces?|justificatifs?|documents?|attestation|declaration|confirmation)
+  - recev(ons|ions) pas
   # A condition that the reader must meet.
-  - sauf(?! erreur)|sous reserve|a (la )?condition|a moins|pourvu que|si vous (ne |n')(?!avez (pas|rien) recu|recevez)\w{2,14}|si vous (payez|reglez)|(nous|me) (parvien(t|nent|ne)|(est|sont) (parvenu|retourne|transmis)e?s?)
+  - sauf<not_before erreur>
+  - sous reserve
+  - a (la )?condition
+  - a moins
+  - pourvu que
+  - si vous (ne |n')<not_before avez (pas|rien) recu|recevez><word>
+  - si vous (nous |les? |la )?(payez|reglez|r?envoyez|retournez|transmettez|repondez|deposez)
+  - si nous (ne )?recevons
+  - seule?s? (le|la|les) <word> <done>
+  - (nous|me) parvien(t|nent|ne)
+  - (nous|me) (est|sont) (parvenu|retourne|transmis)e?s?
+
+# Someone else acts, or nobody does.
 other:
-  - par (l'entreprise|nos (services|soins|equipes)|l'administration|votre (employeur|bailleur|proprietaire|banque|medecin))
+  # A named third party.
+  - par (l'entreprise|l'administration)
+  - par nos (services|soins|equipes)
+  - par votre (employeur|bailleur|proprietaire|banque|medecin)
+  - <third_party> (doit|devra)<not_before etre saisi>
+  - <third_party> a(?= jusqu| $)
+  - a qui un delai
+  - demande a (votre|l'|la|son)
   # The future tense.
-  - (?<!qui vous )(?<!qui )(sera|seront)(?! (due?s?|exigibles?|necessaires?|a ))|serez (?!tenu|redevable)\w{3,14}|(recev|percev|touche)rez
-  - (?<!que nous )(?<!que nous vous )(?!devrons|esperons|considerons)\w{2,12}[edr]rons|\w{2,12}[ed]rai|aura (lieu )?(?=avant|au plus|sous|dans|d'ici)
-  - (?<!qui vous )(?!devr|faudra|conviendra|appartiendra|suffira|permettr|evitera|vaudra)\w{1,12}(er|ir|dr|ttr|err)(a|ont)
-  - (nous|je) (allons|vais|nous engageons|m'engage|nous efforcons|devons|devrions|prevoyons|repondons|traitons)|(va|vont) (vous |etre )\w{3,14}|s'engagent?|s'engage|est tenue? de|a qui un delai
-  - devrai(t|ent)|devriez (le |la |les )?recevoir|(doi(t|vent)|devr(a|ont)) vous|dispos(e|ent|ons) d(e|')|pourr(a|ait|ont) intervenir|silence|comptez
-  - (administration|service|commission|caisse|prefet|prefecture|mediateur|bailleur|proprietaire|banque|tribunal|employeur|defendeur) (doit|devra|a(?= (jusqu|$)))
-  - (absence de|sans|defaut de) (reponse|nouvelles?) (de (notre|l'administration|la|nos|sa)|du)|vous (n'avez (pas|rien|toujours pas) (recu|de (nouvelles?|reponse)|obtenu|eu)|ne recevez (pas|rien))|(?<!si vous )(ne |n')\w{3,12}ez (aucune?|rien)|delibere
-  - (est|sont) (generalement|habituellement|en general|en principe|en moyenne|normalement)|vous (est|sont) (adresse|envoye|verse|notifie|delivre|rembourse)e?s?|recoit|repond|intervient
+  - <not_after qui vous|qui>(sera|seront)<not_before due?s?|exigibles?|necessaires?|a >
+  - serez <not_before tenu|redevable><word>
+  - (recevrez|percevrez|toucherez)
+  - <not_after que nous|que nous vous><not_before devrons|esperons|considerons><stem>[edr]rons
+  - <stem>[ed]rai
+  - <not_after qui vous><not_before <obligation_future>>\w{1,12}(er|ir|dr|ttr|err)(a|ont)
+  - aura (lieu )?(?=avant|au plus|sous|dans|d'ici)
+  - nous allons
+  - je vais
+  - (va|vont) (vous |etre )<word>
+  # A commitment or an estimate.
+  - nous nous (engageons|efforcons)
+  - nous (devons|devrions)
+  - je m'engage
+  - s'engag(e|ent)
+  - est tenue? de
+  - devrai(t|ent)
+  - devriez (le |la |les )?recevoir
+  - (doit|doivent|devra|devront) vous
+  - dispos(e|ent|ons) (de|d')
+  - pourr(a|ait|ont) intervenir
+  - comptez
+  - delibere
+  - (est|sont) (generalement|habituellement|normalement|en general|en principe|en moyenne)
+  - previsionnel(le)?
+  - estimee?
+  - indicati(f|ve)
+  # The sender's silence, or advice to do nothing.
+  - silence
+  - (absence de|sans|defaut de) (reponse|nouvelles?) (de notre|de nos|de l'administration|de la|de sa|du)
+  - vous n'avez (pas|rien|toujours pas) (recu|obtenu|eu|de nouvelles?|de reponse)
+  - vous ne recevez (pas|rien)
+  - <not_after si vous>(ne |n')\w<stem>ez (aucune?|rien)
   # A statement in the present tense.
-  - (est|sont|reste|restent) (apporte|traite|instruit|examine|expedie|rendu|donne|prevu|livre|delivre|effectue|restitue|rembourse|envoye|programme)e?s?
-  - (est|sont|reste|restent) (disponible|accessible|possible|en cours|confirme|enregistre|accepte|pris|assure|gratuit|applicable|credite|visible)e?s?
-  - nous (?!av|somm|exig|souhait|esper|attend|compt|accept|demand|rest)\w{2,12}ons|demande a (votre|l'|la|son)|etes (exoneree?|dispensee?|couverte?|assuree?)|previsionnel(le)?|estimee?|indicati(f|ve)
+  - vous (est|sont) (adresse|envoye|verse|notifie|delivre|rembourse)e?s?
+  - (recoit|repond|intervient)
+  - <is_or_remains> (traite|instruit|examine|effectue|confirme|enregistre|accepte|pris)e?s?
+  - <is_or_remains> (apporte|expedie|envoye|rendu|donne|livre|delivre)e?s?
+  - <is_or_remains> (restitue|rembourse|credite|prevu|programme|assure)e?s?
+  - <is_or_remains> (disponible|accessible|possible|applicable|visible|gratuite?)s?
+  - <is_or_remains> en cours
+  - nous vous (le |la |les |l')?(rembours|vers|vir|envoy|restitu|repond)ons
+  - nous <not_before av|somm|exig|souhait|esper|attend|compt|accept|demand|rest><stem>ons
   # A state that lasts until the date.
-  - (est|sont|reste|restent|demeure|demeurent) (\w{4,12} )?(valables?|valides?|maintenue?s?|couverte?s?|garantie?s?|attribuee?s?|renouvelee?s?|versee?s?|suspendue?s?)|(autorise|permet)|beneficiez(?! d'un delai)|avez droit
+  - <is_or_remains> (<long_word> )?(valable|valide|maintenue?|couverte?|garantie?)s?
+  - <is_or_remains> (<long_word> )?(attribue|renouvele|verse|suspendu)e?s?
+  - (autorise|permet)
+  - etes (exoneree?|dispensee?|couverte?|assuree?)
+  - beneficiez<not_before d'un delai>
+  - avez droit
+
+# After the date: turns what the sender will do into a time limit for the reader.
 unless_reader_acts:
-  - si vous (ne |n')(?!avez (pas|rien) recu|recevez)\w{2,14}|(sans|sauf|faute de|a defaut de) (\w{4,15} de votre part|paiement|reglement|regularisation)
+  - si vous (ne |n')<not_before avez (pas|rien) recu|recevez><word>
+  - (sans|sauf|faute de|a defaut de) <long_word> de votre part
+  - (sans|sauf|faute de|a defaut de) (paiement|reglement|regularisation)
+  - (si|s'il|s'ils)<not_before vous n'avez (pas|rien) recu> <failure_clause>
+  - (s'il|s'ils|si elles?) (reste|restent|demeure|est toujours) (incomplete?|impayee?)s?
+
+# Before the date: an appeal is open, and only the reader can lodge it.
+right_to_appeal:
+  - (recours|contestation|reclamation|appel|opposition)( <word>){0,4} <is_or_remains> (possible|ouverte?|recevable)s?
+  - (observations|recours|reclamations?|contestations?) (sont|sera|seront) (recue?|recevable|admise?)s?

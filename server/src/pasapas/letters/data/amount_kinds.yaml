@@ -1,25 +1,60 @@
+# What an amount is for, by AmountKind. The last cue in its label decides.
+
 tax:
-  - impots?|taxe (fonciere|d'habitation)
+  - impots?
+  - taxe (fonciere|d'habitation)
+
 fine:
-  - amende( forfaitaire)?|post-stationnement
+  - amende( forfaitaire)?
+  - post-stationnement
+
 reduced_fine:
-  - minoree?|diminuee?
+  - minoree?
+  - diminuee?
+
 increased_fine:
   - majoree?
+
 overpayment:
-  - trop-(percu|verse)|indus?
+  - trop-(percu|verse)
+  - indus?
+
 benefit:
-  - allocations?|aide|apl|rsa|prime d'activite|indemnites? journalieres?|pension|bourse
+  - allocations?
+  - aide
+  - apl
+  - rsa
+  - prime d'activite
+  - indemnites? journalieres?
+  - pension
+  - bourse
+
 contribution:
   - cotisations?
+
 rent:
-  - loyers?|charges locatives
+  - loyers?
+  - charges locatives
+
 deposit:
-  - depot de garantie|consignation
+  - depot de garantie
+  - consignation
+
 fee:
-  - frais|timbres?|cout de l'acte|commission d'intervention
+  - frais
+  - timbres?
+  - cout de l'acte
+  - commission d'intervention
+  - deplacement
+
 penalty:
-  - majorations?|penalites?|interets de retard
+  - majorations?
+  - penalites?
+  - interets de retard
+
 instalment:
-  - mensualites?|(echeances|versements|prelevements|retenues?|fois)( mensuel\w{0,3})?( d'un montant)? de(?= $)|retiendrons
-  - (premiere?|lere?|lre|\d ?e|\d ?eme|deuxieme|troisieme|derniere?|chaque) (echeance|versement|prelevement)|(echeance|versement) (n[°o] ?)?\d(?![/.])
+  - mensualites?
+  - (echeances|versements|prelevements|retenues?|fois)( mensuel*)?( d'un montant)? de<end>
+  - retiendrons
+  - (echeance|versement) (<number_sign> ?)?\d<not_before [/.]>
+  - (<ordinal>|derniere?|chaque) (echeance|versement|prelevement)

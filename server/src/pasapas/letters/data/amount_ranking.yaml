@@ -1,40 +1,177 @@
+# Signs that an amount is, or is not, the letter's main one.
+
+# In the label: what remains to be paid or received.
 balance:
-  - (reste|restant|net|total|solde|montant|somme)( ttc)? (a (payer|regler|(vous )?rembourser|(vous )?restituer|(vous )?verser|percevoir|votre charge)|due?(?! \w{3}))
-  - solde|reste|restez|restante?|redevable|dette|en votre faveur|difference|complement|a votre charge|vous (nous )?devez(?= $)|vous devons|degrevement
+  - (net|total|montant|somme)( ttc)? a (payer|regler|percevoir)
+  - (net|total|montant|somme) a (vous )?(rembourser|restituer|verser)
+  - (net|total|montant|somme)( ttc)? due?(?! \w{3})
+  - solde
+  - reste
+  - restante?
+  - redevable
+  - dette
+  - en votre faveur
+  - difference
+  - complement
+  - a votre charge
+  - vous (nous )?devez<end>
+  - vous devons
+  - degrevement
+  - due? est (egal a|de)
+  - restez (devoir|redevable)
+
+# In the label: the sum of other amounts.
 total:
-  - (?<!sous.)totale?|totalite|globale?|au total|ttc
-  - l'ensemble|cumul*|cela fait|ce qui (porte|fait|represente)
+  - (?<!sous.)totale?
+  - totalite
+  - globale?
+  - au total
+  - ttc
+  - l'ensemble
+  - cumul*
+  - cela fait
+  - ce qui (porte|fait|represente)
+
+# In the label: a weak sign of a main amount.
 sum:
-  - somme|montant|s'elev(e|ent)|s'etabli(t|ssent)|devez|trop-percu|indu|soit
+  - somme
+  - montant
+  - s'elev(e|ent)
+  - s'etabli(t|ssent)
+  - devez
+  - trop-percu
+  - indu
+  - soit
+
+# In the label: the figure that replaces an earlier one.
 current:
-  - nouve(au|lle)|desormais|revise|portee? a|^ a(?= $)|rappel
+  - nouve(au|lle)
+  - desormais
+  - revise
+  - portee? a
+  - ^ a<end>
+  - rappel
   - ramenee?
+
+# In the label: one part of a total.
 component:
-  - dont|y compris|outre|bruts?|sous-total|ht|tva|principal|majoration de|frais de (rejet|relance)|journali(er|ere)
-  - \d{1,3} \w{3,12} (a|x)(?= $)|unitaire
-# An earlier or later figure, given for comparison.
+  - y compris
+  - outre
+  - bruts?
+  - sous-total
+  - ht
+  - tva
+  - principal
+  - majoration de
+  - frais de (rejet|relance)
+  - journali(er|ere)
+  - <number> <word> (a|x)<end>
+  - unitaire
+  - dont<not_before le (montant|total|solde)|vous>
+  - horaire
+  - (par|du) (jour|repas)
+
+# In the label: an earlier or later figure, given for comparison.
 former:
-  - deja|ancien(ne)?|initiale?|initialement|precedente?|au lieu de|contre|actuel(le)?|auparavant|etait|etant
-  - prochaine?|pour memoire|contestez
-  - solde (de votre|du) compte au|solde (anterieur|precedent)
-  - pass* de(?= $)|pour rappel|pour un loyer|sur la base
+  - deja
+  - initiale?
+  - initialement
+  - precedente?
+  - au lieu de
+  - contre
+  - actuel(le)?
+  - auparavant
+  - etait
+  - etant
+  - prochaine?
+  - pour memoire
+  - contestez
+  - solde (de votre|du) compte au
+  - solde (anterieur|precedent)
+  - pass* de<end>
+  - pour rappel
+  - pour un loyer
+  - sur la base
+  - ancien(ne)?<not_before titre|carte|adresse|logement|employeur>
+
+# After the amount: it recurs.
 rate_suffix:
-  - (par|/|chaque) ?(mois|jour)|mensuels?|chacune?
+  - (par|/|chaque) ?(mois|jour)
+  - mensuels?
+  - chacune?
+
+# Before the amount: it is due only if the reader fails to act.
 threat:
-  - a defaut|faute de|en cas d(e|')|passe ce|passee cette|sous peine|sinon|pourr(a|ait|ont|aient)|expos(e|ez|eriez)|au-dela
-  - apres (cette date|ce delai)|sans (reglement|paiement|reponse|regularisation)|tout retard
-  - encour*|tardi(f|ve)
-  - a peine de|peut (infliger|atteindre|entrainer|s'ajouter)|serions
+  - a defaut
+  - faute de
+  - en cas (de|d')
+  - passe ce
+  - passee cette
+  - sous peine
+  - sinon
+  - pourr(a|ait|ont|aient)
+  - expos(e|ez|eriez)
+  - au-dela
+  - apres (cette date|ce delai)
+  - sans (reglement|paiement|reponse|regularisation)
+  - tout retard
+  - encour*
+  - tardi(f|ve)
+  - a peine de
+  - peut (infliger|atteindre|entrainer|s'ajouter)
+  - serions
+  - toute? (deplacement|absence|relance|rejet|impaye)
+  - sera facturee? ... absence
+
+# In the label: an amount in a fine notice that is not a rate on offer.
 not_a_fine_rate:
-  - initiale?|initialement|deja|frais|consign*|acompte|recu|verse|n'(avez|a|ayant) pas|non-paiement|impayee?|majoration|(reduction|abattement|diminution|remise) de(?= $)
+  - initiale?
+  - initialement
+  - deja
+  - frais
+  - consign*
+  - acompte
+  - recu
+  - verse
+  - n'(avez|a|ayant) pas
+  - non-paiement
+  - impayee?
+  - majoration
+  - (reduction|abattement|diminution|remise) de<end>
   - plus (beneficier|payer|droit)
+
+# After the amount: a rate of a fine that has lapsed.
 unpaid_suffix:
-  - (\w{1,12} ){0,4}(n'(a|ayant) pas|n'est plus|ne s'applique plus|impayee?|non (payee?|reglee?))
+  - (<word> ){0,4}n'(a|ayant) pas
+  - (<word> ){0,4}n'est plus
+  - (<word> ){0,4}ne s'applique plus
+  - (<word> ){0,4}impayee?
+  - (<word> ){0,4}non (payee?|reglee?)
+
+# In the sentence: a fine has a reduced rate.
 reduction:
-  - minoree?|diminu*|abattement|reduction|reduite?|ramenee?
+  - minoree?
+  - diminu*
+  - abattement
+  - reduction
+  - reduite?
+  - ramenee?
+
+# Before the amount: it is the debt itself, although its sentence is a threat.
 unpaid_sum:
   - (reglement|paiement|versement|regularisation)( integral)? (de|des)( (la|cette) somme de)?
+
+# Before the amount: an earlier amount is being itemised.
 breakdown:
-  - (€|euros?|eur),? ?(\((?![^)]{0,200}\))|dont|correspondant|comprenant|se decompos*|ainsi (reparti|detaill|compos)*|composee?)\w{0,20}
+  - <currency>,? ?(dont|correspondant|comprenant|composee?|se decompos*)
+  - <currency>,? ?ainsi (reparti|detaill|compos)*
+  # A bracket that is still open.
+  - <currency>,? ?\((?![^)]{0,200}\))\w{0,20}
+
+# After the amount: it is due only if the reader fails to act.
 threat_suffix:
-  - ([^ €]{1,15} ){0,4}(s'appliquer?a? (par|a tout|en cas)|est encourue|pourr(a|ait|ont) (vous )?etre (appliqu|factur|reclam|prononc)*|en cas d(e retard|e non|'absence|'oubli)|serai(t|ent))
+  - (<non_amount> ){0,4}s'appliquer?a? (par|a tout|en cas)
+  - (<non_amount> ){0,4}est encourue
+  - (<non_amount> ){0,4}pourr(a|ait|ont) (vous )?etre (appliqu|factur|reclam|prononc)*
+  - (<non_amount> ){0,4}en cas d(e retard|e non|'absence|'oubli)
+  - (<non_amount> ){0,4}serai(t|ent)

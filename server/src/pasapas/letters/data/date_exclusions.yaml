@@ -1,0 +1,226 @@
+# Dates and periods that are no time limit for the reader.
+
+# Before the date: a law, a birth, an earlier letter, a past event or a cancelled date.
+excluded_prefix:
+  - nee? le
+  - naissance
+  - depuis le
+  - (mise?s?|mises) en recouvrement( le| du| au)?
+  - (date d'|prise d'|prend* |avec |a )effet( le| au| du)?
+  - en vigueur( le| au)?
+  - initialement( <long_word>)?( le| au| pour le)?
+  - au lieu du
+  - <not_after par>(celui|celle) (du|prevue? le)
+  - remplace <not_before par><words> du
+  - annul(er|ons|ation) ... du
+  - ancienne date
+  - periode du( ... au)?
+  - infraction( le| du)?
+  - constatee le
+  - et non( pas| plus)? (le|du|au)
+  - (d'abord|precedemment|a l'origine) <long_word> (le|au|pour le)
+  - au plus tot( le)?
+  - annul(er|ons|ation) ... (prevue?|fixee?) (le|au)
+  - (loi|decret|arrete|ordonnance|circulaire|jugement)( <number_sign> ?<token>)? (en date )?du
+  - (courrier|lettre|demande|decision|avis|facture)( <number_sign> ?<token>)? (en date )?du
+  - (patient|attend)(er|re|ez) jusqu'au
+  - (a|ont|avez) ete<not_before <scheduled>> ... le
+  - n'aura (pas|plus) lieu le
+  - ne (tenez|tenir) (pas|plus) compte ... (le|du)
+
+# After the date: it is cancelled or has moved.
+excluded_suffix:
+  - <same_clause>(est|a ete|etant|doit etre|a du etre) (donc |malheureusement )?<cancelled><not_before en cas|si >
+  - ((a|de) <time>,? )?ne (pourra|peut) (pas )?(etre (maintenu|honore|assure)e?|avoir lieu|se tenir)
+  - ((a|de) <time>,? )?n'aura pas lieu
+  - (ne s'applique plus|n'est plus valable|est sans objet|est caduque)
+  - a (bien |deja )?ete (recue?|<paid>)
+
+# Before the date: a time limit of an earlier letter, or one before which the reader must not act.
+past_request:
+  - bien <done>,?( <token>){0,10} avant (le|la date limite du)
+  - (inutile de|ne pas vous|ne pas nous),?( <token>){0,10} avant le
+  - ne vous (presentez|deplacez) pas,?( <token>){0,10} avant le
+  - ne (pourrez|pouvez|sera|seront|pourra) pas,?( <token>){0,10} avant le
+  - <past_request_verb>( <not_before <present_request>><clause_token>){0,16}
+  - vous avez (bien )?(conteste|repondu|paye|regle|forme|depose)( <clause_token>){0,6},? dans le delai (de|d)
+  - (n'avez (pas|plus) (a|besoin de)|(pas|plus) necessaire de)( <token>){0,10} avant le
+
+# In the sentence: advertising, opening hours and optional services.
+unrelated_notice:
+  - ferme(e|s|es)? (au public|le|du|exceptionnellement)
+  - fermeture (exceptionnelle|annuelle|estivale)
+  - exceptionnellement ferme*
+  - demenage(nt|ra)
+  - offre (valable|reservee|soumise|speciale|de bienvenue)
+  - profitez
+  - promotion*
+  - parrain*
+  - jeu-concours
+  - tirage au sort
+  - gagne(z|r)
+  - (\d ?€|euros|mois|frais|an|annee) (offerte?s?|gratuits?)
+  - (notre|nouvelle) application
+  - souscrivez ... beneficiez
+  - (a|devez) conserver
+  - conservez
+  - (enquete|questionnaire) de satisfaction
+  - donnez votre avis
+  - portes ouvertes
+  - (forum|salon) (de l'|des |du )<word>
+  - webinaire
+  - le saviez-vous
+  - newsletter
+  - fete
+  - decouvrez
+  - reunion publique
+  - ouverte?s? a tous
+  - entree libre
+  - facultati(f|ve)
+  - si vous le souhaitez
+  - (adher|opt)(er|ez) ... (prelevement|mensualisation)
+  - (adhesion|passer|passez) (au|a la) (prelevement|mensualisation)
+  - vous mensualiser
+  - moduler
+  - (vaccination|depistage) ... (gratuite?|grippe)
+  - campagne de (vaccination|depistage)
+  - faites-vous vacciner
+  - service de correction
+  - corriger votre declaration
+  - approvisionn* ... (prelevement|cette date)
+  - (restee?|demeuree?)s? (sans (effet|suite|reponse)|infructueu*|vaine?s?)(?=\W{0,3}$)
+  - voeux
+  - spectacle
+  - concert
+  - ceremonie des
+  - presence n'est pas
+  - (convocation|invitation) ... vous (sera|parviendra)
+  - n'hesitez pas
+  - (bilan|examen) (de sante|de prevention|bucco-dentaire)
+  - m'?t dents
+  - delibere
+  - ils (vous )?(demandent|invitent|reclament)
+  - (reputee?|consideree? comme) (acceptee?|accordee?)
+  - accord tacite
+  - non-opposition
+  - maintenance
+  - job dating
+  - permanences?
+  - horaires d'(ete|ouverture)
+  - vous accueill(e|ent|era|eront) uniquement
+  - vous accueill(e|ent|era|eront) desormais
+  - vous accueill(e|ent|era|eront) du
+  - vous accueill(e|ent|era|eront) dans ses nouveaux
+  - participez
+  - sondage
+  - votre avis (nous|compte)
+  - passez (au|a la)
+  - pensez a vous inscrire
+  - collecte (de|des)
+  - don du sang
+  - (guichet|accueil|agence|bureaux?) ... transferee?s?
+
+# In the sentence: a period that applies only if something else happens.
+general_rule:
+  - (toute?|un|chaque|en cas de) changement
+  - (toute?|un|chaque|en cas de) modification
+  - (toute?|un|chaque|en cas de) demenagement
+  - (toute?|un|chaque|en cas de) perte
+  - (toute?|un|chaque|en cas de) vol
+  - (toute?|un|chaque|en cas de) sinistre
+  - (toute?|un|chaque|en cas de) arret de travail
+  - (toute?|un|chaque|en cas de) empechement
+  - (toute?|un|chaque|en cas de) grossesse
+  - (toute?|un|chaque|en cas de) naissance
+  - (toute?|un|chaque|en cas de) reprise
+  - (toute?|un|chaque|en cas de) deces
+  - (toute?|un|chaque|en cas de) depart
+  - (toute?|un|chaque|en cas de) vente
+  - (toute?|un|chaque|en cas de) cession
+  - en cas d'empechement
+  - en cas d'impossibilite
+  - en cas d'absence
+  - en cas d'arret
+  - en cas d'indisponibilite
+  - en cas d'accident
+  - en cas d'hospitalisation
+  - si vous ne pouvez
+  - si vous demenagez
+  - si vous changez
+  - si vous reprenez
+  - si vous retrouvez
+  - si vous tombez
+  - si vous quittez
+  - si vous partez
+  - si vous vendez
+  - si vous cessez
+  - si vous constatez
+  - si vous etes malade
+  - si votre situation (change|evolue)
+  - (lorsque|quand) vous
+  - chaque (annee|changement|arret)
+  - retractation
+  - donnees (personnelles|sont conservees)
+  - droits? d'acces
+  - informatique et libertes
+  - rgpd
+  - conserv(ez|er) (ce|cet|cette)
+  - operation non autorisee
+  - date de debit
+  - si (votre|la) (reclamation|recours) est rejetee?
+  - en cas de rejet
+  - vous (disposerez|aurez)
+  - (pourrez|devrez) (alors|ensuite)
+  - a l'issue (de|du) (controle|l'entretien|la (visite|formation))
+  - une fois (votre|le|la|que)
+  - prevoyez un delai
+  - vous recevrez ... (faudra|devrez)
+  - considerer ... (rejetee?|refusee?)
+  - reputee? rejetee?
+  - reponse aux
+  - (sont|est) detruite?s?
+  - toute absence
+  - (lors|le jour) de votre (depart|sortie)
+
+# Before the date: the request is quoted, or is someone else's.
+reported_request:
+  - "[«\"“][^»\"”]{0,200}$"
+  - (ils|elles|il|elle|on|qui) (vous |y )?(exig|demand|reclam|invit|menac|press|annonc|promet|pretend)(e|ent|tent)?
+  - vous (demand|invit|reclam|enjoign|menac|incit|somm)ant
+  - (exigeant|reclamant)
+  - (sms|courriels?|e?-mails?|messages?|appels?|courriers|lettres|escrocs|fraudeurs) ... (exig|demand|reclam|invit|menac)(e|ent)
+  - (des|ces|certaine?s) (societes|sites|officines|entreprises|organismes|individus|personnes)
+
+# Around the date: the passage warns about scams.
+scam_topic:
+  - arnaques?
+  - escro*
+  - fraud*
+  - faux
+  - hameconnage
+  - phishing
+  - usurp*
+  - se (faisant|font) passer
+  - circulent
+  - ne provien(t|nent) pas
+  - ne (les |leur )?(payez|reglez) (pas|rien)
+  - mefiez*
+  - trompeu*
+  - n'y (repondez|donnez) pas
+
+# In the clause: the period is the one after which silence counts as a decision.
+implicit_decision:
+  - rejet implicite
+  - implicite de rejet
+  - silence (garde|de l'<word>|du)
+  - (absence de|sans) reponse ... vau(t|dra) (decision de )?(rejet|refus)
+
+# Before the date: outweighs unrelated_notice, since this reader in particular is addressed.
+personal_request:
+  - convoquee?
+  - votre rendez-vous
+  - presentez-vous
+  - (etes|serez) (attendue?|recue?)
+  - contester
+  - recours
+  - devez<not_before conserver|approvisionner>
