@@ -11,8 +11,7 @@ from evals.form_lens.photo_simulation import Condition
 from evals.form_lens.samples import FORM_CODES_BY_FILE_NAME, list_samples, recognize_sample
 from evals.form_lens.scoring import Outcome, score_sample
 
-TUNING_SEED = 1
-REPORTING_SEED = 2
+REPORTING_SEED = 3
 TESSERACT_PROCESS_COUNT = 2
 MIN_IOU = 0.5
 TARGET_IDENTIFIED_RATIO = 0.98
@@ -74,7 +73,7 @@ def _format_ratio(results: list[bool]) -> str:
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m evals.form_lens", description=__doc__)
     parser.add_argument("pdf_directory", type=Path, help="blank forms, named as in samples.py, and any other forms")
-    parser.add_argument("--seed", type=int, default=REPORTING_SEED, help=f"thresholds are tuned on seed {TUNING_SEED}")
+    parser.add_argument("--seed", type=int, default=REPORTING_SEED, help="thresholds are tuned on seeds 1 and 2")
     arguments = parser.parse_args()
     if shutil.which("tesseract") is None:
         parser.error("tesseract, with its fra and osd data, must be on PATH")
