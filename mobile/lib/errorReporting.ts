@@ -9,7 +9,7 @@ export function setCrashReporter(reporter: CrashReporter): void {
 }
 
 /** Keeps the error's class name and stack frames. A message can quote what the user typed, so it is dropped. */
-function removeErrorMessage(error: unknown): Error {
+export function removeErrorMessage(error: unknown): Error {
   if (!(error instanceof Error)) return new Error(`Thrown value of type ${typeof error}`);
   const frames = (error.stack ?? "").replace(error.message, "").split("\n");
   const scrubbedError = new Error(error.name);

@@ -4,6 +4,7 @@ import { AccountDataProvider } from "@/components/AccountDataProvider";
 import { TermSheet } from "@/components/terms/TermSheet";
 import { useCasePrefetch } from "@/lib/cases/useCasePrefetch";
 import { useReminderSync } from "@/lib/deadlines/useReminderSync";
+import { useScanUploadRetry } from "@/lib/scans/useScanUploadRetry";
 import { useAccountLanguage } from "@/lib/sync/useAccountLanguage";
 import { useLiveUpdates } from "@/lib/sync/useLiveUpdates";
 import { useOutboxSync } from "@/lib/sync/useOutboxSync";
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 /** A component of its own, so that its frequent updates do not re-render the navigator. */
 function BackgroundSync() {
   useOutboxSync();
+  useScanUploadRetry();
   useLiveUpdates();
   useAccountLanguage();
   useCasePrefetch();

@@ -21,7 +21,7 @@ export default function DeleteDataScreen() {
   const services = useServices();
   const [confirmation, setConfirmation] = useState("");
   const isConfirmed = confirmation.trim().toUpperCase() === DeletionRequestValue.confirmation;
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     async mutationFn() {
       await requestDeletion(DeletionRequestValue);
       await wipeSession(services);
@@ -54,8 +54,8 @@ export default function DeleteDataScreen() {
           variant="destructive"
           label={t("deletion.confirm")}
           disabled={!isConfirmed}
-          loading={deletion.isPending}
-          onPress={deletion.mutate}
+          loading={deleteMutation.isPending}
+          onPress={deleteMutation.mutate}
         />
       </Footer>
     </Screen>

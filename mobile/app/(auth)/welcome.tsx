@@ -22,12 +22,10 @@ export default function WelcomeScreen() {
   const signIn = useSignIn();
   const otherLanguage = useLanguage() === "en" ? "fr" : "en";
   return (
-    <ScrollView
-      bounces={false}
-      style={styles.screen}
-      contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
-    >
-      <WelcomeHero />
+    <Column fill style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <WelcomeHero />
+      </ScrollView>
       <Column gap="sm" style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
         <Button
           variant="secondary"
@@ -47,7 +45,7 @@ export default function WelcomeScreen() {
           />
         </Row>
       </Column>
-    </ScrollView>
+    </Column>
   );
 }
 

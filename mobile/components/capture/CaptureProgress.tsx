@@ -15,7 +15,7 @@ export function CaptureProgress({ kind, isReading }: { kind: ScanKind; isReading
   return (
     <Content>
       <EmptyState icon="scan-outline" title={title} text={t("steps.position", { number: stepNumber, total: 2 })}>
-        <ProgressBar doneCount={stepNumber} totalCount={2} />
+        <ProgressBar doneCount={stepNumber - 1} totalCount={2} />
         <ActivityIndicator size="large" color={colors.link} aria-label={title} />
       </EmptyState>
     </Content>

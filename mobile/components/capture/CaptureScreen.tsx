@@ -24,7 +24,7 @@ export function CaptureScreen({ kind }: { kind: ScanKind }) {
   const requestedIndex = photoRequest?.pages === pages ? photoRequest.index : null;
 
   function renderBody() {
-    if (capture.isReading || capture.isAnalysing) return <CaptureProgress kind={kind} isReading={capture.isReading} />;
+    if (capture.isReading || capture.isAnalyzing) return <CaptureProgress kind={kind} isReading={capture.isReading} />;
     if (pages.length > 0 && requestedIndex === null) {
       return (
         <PageReview
@@ -33,7 +33,7 @@ export function CaptureScreen({ kind }: { kind: ScanKind }) {
           error={capture.analysisError}
           onRequestPhoto={(index) => setPhotoRequest({ index, pages })}
           onRemove={capture.removePage}
-          onSubmit={capture.analysePages}
+          onSubmit={capture.analyzePages}
         />
       );
     }

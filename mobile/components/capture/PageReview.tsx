@@ -85,5 +85,5 @@ export function PageReview({ pages, maxPageCount, error, onRequestPhoto, onRemov
 }
 
 const useStyles = createStylesHook((colors) => ({
-  thumbnail: { width: 72, height: 100, borderWidth: 1, borderColor: colors.outline },
+  thumbnail: { width: 96, height: 136, borderWidth: 1, borderColor: colors.outline },
 }));

@@ -31,7 +31,7 @@ export function Viewfinder({ isAllowed, onPhoto, onPickFromLibrary, onCancel }: 
   const cameraRef = useRef<CameraView>(null);
   const [cameraStatus, setCameraStatus] = useState<"starting" | "ready" | "failed">("starting");
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const shot = useMutation({
+  const captureMutation = useMutation({
     mutationFn: async () => cameraRef.current?.takePictureAsync(),
     onSuccess: (picture) => picture && onPhoto(picture.uri),
   });
@@ -58,8 +58,8 @@ export function Viewfinder({ isAllowed, onPhoto, onPickFromLibrary, onCancel }: 
           <IconButton icon="images-outline" label={t("photos.library")} color="onHeader" onPress={onPickFromLibrary} />
           <Touchable
             aria-label={t("photos.camera")}
-            disabled={cameraStatus !== "ready" || shot.isPending}
-            onPress={shot.mutate}
+            disabled={cameraStatus !== "ready" || captureMutation.isPending}
+            onPress={captureMutation.mutate}
             style={styles.shutter}
           />
           <IconButton

@@ -17,9 +17,12 @@ export function CaseEditor({ summary }: { summary: CaseResponse }) {
   const isRenamed = title !== summary.title;
 
   async function saveCase() {
-    // An untouched title is not sent, so that an automatic one keeps following the user's language.
+    // Untouched fields are not sent: an automatic title follows the language, and a deadline may have changed since.
     cacheCase(
-      await updateCase(summary.id, { title: isRenamed ? title.trim() || null : undefined, deadline: deadline.isoDate }),
+      await updateCase(summary.id, {
+        title: isRenamed ? title.trim() || null : undefined,
+        deadline: deadline.isDirty ? deadline.isoDate : undefined,
+      }),
     );
   }
 

@@ -9,15 +9,15 @@ import { useCaseMutation } from "@/lib/cases/useCaseMutation";
 
 export function CaseMenu({
   caseDetail,
-  hasPapersLink = false,
+  hasProcedureGuideLink = false,
 }: {
   caseDetail: CaseDetailResponse;
-  hasPapersLink?: boolean;
+  hasProcedureGuideLink?: boolean;
 }) {
   const { t } = useTranslation();
   const { id, status, stepCount } = caseDetail;
-  const closure = useCaseMutation(() => closeCase(id));
-  const reopening = useCaseMutation(() => reopenCase(id));
+  const closeMutation = useCaseMutation(() => closeCase(id));
+  const reopenMutation = useCaseMutation(() => reopenCase(id));
   const confirmDeletion = useCaseDeletion(id);
   const submissionPath = stepCount > 0 ? `/cases/${id}/review` : `/cases/${id}/submission`;
 
@@ -25,7 +25,7 @@ export function CaseMenu({
     <Menu
       title={t("case.menu")}
       items={[
-        hasPapersLink && {
+        hasProcedureGuideLink && {
           icon: "documents-outline",
           label: t("case.papers"),
           onPress: () => router.push(`/cases/${id}/steps`),
@@ -33,8 +33,8 @@ export function CaseMenu({
         { icon: "create-outline", label: t("case.edit"), onPress: () => router.push(`/cases/${id}/edit`) },
         isAwaitingUser(caseDetail)
           ? { icon: "paper-plane-outline", label: t("case.markSubmitted"), onPress: () => router.push(submissionPath) }
-          : { icon: "lock-open-outline", label: t("case.reopen"), onPress: reopening.mutate },
-        status !== "closed" && { icon: "archive-outline", label: t("case.close"), onPress: closure.mutate },
+          : { icon: "lock-open-outline", label: t("case.reopen"), onPress: reopenMutation.mutate },
+        status !== "closed" && { icon: "archive-outline", label: t("case.close"), onPress: closeMutation.mutate },
         { icon: "trash-outline", label: t("case.delete"), color: "error", onPress: confirmDeletion },
       ]}
     />

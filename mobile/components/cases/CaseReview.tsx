@@ -11,8 +11,9 @@ import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
+import { TextLink } from "@/components/ui/TextLink";
 import type { CaseDetailResponse } from "@/lib/api/generated";
-import { listCaseFields } from "@/lib/cases/caseFields";
+import { type CaseField, listCaseFields } from "@/lib/cases/caseFields";
 import { isAwaitingUser } from "@/lib/cases/caseSelection";
 import { useCatalog } from "@/lib/catalog/catalog";
 import { getParisDate } from "@/lib/clock";
@@ -21,12 +22,17 @@ import { findFieldProblem } from "@/lib/fields/fieldValue";
 import { buildAnswerSheet } from "@/lib/pdf/answerSheet";
 import { useServices } from "@/lib/services/ServicesContext";
 
+function openField({ answer }: CaseField): void {
+  router.push(`/cases/${answer.caseId}/steps/${answer.stepId}?answerId=${answer.id}`);
+}
+
 export function CaseReview({ caseDetail }: { caseDetail: CaseDetailResponse }) {
   const { t } = useTranslation();
   const { printer } = useServices();
   const { id, title } = caseDetail;
   const allFields = listCaseFields(caseDetail.fieldAnswers, useCatalog(), useDossier());
-  const problemCount = allFields.filter(findFieldProblem).length;
+  const problemFields = allFields.filter(findFieldProblem);
+  const [firstProblemField] = problemFields;
   const sections = caseDetail.steps
     .map((step) => ({ title: step.title, fields: allFields.filter(({ answer }) => answer.stepId === step.id) }))
     .filter(({ fields }) => fields.length > 0);
@@ -37,12 +43,14 @@ export function CaseReview({ caseDetail }: { caseDetail: CaseDetailResponse }) {
   return (
     <Screen title={t("review.title")} subtitle={title}>
       <Content>
-        {problemCount > 0 ? (
-          <Notice
-            tone="warning"
-            title={t("review.problems", { count: problemCount })}
-            text={t("review.problemsHint")}
-          />
+        {firstProblemField ? (
+          <Notice tone="warning" title={t("review.problems", { count: problemFields.length })}>
+            <TextLink
+              icon="arrow-forward"
+              label={t("review.openFirstProblem")}
+              onPress={() => openField(firstProblemField)}
+            />
+          </Notice>
         ) : (
           <Notice
             tone="success"
@@ -64,11 +72,7 @@ export function CaseReview({ caseDetail }: { caseDetail: CaseDetailResponse }) {
           <Section key={index} title={section.title}>
             <ListGroup>
               {section.fields.map((field) => (
-                <AnswerRow
-                  key={field.answer.id}
-                  field={field}
-                  onEdit={() => router.push(`/cases/${id}/steps/${field.answer.stepId}?answerId=${field.answer.id}`)}
-                />
+                <AnswerRow key={field.answer.id} field={field} onEdit={() => openField(field)} />
               ))}
             </ListGroup>
           </Section>

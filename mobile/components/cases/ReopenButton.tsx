@@ -6,13 +6,13 @@ import { useCaseMutation } from "@/lib/cases/useCaseMutation";
 
 export function ReopenButton({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
-  const reopening = useCaseMutation(() => reopenCase(caseId));
+  const reopenMutation = useCaseMutation(() => reopenCase(caseId));
   return (
     <Button
       icon="lock-open-outline"
       label={t("case.reopen")}
-      loading={reopening.isPending}
-      onPress={reopening.mutate}
+      loading={reopenMutation.isPending}
+      onPress={reopenMutation.mutate}
     />
   );
 }

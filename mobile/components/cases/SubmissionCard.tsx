@@ -6,6 +6,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
 import type { CaseResponse } from "@/lib/api/generated";
+import { needsSubmission } from "@/lib/cases/caseSelection";
 import { formatNumericDate } from "@/lib/formatting";
 
 export function SubmissionCard({ summary }: { summary: CaseResponse }) {
@@ -32,7 +33,7 @@ export function SubmissionCard({ summary }: { summary: CaseResponse }) {
         )}
         <TextLink
           icon="create-outline"
-          label={t("common.edit")}
+          label={t(needsSubmission(summary) ? "submission.replied" : "common.edit")}
           onPress={() => router.push(`/cases/${id}/submission`)}
         />
       </LinkRow>

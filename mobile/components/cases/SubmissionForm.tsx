@@ -11,17 +11,18 @@ import { Card } from "@/components/ui/Card";
 import { TextLink } from "@/components/ui/TextLink";
 import { cacheCase } from "@/lib/api/cacheUpdates";
 import { type CaseResponse, submitCase } from "@/lib/api/generated";
+import { needsSubmission } from "@/lib/cases/caseSelection";
 import { playSuccessHaptic } from "@/lib/deviceActions";
 import { formatIsoDate, formatNumericDate } from "@/lib/formatting";
 import { useDateInput } from "@/lib/hooks/useDateInput";
 import { useToday } from "@/lib/hooks/useToday";
 
-const MAX_REFERENCE_LENGTH = 100;
+const MAX_REFERENCE_LENGTH = 200;
 
 export function SubmissionForm({ summary }: { summary: CaseResponse }) {
   const { t } = useTranslation();
   const today = useToday();
-  const submissionDate = useDateInput(summary.submittedOn ?? today);
+  const submissionDate = useDateInput(needsSubmission(summary) ? today : summary.submittedOn);
   const followUpDate = useDateInput(summary.followUpOn);
   const initialReference = summary.submissionReference ?? "";
   const [reference, setReference] = useState(initialReference);
@@ -40,7 +41,7 @@ export function SubmissionForm({ summary }: { summary: CaseResponse }) {
     <FormScreen
       title={t("submission.title")}
       subtitle={summary.title}
-      submitLabel={t(summary.submittedOn ? "common.save" : "case.markSubmitted")}
+      submitLabel={t(needsSubmission(summary) ? "case.markSubmitted" : "common.save")}
       isDirty={
         submissionDate.isDirty ||
         followUpDate.isDirty ||

@@ -42,7 +42,7 @@ export function ActionCards({ actions, onRun }: Props) {
   const catalog = useCatalog();
   const dossier = useDossier();
   const isOnline = useIsOnline();
-  const run = useMutation({
+  const actionMutation = useMutation({
     mutationFn: ({ action, index }: { action: Action; index: number }) => onRun(action, index),
   });
 
@@ -57,8 +57,10 @@ export function ActionCards({ actions, onRun }: Props) {
           title={t(isResuming ? "actions.resume" : `actions.${type}`)}
           subtitle={describeAction(action, catalog)}
           leading={<IconTile icon={ACTION_ICONS[type]} {...(isNext && NEXT_TILE_COLORS)} />}
-          disabled={!isOnline || run.isPending}
-          onPress={!isDone || REPEATABLE_TYPES.includes(type) ? () => run.mutate({ action, index }) : undefined}
+          disabled={!isOnline || actionMutation.isPending}
+          onPress={
+            !isDone || REPEATABLE_TYPES.includes(type) ? () => actionMutation.mutate({ action, index }) : undefined
+          }
         >
           {isDone && <Badge tone="success" icon="checkmark" label={t("common.done")} />}
         </ListRow>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { TextInput, useWindowDimensions, View } from "react-native";
 
 import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
@@ -13,6 +13,7 @@ import { DictationButton } from "./DictationButton";
 
 const MAX_MESSAGE_LENGTH = 2000;
 const COUNTER_THRESHOLD = 1800;
+const LINE_HEIGHT = 20;
 
 type Props = { caseId: string; disabled: boolean; onSend: (text: string) => void };
 
@@ -22,6 +23,8 @@ export function Composer({ caseId, disabled, onSend }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const draft = useDraftStore((state) => state.drafts[caseId] ?? "");
+  // iOS keeps a cleared multiline input at its last height.
+  const emptyHeight = 2 * spacing.md + LINE_HEIGHT * useWindowDimensions().fontScale;
   const text = draft.trim();
   const characterCount = [...text].length;
   // The input has no `maxLength`, which would cut pasted text without a word.
@@ -43,7 +46,7 @@ export function Composer({ caseId, disabled, onSend }: Props) {
           cursorColor={colors.link}
           value={draft}
           onChangeText={(value) => setDraft(caseId, value)}
-          style={[styles.input, draft === "" && styles.emptyInput]}
+          style={[styles.input, draft === "" && { height: emptyHeight }]}
         />
         <DictationButton caseId={caseId} />
         <IconButton
@@ -82,8 +85,8 @@ const useStyles = createStylesHook((colors) => ({
     fontFamily: fontFamilies.regular,
     fontSize: 16,
     color: colors.text,
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
-  // iOS keeps a cleared multiline input at its last height.
-  emptyInput: { height: TOUCH_TARGET_SIZE },
   counter: { padding: spacing.sm },
 }));

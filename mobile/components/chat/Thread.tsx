@@ -20,7 +20,7 @@ function renderMessage({ item }: { item: ThreadMessage }) {
 export function Thread({ messages, isAwaitingReply, onLoadEarlier }: Props) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
-  // A long reply is read from its start, so the list rests on the question above it.
+  // A long reply is read from its start, so the list scrolls to the question above it.
   const lastQuestionIndex = Math.max(
     messages.findLastIndex(({ role }) => role === "user"),
     0,

@@ -7,6 +7,8 @@ import { Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
 import type { UserMessage } from "@/lib/conversation/thread";
 import { useSendMessage } from "@/lib/conversation/useSendMessage";
+import { removeUnsentMessages } from "@/lib/store/conversationStore";
+import { appendToDraft } from "@/lib/store/draftStore";
 import { spacing } from "@/lib/theme/metrics";
 import { createStylesHook } from "@/lib/theme/useColors";
 
@@ -18,6 +20,12 @@ export function UserBubble({
   const { t } = useTranslation();
   const styles = useStyles();
   const sendMessage = useSendMessage();
+
+  function returnToDraft() {
+    appendToDraft(caseId, text);
+    removeUnsentMessages((unsentMessage) => unsentMessage.id === id);
+  }
+
   return (
     <Column align="flex-end" gap="xs" style={styles.container}>
       <View style={styles.bubble}>
@@ -31,7 +39,8 @@ export function UserBubble({
             tone="error"
             text={failureCode === "network" ? t("chat.notSent") : t(`errors.codes.${failureCode}`)}
           />
-          <Row>
+          <Row gap="lg">
+            <TextLink icon="create-outline" label={t("common.edit")} onPress={returnToDraft} />
             <TextLink icon="refresh" label={t("common.retry")} onPress={() => sendMessage({ id, caseId, text })} />
           </Row>
         </>

@@ -4,7 +4,7 @@ import { Badge } from "@/components/ui/Badge";
 import { countDaysLeft, getDeadlineTone } from "@/lib/deadlines/urgency";
 import { useToday } from "@/lib/hooks/useToday";
 
-export function describeDaysLeft(deadline: string, today: string): string {
+function describeDaysLeft(deadline: string, today: string): string {
   const count = countDaysLeft(deadline, today);
   if (count < 0) return t("deadlines.overdue");
   return count === 0 ? t("deadlines.dueToday") : t("deadlines.daysLeft", { count });

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 
-import { Column } from "@/components/ui/Flex";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import type { DocumentRequirement } from "@/lib/api/generated";
@@ -19,13 +18,11 @@ export function DocumentList({ requirements, procedureCode }: Props) {
           key={type.code}
           title={type.name}
           subtitle={describeRules(requirement)}
-          trailing={
-            <Column>
-              <DocumentStatusBadge status={status} />
-            </Column>
-          }
+
           onPress={() => router.push({ pathname: `/documents/${type.code}`, params: { procedureCode } })}
-        />
+        >
+          <DocumentStatusBadge status={status} />
+        </ListRow>
       ))}
     </ListGroup>
   );

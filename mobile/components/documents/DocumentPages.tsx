@@ -64,7 +64,10 @@ export function DocumentPages({ type }: { type: DocumentType }) {
               onRemove={() => confirmRemoval(page)}
             />
           ))}
-          <PhotoButtons onUploaded={(attachmentId) => addDocumentPage(dossier, type, attachmentId)} />
+          <PhotoButtons
+            isMainAction={pages.length === 0}
+            onUploaded={(attachmentId) => addDocumentPage(dossier, type, attachmentId)}
+          />
         </FormField>
       </Card>
       {pages[0] && (

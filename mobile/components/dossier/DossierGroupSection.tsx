@@ -28,7 +28,7 @@ function EntryRow({ entry }: { entry: EntryContent }) {
   return (
     <ValueRow
       label={entry.label}
-      value={formatValue(format, entry.value)}
+      value={format.valueType === "amount" && !issue ? `${entry.value}\u00a0€` : formatValue(format, entry.value)}
       placeholder={t("dossier.photoOnly")}
       warning={issue && issue !== "empty" ? t(`validation.issues.${issue}`) : undefined}
       isSensitive={entry.sensitive}

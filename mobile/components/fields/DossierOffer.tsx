@@ -7,8 +7,10 @@ import { saveDossierValue } from "@/lib/dossier/dossierEdits";
 import { showToast } from "@/lib/store/toastStore";
 import { validateValue } from "@/lib/validation/validateValue";
 
+type Props = { dossierKey: string | null; text: string; isSensitive: boolean };
+
 /** Offers to keep a new answer for other forms. An answer enters the dossier only through this tap. */
-export function DossierOffer({ dossierKey, text }: { dossierKey: string | null; text: string }) {
+export function DossierOffer({ dossierKey, text, isSensitive }: Props) {
   const { t } = useTranslation();
   const dossier = useDossier();
   const definition = useCatalog().dossierKeys.get(dossierKey);
@@ -23,7 +25,7 @@ export function DossierOffer({ dossierKey, text }: { dossierKey: string | null; 
         label: definition.label,
       })}
       onPress={() => {
-        saveDossierValue(dossier, definition, value);
+        saveDossierValue(dossier, { ...definition, sensitive: isSensitive }, value);
         showToast(t("fields.keptInDossier"));
       }}
     />

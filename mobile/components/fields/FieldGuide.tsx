@@ -67,6 +67,7 @@ export function FieldGuide({ caseDetail, step, initialAnswerId }: Props) {
         {currentField ? (
           <Button
             fill
+            variant={findFieldProblem(currentField) ? "secondary" : "primary"}
             label={t(findFieldProblem(currentField) ? "fields.skip" : "common.next")}
             trailingIcon="arrow-forward"
             onPress={() => goToPage(pageIndex + 1)}

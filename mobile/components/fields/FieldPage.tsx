@@ -23,11 +23,7 @@ export function FieldPage({ field, caseId, isSaved, onChange }: Props) {
   const { t } = useTranslation();
   const { definition } = field;
   const { officialLabel, boxCode, page, section, tip } = definition;
-  const location = joinDetails(
-    page !== null && t("fields.onPage", { page }),
-    section,
-    boxCode && t("fields.box", { boxCode }),
-  );
+  const location = joinDetails(page !== null && t("fields.onPage", { page }), section);
   const question = t(boxCode ? "fields.questionWithBox" : "fields.question", { label: officialLabel, boxCode });
 
   return (
@@ -45,6 +41,7 @@ export function FieldPage({ field, caseId, isSaved, onChange }: Props) {
         >
           {officialLabel}
         </Text>
+        {boxCode !== null && <Badge tone="warning" icon="locate-outline" label={t("fields.box", { boxCode })} />}
         <Text>{definition.meaning}</Text>
         <TermChips termKeys={definition.termKeys} />
       </Column>
@@ -67,7 +64,7 @@ export function FieldPage({ field, caseId, isSaved, onChange }: Props) {
             value={field.value}
             onChange={onChange}
           />
-          <DossierOffer dossierKey={definition.dossierKey} text={field.value} />
+          <DossierOffer dossierKey={definition.dossierKey} text={field.value} isSensitive={field.isSensitive} />
         </Card>
       ) : (
         <Notice tone="neutral" text={t(`fields.filledBy.${definition.filledBy}`)} />

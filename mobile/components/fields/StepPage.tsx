@@ -31,8 +31,8 @@ export function StepPage({ step, procedureCode, fields, onOpenField }: Props) {
   return (
     <Content>
       <Card>
-        <Text role="heading" variant="title">
-          {step.title}
+        <Text role="heading" variant="label" color="textSecondary">
+          {t("steps.whatToDo")}
         </Text>
         <Text>{step.detail}</Text>
         <TermChips termKeys={termKeys} />

@@ -19,7 +19,7 @@ export function BoxEditor({ scan, boxNumber }: { scan: ScanResponse; boxNumber: 
   const formBox = formBoxes.find(({ box }) => box.n === boxNumber);
   if (!formBox) return <NotFoundScreen />;
 
-  const field = fillField(formBox.definition, typedText ?? formBox.value, dossier);
+  const field = fillField(formBox.definition, typedText ?? formBox.value, dossier, formBox.isSensitive);
   return (
     <FormScreen
       title={t("fields.whatToWrite")}

@@ -74,11 +74,11 @@ export function BoxList({ scan, boxes, skippedCount, showsSkipped, onShowSkipped
       <Footer>
         <Button
           fill
-          variant="secondary"
+          variant={boxes.length === 0 ? "primary" : "secondary"}
           label={t("formLens.scanAgain")}
           onPress={() => router.replace({ pathname: "/form-lens", params: { caseId: scan.caseId ?? undefined } })}
         />
-        <Button fill label={t("common.done")} onPress={goBack} />
+        <Button fill variant={boxes.length === 0 ? "secondary" : "primary"} label={t("common.done")} onPress={goBack} />
       </Footer>
     </>
   );

@@ -64,8 +64,8 @@ export function BoxOverlays({ scan, boxes, currentBox, isMasked, onSelect }: Pro
       {currentBox.tickedOption && <ValuePreview text="X" frame={getFrame(currentBox.tickedOption)} />}
       {boxes.map(({ box }, index) => {
         const isCurrent = box.n === currentBox.box.n;
-        const restingColor = box.done ? overlayColors.done : overlayColors.ink;
-        const color = isCurrent ? overlayColors.current : restingColor;
+        const inactiveColor = box.done ? overlayColors.done : overlayColors.ink;
+        const color = isCurrent ? overlayColors.current : inactiveColor;
         return (
           <Pressable
             key={box.n}

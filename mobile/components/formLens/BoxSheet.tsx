@@ -13,6 +13,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { StatusLine } from "@/components/ui/StatusLine";
 import { Text } from "@/components/ui/Text";
+import { TextLink } from "@/components/ui/TextLink";
 import type { ScanResponse } from "@/lib/api/generated";
 import { findFieldProblem, formatValue, isFilledByUser } from "@/lib/fields/fieldValue";
 import { joinDetails } from "@/lib/formatting";
@@ -48,6 +49,13 @@ export function BoxSheet({ scan, formBox, position, isMasked, onReveal }: Props)
           {definition.officialLabel}
         </Text>
       </Column>
+      {formBox.undecidedKey !== undefined && (
+        <TextLink
+          icon="options-outline"
+          label={t("formLens.checkApplies")}
+          onPress={() => router.push({ pathname: "/entries/edit", params: { entryKey: formBox.undecidedKey } })}
+        />
+      )}
       {isFilledByUser(definition) ? (
         <Card
           variant="highlighted"

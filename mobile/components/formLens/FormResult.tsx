@@ -21,7 +21,7 @@ export function FormResult({ scan }: { scan: ScanResponse }) {
   const [isListOpen, setIsListOpen] = useState(false);
   const [selectedNumber, setSelectedNumber] = useState<number>();
   const boxes = formBoxes.filter(({ applies }) => applies || showsSkipped);
-  // Until the user moves, the scan rests on its first box that is not done.
+  // Until the user selects a box, the current one is the first that is not done.
   const currentBox =
     boxes.find(({ box }) => box.n === selectedNumber) ?? boxes.find(({ box }) => !box.done) ?? boxes[0];
 

@@ -13,21 +13,21 @@ export function YearConfirmation({ scan }: { scan: ScanResponse }) {
   const { t } = useTranslation();
   const form = useCatalog().forms.get(scan.formCode);
   const year = form?.incomeYear;
-  const update = useScanUpdate(scan.id);
+  const updateMutation = useScanUpdate(scan.id);
   return (
     <Screen title={t("formLens.title")} subtitle={form?.shortTitle} leading="close">
       <Content>
         <EmptyState icon="calendar-outline" title={t("formLens.yearTitle", { year })} text={t("formLens.yearText")}>
           <Button
             label={t("formLens.yearYes", { year })}
-            disabled={update.isPending}
-            onPress={() => update.mutate({ isYearConfirmed: true })}
+            disabled={updateMutation.isPending}
+            onPress={() => updateMutation.mutate({ isYearConfirmed: true })}
           />
           <Button
             variant="secondary"
             label={t("formLens.yearNo")}
-            loading={update.isPending && !update.variables.isYearConfirmed}
-            onPress={() => update.mutate({ isYearConfirmed: false })}
+            loading={updateMutation.isPending && !updateMutation.variables.isYearConfirmed}
+            onPress={() => updateMutation.mutate({ isYearConfirmed: false })}
           />
         </EmptyState>
       </Content>

@@ -18,7 +18,7 @@ export function StartProcedureButton({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const resumableCase = findResumableCase(useQuery(openCasesQuery).data ?? [], procedureCode);
-  const start = useMutation({ mutationFn: () => openProcedure({ procedureCode }) });
+  const startMutation = useMutation({ mutationFn: () => openProcedure({ procedureCode }) });
   return resumableCase ? (
     <Button fill variant={variant} label={t("actions.resume")} onPress={() => openCase(resumableCase)} />
   ) : (
@@ -27,8 +27,8 @@ export function StartProcedureButton({
       variant={variant}
       label={t("actions.start_procedure")}
       disabled={!isOnline}
-      loading={start.isPending}
-      onPress={start.mutate}
+      loading={startMutation.isPending}
+      onPress={startMutation.mutate}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { describeDaysLeft } from "@/components/deadlines/DeadlineBadge";
+import { DeadlineBadge } from "@/components/deadlines/DeadlineBadge";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
@@ -8,12 +8,9 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import type { CaseResponse } from "@/lib/api/generated";
 import { openCase } from "@/lib/cases/caseNavigation";
-import { joinDetails } from "@/lib/formatting";
-import { useToday } from "@/lib/hooks/useToday";
 
 export function NextStepCard({ summary }: { summary: CaseResponse }) {
   const { t } = useTranslation();
-  const today = useToday();
   return (
     <Card variant="hero" onPress={() => openCase(summary)}>
       <Row>
@@ -27,9 +24,12 @@ export function NextStepCard({ summary }: { summary: CaseResponse }) {
           <Text variant="title" color="onHeader">
             {summary.nextStepTitle}
           </Text>
-          <Text variant="detail" color="onHeaderSecondary">
-            {joinDetails(summary.title, summary.deadline && describeDaysLeft(summary.deadline, today))}
-          </Text>
+          <Row spaceBetween wrap>
+            <Text variant="detail" color="onHeaderSecondary">
+              {summary.title}
+            </Text>
+            <DeadlineBadge deadline={summary.deadline} />
+          </Row>
         </Column>
         <ProgressBar doneCount={summary.doneStepCount} totalCount={summary.stepCount} onHero />
         <Row spaceBetween wrap>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePullToRefresh } from "@/lib/hooks/usePullToRefresh";
 import { spacing } from "@/lib/theme/metrics";
 
-/** Keeps a focused input and its message above the footer, which rides on the keyboard. */
+/** Keeps a focused input and its message above the footer, which sits above the keyboard. */
 const FOOTER_CLEARANCE = 130;
 
 /** The scrolling body of a screen. */

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
 import { goBack } from "@/lib/navigation";
+import { useIsUploadingPhoto } from "@/lib/photos/useDocumentPhoto";
 
 import { Content } from "./Content";
 import { Footer } from "./Footer";
@@ -30,8 +31,9 @@ export function FormScreen({
   ...headerProps
 }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
-  const disableGuard = useDiscardGuard(isDirty);
-  const submission = useMutation({
+  const isUploadingPhoto = useIsUploadingPhoto();
+  const disableGuard = useDiscardGuard(isDirty || isUploadingPhoto);
+  const submitMutation = useMutation({
     async mutationFn() {
       await onSubmit();
       disableGuard();
@@ -44,9 +46,9 @@ export function FormScreen({
         <Button
           fill
           label={submitLabel ?? t("common.save")}
-          disabled={!isValid}
-          loading={submission.isPending}
-          onPress={() => submission.mutate(undefined, { onSuccess: onSubmitted })}
+          disabled={!isValid || isUploadingPhoto}
+          loading={submitMutation.isPending}
+          onPress={() => submitMutation.mutate(undefined, { onSuccess: onSubmitted })}
         />
       </Footer>
     </Screen>

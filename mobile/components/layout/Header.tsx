@@ -11,6 +11,8 @@ import { goBack } from "@/lib/navigation";
 import { iconSizes, MAX_BAR_FONT_SCALE, spacing } from "@/lib/theme/metrics";
 import { createStylesHook } from "@/lib/theme/useColors";
 
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 export type HeaderProps = {
   title: string;
   subtitle?: string;
@@ -40,20 +42,14 @@ export function Header({ title, subtitle, leading = "back", actions }: HeaderPro
         <Column fill>
           <Text
             role="heading"
-            variant="header"
+            variant={title.length > MAX_SHORT_TITLE_LENGTH ? "longHeader" : "header"}
             color="onHeader"
-            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
           {!!subtitle && (
-            <Text
-              variant="caption"
-              color="onHeaderSecondary"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <Text variant="caption" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {subtitle}
             </Text>
           )}
@@ -65,7 +61,7 @@ export function Header({ title, subtitle, leading = "back", actions }: HeaderPro
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: { backgroundColor: colors.headerBackground },
+  header: { backgroundColor: colors.headerBackground, borderBottomWidth: 1, borderBottomColor: colors.pressed },
   bar: { minHeight: 60, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   logo: { paddingLeft: spacing.md, paddingRight: spacing.sm },
 }));

@@ -4,10 +4,10 @@ import { ValueField } from "@/components/fields/ValueField";
 import { FormScreen } from "@/components/layout/FormScreen";
 import { Card } from "@/components/ui/Card";
 import { StatusLine } from "@/components/ui/StatusLine";
-import { type ScanResponse, updateScan } from "@/lib/api/generated";
+import type { ScanResponse } from "@/lib/api/generated";
 import { useDateInput } from "@/lib/hooks/useDateInput";
 import { useToday } from "@/lib/hooks/useToday";
-import { cacheScan } from "@/lib/scans/scanCache";
+import { sendScanUpdate } from "@/lib/scans/useScanUpdate";
 
 import { Quote } from "./Quote";
 
@@ -20,7 +20,7 @@ export function LetterDateEditor({ scan, dateName }: { scan: ScanResponse; dateN
     dateName === "receivedOn" && isoDate !== null && (isoDate > today || isoDate < (scan.letterDate ?? ""));
 
   async function saveDate() {
-    if (isDirty) cacheScan(await updateScan(scan.id, { [dateName]: isoDate }));
+    if (isDirty) await sendScanUpdate(scan.id, { [dateName]: isoDate });
   }
 
   return (

@@ -28,9 +28,17 @@ export function LetterFacts({ scan }: { scan: ScanResponse }) {
           <ListRow
             key={index}
             title={label}
-            subtitle={t(`letterLens.directions.${paymentDirection}`)}
+            subtitle={t(
+              index > 0 && paymentDirection === "due"
+                ? "letterLens.alsoMentioned"
+                : `letterLens.directions.${paymentDirection}`,
+            )}
             trailing={
-              <Text variant="subtitle" color={AMOUNT_COLORS[paymentDirection]}>
+              // Only the main amount stands out: a fine's other rates do not add up to it.
+              <Text
+                variant={index === 0 ? "subtitle" : "bodyMedium"}
+                color={index === 0 ? AMOUNT_COLORS[paymentDirection] : "textSecondary"}
+              >
                 {formatEuros(eur, language)}
               </Text>
             }

@@ -20,7 +20,7 @@ export function LetterFooter({ scan }: { scan: ScanResponse }) {
   const catalog = useCatalog();
   const openCases = useQuery(openCasesQuery).data ?? [];
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (targetCaseId?: string) => saveScanToCase(scan, catalog, targetCaseId),
     onMutate: () => setIsPickerOpen(false),
     onSuccess: () => showToast(t("letterLens.saved")),
@@ -47,20 +47,25 @@ export function LetterFooter({ scan }: { scan: ScanResponse }) {
           fill
           variant="secondary"
           label={t("letterLens.addToCase")}
-          disabled={saving.isPending}
+          disabled={saveMutation.isPending}
           onPress={() => setIsPickerOpen(true)}
         />
       )}
       <Button
         fill
         label={t("letterLens.saveAsCase")}
-        loading={saving.isPending}
-        onPress={() => saving.mutate(undefined)}
+        loading={saveMutation.isPending}
+        onPress={() => saveMutation.mutate(undefined)}
       />
       <Sheet title={t("letterLens.addToCase")} visible={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
         <ListGroup>
           {openCases.map(({ id, title, status }) => (
-            <ListRow key={id} title={title} subtitle={t(`case.status.${status}`)} onPress={() => saving.mutate(id)} />
+            <ListRow
+              key={id}
+              title={title}
+              subtitle={t(`case.status.${status}`)}
+              onPress={() => saveMutation.mutate(id)}
+            />
           ))}
         </ListGroup>
       </Sheet>

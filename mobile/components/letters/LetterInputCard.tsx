@@ -31,7 +31,7 @@ export function LetterInputCard({ input, onChange }: { input: FilledInput; onCha
           value={value}
           onChange={onChange}
         />
-        <DossierOffer dossierKey={dossierKey} text={value} />
+        <DossierOffer dossierKey={dossierKey} text={value} isSensitive={input.isSensitive} />
       </FormField>
     </Card>
   );

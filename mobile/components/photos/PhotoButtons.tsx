@@ -4,8 +4,9 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { StatusLine } from "@/components/ui/StatusLine";
 import { TextLink } from "@/components/ui/TextLink";
+import { getErrorMessage } from "@/lib/api/errors";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
-import { useDocumentPhoto } from "@/lib/photos/useDocumentPhoto";
+import { useDocumentPhoto, useIsUploadingPhoto } from "@/lib/photos/useDocumentPhoto";
 import { useServices } from "@/lib/services/ServicesContext";
 
 const SOURCES = [
@@ -13,23 +14,32 @@ const SOURCES = [
   { source: "library", icon: "images-outline" },
 ] as const;
 
-export function PhotoButtons({ onUploaded }: { onUploaded: (attachmentId: string) => void }) {
+type Props = { onUploaded: (attachmentId: string) => void; isMainAction?: boolean };
+
+export function PhotoButtons({ onUploaded, isMainAction }: Props) {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
   const isOnline = useIsOnline();
-  const { addPhoto, pendingSource, isCameraDenied } = useDocumentPhoto(onUploaded);
+  const isUploading = useIsUploadingPhoto();
+  const { addPhoto, retryUpload, uploadError, isCameraDenied } = useDocumentPhoto(onUploaded);
   return (
     <>
+      {isUploading && <StatusLine tone="primary" icon="cloud-upload-outline" text={t("photos.uploading")} />}
+      {uploadError && (
+        <>
+          <StatusLine tone="error" text={`${t("photos.notSaved")} ${getErrorMessage(uploadError)}`} />
+          <TextLink icon="refresh" label={t("common.retry")} onPress={retryUpload} />
+        </>
+      )}
       <Row wrap>
         {SOURCES.map(({ source, icon }) => (
           <Button
             key={source}
             fill
-            variant="secondary"
+            variant={isMainAction && source === "camera" ? "primary" : "secondary"}
             icon={icon}
             label={t(`photos.${source}`)}
-            loading={pendingSource === source}
-            disabled={!isOnline}
+            disabled={!isOnline || isUploading}
             onPress={() => addPhoto(source)}
           />
         ))}

@@ -12,6 +12,7 @@ import {
   type Size,
   type Zoom,
 } from "@/lib/photos/zoomGeometry";
+import { overlayColors } from "@/lib/theme/colors";
 
 const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 const DOUBLE_TAP_SCALE = 2.5;
@@ -77,6 +78,6 @@ export function ZoomableView(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: "hidden" },
+  viewport: { flex: 1, overflow: "hidden", backgroundColor: overlayColors.viewfinder },
   centered: { alignItems: "center", justifyContent: "center" },
 });

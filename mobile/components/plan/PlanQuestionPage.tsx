@@ -19,7 +19,8 @@ type Props = {
 
 export function PlanQuestionPage({ question, definition, isLast, onBack, onNext }: Props) {
   const { t } = useTranslation();
-  const nextLabel = t(useDossier().values[definition.key] === undefined ? "fields.skip" : "common.next");
+  const isAnswered = useDossier().values[definition.key] !== undefined;
+  const nextLabel = t(isAnswered ? "common.next" : "fields.skip");
   return (
     <>
       <Content>
@@ -33,7 +34,13 @@ export function PlanQuestionPage({ question, definition, isLast, onBack, onNext 
       </Content>
       <Footer>
         {onBack && <Button variant="secondary" label={t("common.back")} onPress={onBack} />}
-        <Button fill label={isLast ? t("plan.show") : nextLabel} trailingIcon="arrow-forward" onPress={onNext} />
+        <Button
+          fill
+          variant={isAnswered || isLast ? "primary" : "secondary"}
+          label={isLast ? t("plan.show") : nextLabel}
+          trailingIcon="arrow-forward"
+          onPress={onNext}
+        />
       </Footer>
     </>
   );

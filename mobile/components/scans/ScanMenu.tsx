@@ -11,7 +11,7 @@ import { requestConfirmation } from "@/lib/store/confirmationStore";
 
 export function ScanMenu({ scan: { id, kind, caseId } }: { scan: ScanResponse }) {
   const { t } = useTranslation();
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     async mutationFn() {
       await deleteScan(id);
       goBack();
@@ -25,7 +25,7 @@ export function ScanMenu({ scan: { id, kind, caseId } }: { scan: ScanResponse })
       title: t("scans.deleteTitle"),
       message: t("scans.deleteMessage"),
       confirmLabel: t("common.delete"),
-      onConfirm: deletion.mutate,
+      onConfirm: deleteMutation.mutate,
     });
   }
 

@@ -16,7 +16,7 @@ export function ScanNotices({ scan }: { scan: ScanResponse }) {
   const { t } = useTranslation();
   const { files } = useServices();
   const upload = useScanUploadStore((uploads) => uploads[scan.id]);
-  const analysis = useMutation({
+  const analysisMutation = useMutation({
     async mutationFn() {
       await flushBeforeModelCall();
       cacheScan(await retryScanAnalysis(scan.id, { timeout: ASSISTANT_TIMEOUT_MS }));
@@ -24,13 +24,14 @@ export function ScanNotices({ scan }: { scan: ScanResponse }) {
   });
   return (
     <>
-      {(scan.isAssistantUnavailable || scan.status !== "done") && (
+      {scan.status === "processing" && <Notice tone="neutral" text={t(`${scan.kind}Lens.analysing`)} />}
+      {scan.isAssistantUnavailable && (
         <Notice tone="warning" text={t("errors.codes.assistant_unavailable")}>
           <Button
             variant="secondary"
             label={t("common.retry")}
-            loading={analysis.isPending}
-            onPress={analysis.mutate}
+            loading={analysisMutation.isPending}
+            onPress={analysisMutation.mutate}
           />
         </Notice>
       )}

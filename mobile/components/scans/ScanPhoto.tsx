@@ -30,7 +30,7 @@ export function ScanPhoto({ scan, pageIndex, layout, focusRegion, children }: Pr
   if (!attachmentId) {
     return (
       <Content>
-        <EmptyState icon="image-outline" title={t("scans.noPhoto")} />
+        <EmptyState icon="image-outline" title={t("scans.noPhoto")} text={t("scans.noPhotoText")} />
       </Content>
     );
   }

@@ -5,6 +5,7 @@ import { CaseMenu } from "@/components/cases/CaseMenu";
 import { ReopenButton } from "@/components/cases/ReopenButton";
 import { SubmissionCard } from "@/components/cases/SubmissionCard";
 import { ChecklistRow } from "@/components/documents/ChecklistRow";
+import { DossierQuestion } from "@/components/dossier/DossierQuestion";
 import { FollowUpAdvice } from "@/components/guides/FollowUpAdvice";
 import { Content } from "@/components/layout/Content";
 import { Footer } from "@/components/layout/Footer";
@@ -15,13 +16,13 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import type { CaseDetailResponse } from "@/lib/api/generated";
 import { listCaseFields } from "@/lib/cases/caseFields";
+import { useStepSelection } from "@/lib/cases/useStepSelection";
 import { useCatalog } from "@/lib/catalog/catalog";
 import { useDossier } from "@/lib/dossier/dossier";
 
 import { CaseTools } from "./CaseTools";
 import { ProgressCard } from "./ProgressCard";
 import { NextStep, StepRow } from "./StepCards";
-import { VariantQuestion } from "./VariantQuestion";
 
 export function ProcedureGuide({ caseDetail }: { caseDetail: CaseDetailResponse }) {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function ProcedureGuide({ caseDetail }: { caseDetail: CaseDetailResponse 
   const fields = listCaseFields(caseDetail.fieldAnswers, catalog, useDossier());
   const { id, status, steps, procedureCode } = caseDetail;
   const procedure = catalog.procedures.get(procedureCode);
+  const undecidedKey = useStepSelection(caseDetail);
 
   return (
     <Screen
@@ -52,7 +54,8 @@ export function ProcedureGuide({ caseDetail }: { caseDetail: CaseDetailResponse 
         {status === "submitted" && procedure && <FollowUpAdvice procedure={procedure} />}
         <ProgressCard summary={caseDetail} />
         {steps.some(({ code }) => code === null) && <Notice tone="warning" text={t("steps.unverified")} />}
-        {status === "in_progress" && procedure && <VariantQuestion caseId={id} procedure={procedure} />}
+        {status === "ready" && <Notice tone="success" title={t("steps.allDone")} text={t("review.completeHint")} />}
+        <DossierQuestion title={t("steps.variantQuestion")} dossierKey={undecidedKey} />
         {steps.map((step) =>
           status === "in_progress" && step.index === caseDetail.nextStepIndex ? (
             <NextStep
@@ -67,8 +70,18 @@ export function ProcedureGuide({ caseDetail }: { caseDetail: CaseDetailResponse 
         )}
         <ChecklistRow caseDetail={caseDetail} />
         <ScanList caseId={id} />
-        <CaseTools caseDetail={caseDetail} />
+        {status !== "closed" && <CaseTools caseDetail={caseDetail} />}
       </Content>
+      {status === "draft" && (
+        <Footer>
+          <Button
+            fill
+            icon="chatbubbles-outline"
+            label={t("home.nextByStatus.draft")}
+            onPress={() => router.push(`/cases/${id}`)}
+          />
+        </Footer>
+      )}
       {status === "ready" && (
         <Footer>
           <Button

@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { StatusLine } from "@/components/ui/StatusLine";
 import { Text } from "@/components/ui/Text";
 import type { CaseResponse } from "@/lib/api/generated";
-import { getPendingDeadline } from "@/lib/cases/caseSelection";
+import { getPendingDeadline, isAwaitingUser } from "@/lib/cases/caseSelection";
 import { formatNumericDate } from "@/lib/formatting";
 
 export function ProgressCard({ summary }: { summary: CaseResponse }) {
@@ -23,11 +23,13 @@ export function ProgressCard({ summary }: { summary: CaseResponse }) {
         <DeadlineBadge deadline={getPendingDeadline(summary)} />
       </Row>
       {stepCount > 0 && <ProgressBar doneCount={doneStepCount} totalCount={stepCount} />}
-      <StatusLine
-        tone="primary"
-        icon="calendar-outline"
-        text={deadline ? t("case.dueOn", { date: formatNumericDate(deadline) }) : t("case.addDeadline")}
-      />
+      {(deadline !== null || isAwaitingUser(summary)) && (
+        <StatusLine
+          tone="primary"
+          icon="calendar-outline"
+          text={deadline ? t("case.dueOn", { date: formatNumericDate(deadline) }) : t("case.addDeadline")}
+        />
+      )}
     </Card>
   );
 }

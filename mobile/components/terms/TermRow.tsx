@@ -1,10 +1,14 @@
 import { ListRow } from "@/components/ui/ListRow";
 import type { Term } from "@/lib/api/generated";
-import { getFirstSentence } from "@/lib/formatting";
+import { capitalizeText, getFirstSentence } from "@/lib/formatting";
 import { openTermSheet } from "@/lib/store/termSheetStore";
 
 export function TermRow({ term }: { term: Term }) {
   return (
-    <ListRow title={term.term} subtitle={getFirstSentence(term.explanation)} onPress={() => openTermSheet(term)} />
+    <ListRow
+      title={capitalizeText(term.term)}
+      subtitle={getFirstSentence(term.explanation)}
+      onPress={() => openTermSheet(term)}
+    />
   );
 }

@@ -22,7 +22,7 @@ export function ProgressBar({ doneCount, totalCount, onHero }: Props) {
 const useStyles = createStylesHook((colors) => ({
   bar: { flexDirection: "row" },
   spaced: { gap: spacing.xs },
-  segment: { flex: 1, height: 4, backgroundColor: colors.outline },
+  segment: { flex: 1, height: 4, backgroundColor: colors.buttonOutline },
   heroSegment: { backgroundColor: colors.heroTrack },
   done: { backgroundColor: colors.primary },
 }));

@@ -1,7 +1,8 @@
 import type { FetchStatus } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/lib/api/errors";
+import { getErrorMessage, getFailureCode } from "@/lib/api/errors";
+import { openTab } from "@/lib/navigation";
 
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
@@ -20,7 +21,11 @@ export function QueryFallback({ query }: { query: QueryState }) {
   if (!query.error) return <Skeleton />;
   return (
     <EmptyState icon="alert-circle-outline" title={t("common.loadFailed")} text={getErrorMessage(query.error)}>
-      <Button label={t("common.retry")} icon="refresh" onPress={query.refetch} />
+      {getFailureCode(query.error) === "not_found" ? (
+        <Button label={t("common.goHome")} onPress={() => openTab("/")} />
+      ) : (
+        <Button label={t("common.retry")} icon="refresh" onPress={query.refetch} />
+      )}
     </EmptyState>
   );
 }

@@ -8,18 +8,21 @@ export const browserKeychain: Keychain = {
   deleteItem: async (key) => localStorage.removeItem(KEYCHAIN_PREFIX + key),
 };
 
+function downloadBlob(name: string, blob: Blob): void {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(blob);
+  link.download = name;
+  link.click();
+}
+
 /** Sharing a file downloads it. */
 export const browserFiles: Files = {
   createUploadPart: async (uri) => (await fetch(uri)).blob(),
   deleteFile: (uri) => URL.revokeObjectURL(uri),
   // Object URLs do not outlive their page.
   deleteTemporaryFiles: () => undefined,
-  async shareFile({ name, mimeType, content }) {
-    const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-    link.download = name;
-    link.click();
-  },
+  shareFile: async ({ name, mimeType, content }) => downloadBlob(name, new Blob([content], { type: mimeType })),
+  shareDownload: async ({ name, url, headers }) => downloadBlob(name, await (await fetch(url, { headers })).blob()),
 };
 
 /** Downloads the HTML that a phone would turn into a PDF. */

@@ -3,9 +3,12 @@ import { t } from "i18next";
 
 import { ErrorCode, type ErrorResponse } from "./generated";
 
-export type FailureCode = ErrorCode | "network" | "unknown";
+export type FailureCode = ErrorCode | "network" | "sensitive_edit_rejected" | "unknown";
+
+export class SensitiveEditRejectedError extends Error {}
 
 export function getFailureCode(error: unknown): FailureCode {
+  if (error instanceof SensitiveEditRejectedError) return "sensitive_edit_rejected";
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return "unknown";
   if (!error.response) return "network";
   const code = error.response.data?.code;

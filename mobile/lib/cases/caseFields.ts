@@ -34,6 +34,9 @@ export function collectKnownValues(
 export function listCaseFields(answers: FieldAnswerResponse[], catalog: Catalog, dossier: Dossier): CaseField[] {
   const knownValues = collectKnownValues(answers, dossier);
   return answers
-    .map((answer) => ({ ...fillField(getDefinition(answer, catalog), getEnteredValue(answer), dossier), answer }))
+    .map((answer) => ({
+      ...fillField(getDefinition(answer, catalog), getEnteredValue(answer), dossier, answer.sensitive),
+      answer,
+    }))
     .filter(({ definition }) => mayApply(definition, knownValues));
 }

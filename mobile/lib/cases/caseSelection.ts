@@ -16,6 +16,11 @@ export function getPendingDeadline({ status, deadline, isDeadlineMet }: CaseResp
   return status === "closed" || isDeadlineMet ? null : deadline;
 }
 
+/** A submitted case takes a second submission once a letter has given it a new deadline. */
+export function needsSubmission(summary: CaseResponse): boolean {
+  return isAwaitingUser(summary) || getPendingDeadline(summary) !== null;
+}
+
 export function findResumableCase(cases: CaseResponse[], procedureCode: string): CaseResponse | undefined {
   return cases.find((summary) => summary.procedureCode === procedureCode && isAwaitingUser(summary));
 }

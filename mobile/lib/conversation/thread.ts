@@ -8,6 +8,11 @@ export type ThreadMessage = UserMessage | AssistantMessage;
 
 const SERVER_FAILURE_CODE: FailureCode = "assistant_unavailable";
 
+/** An unsent message has a time once it has failed, and comes last until then. */
+function getSortTime({ createdAt }: ThreadMessage): number {
+  return createdAt ? Date.parse(createdAt) : Number.MAX_SAFE_INTEGER;
+}
+
 /** Merges the server's messages, newest first, with the phone's unsent ones. Each shows once, oldest first. */
 export function buildThread(
   storedMessages: MessageResponse[],
@@ -22,8 +27,13 @@ export function buildThread(
   const thread = [...storedMessages].reverse().map((message): ThreadMessage => {
     if (message.role === "assistant") return message as AssistantMessage;
     const unsentMessage = unsentMessages.find(({ id }) => id === message.id);
-    return buildUserMessage(unsentMessage ?? { ...message, failureCode: SERVER_FAILURE_CODE }, message.status);
+    return buildUserMessage(
+      { ...message, failureCode: unsentMessage?.failureCode ?? SERVER_FAILURE_CODE },
+      message.status,
+    );
   });
   const localMessages = unsentMessages.filter(({ id }) => !storedMessages.some((message) => message.id === id));
-  return [...thread, ...localMessages.map((message) => buildUserMessage(message, "failed"))];
+  return [...thread, ...localMessages.map((message) => buildUserMessage(message, "failed"))].sort(
+    (first, second) => getSortTime(first) - getSortTime(second),
+  );
 }

@@ -5,7 +5,9 @@ import { cacheMessage, invalidateCase } from "@/lib/api/cacheUpdates";
 import { getFailureCode } from "@/lib/api/errors";
 import * as api from "@/lib/api/generated";
 import { ASSISTANT_TIMEOUT_MS } from "@/lib/api/httpClient";
-import { INLINE_ERROR } from "@/lib/api/queryClient";
+import { buildMessagesQuery } from "@/lib/api/queries";
+import { INLINE_ERROR, queryClient } from "@/lib/api/queryClient";
+import { createEditTimestamp } from "@/lib/clock";
 import {
   removeUnsentMessages,
   renewNewCaseId,
@@ -37,7 +39,12 @@ function recordFailure(error: Error, message: UnsentMessage): void {
   const isStillUnsent = useConversationStore.getState().unsentMessages.some(({ id }) => id === message.id);
   if (!isStillUnsent || isCancel(error)) return;
   const isTimeout = isAxiosError(error) && error.code === AxiosError.ECONNABORTED;
-  saveUnsentMessage({ ...message, failureCode: isTimeout ? "assistant_unavailable" : getFailureCode(error) });
+  const newestMessage = queryClient.getQueryData(buildMessagesQuery(message.caseId).queryKey)?.pages[0]?.items[0];
+  saveUnsentMessage({
+    ...message,
+    createdAt: createEditTimestamp(newestMessage?.createdAt),
+    failureCode: isTimeout ? "assistant_unavailable" : getFailureCode(error),
+  });
 }
 
 /** Sends or retries a message. Its text stays on the phone until the server has answered it. */

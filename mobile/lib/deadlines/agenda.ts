@@ -21,12 +21,11 @@ function listCaseItems(summary: CaseResponse): UndatedItem[] {
   ];
 }
 
-/** A plan's date gives way to its case once that case is finished or has a deadline of its own. */
-function isCoveredByCase({ caseId, caseStatus }: ArrivalPlanItem, openCases: CaseResponse[]): boolean {
-  if (caseStatus === null) return false;
-  return (
-    !isAwaitingUser({ status: caseStatus }) || openCases.some(({ id, deadline }) => id === caseId && deadline !== null)
-  );
+/** A plan's date is left out once its case is finished, or is due no later. */
+function isCoveredByCase({ caseId, caseStatus, deadline }: ArrivalPlanItem, openCases: CaseResponse[]): boolean {
+  if (caseStatus === null || deadline === null) return false;
+  const caseDeadline = openCases.find(({ id }) => id === caseId)?.deadline ?? null;
+  return !isAwaitingUser({ status: caseStatus }) || (caseDeadline !== null && caseDeadline <= deadline);
 }
 
 function listExpiryItems(catalog: Catalog, dossier: Dossier): UndatedItem[] {

@@ -1,5 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { reportError } from "@/lib/errorReporting";
@@ -17,6 +17,7 @@ export function useReminderSync(): void {
   const { reminderScheduler } = useServices();
   const { agenda } = useAgenda();
   const { permission } = useReminderPermissionStore();
+  const scheduledJsonRef = useRef<string>(null);
 
   useEffect(() => reminderScheduler.addOpenListener(() => openTab("/deadlines")), [reminderScheduler]);
 
@@ -29,7 +30,10 @@ export function useReminderSync(): void {
   useEffect(() => {
     if (!agenda) return;
     if (permission === "granted") {
-      reminderScheduler.replaceReminders(buildReminders(agenda, new Date(), t)).catch(reportError);
+      const reminders = buildReminders(agenda, new Date(), t);
+      const remindersJson = JSON.stringify(reminders);
+      if (remindersJson !== scheduledJsonRef.current) reminderScheduler.replaceReminders(reminders).catch(reportError);
+      scheduledJsonRef.current = remindersJson;
     } else if (permission === "undetermined" && agenda.length > 0 && !usePromptStore.getState().hasAskedForReminders) {
       requestReminderPermission(reminderScheduler).catch(reportError);
     }

@@ -16,7 +16,16 @@ type FieldDescription = Pick<FieldDefinition, "id" | "officialLabel" | "meaning"
 
 /** Completes a field that the model described, outside the catalog. */
 export function buildFieldDefinition({ options = [], ...description }: FieldDescription): FieldDefinition {
-  const defaults = { tip: null, page: null, section: null, isSignature: false, required: true, when: {}, termKeys: [] };
+  const defaults = {
+    defaultValue: null,
+    tip: null,
+    page: null,
+    section: null,
+    isSignature: false,
+    required: true,
+    when: {},
+    termKeys: [],
+  };
   return { ...defaults, ...description, options, filledBy: "user" };
 }
 
@@ -30,11 +39,18 @@ function findSuggestedValue({ dossierKey, valueType, options }: FieldDefinition,
 }
 
 /** `enteredValue` is null when the user has given none, and the dossier's value is then suggested. */
-export function fillField(definition: FieldDefinition, enteredValue: string | null, dossier: Dossier): FilledField {
+export function fillField(
+  definition: FieldDefinition,
+  enteredValue: string | null,
+  dossier: Dossier,
+  isStoredAsSensitive = false,
+): FilledField {
   const suggestedValue = findSuggestedValue(definition, dossier);
-  const value = enteredValue ?? suggestedValue ?? "";
+  const value = enteredValue ?? suggestedValue ?? definition.defaultValue ?? "";
   const isSensitive =
-    SENSITIVE_VALUE_TYPES.includes(definition.valueType) || dossier.sensitiveKeys.has(definition.dossierKey);
+    isStoredAsSensitive ||
+    SENSITIVE_VALUE_TYPES.includes(definition.valueType) ||
+    dossier.sensitiveKeys.has(definition.dossierKey);
   return { definition, value, isFromDossier: value === suggestedValue, isSensitive };
 }
 

@@ -18,7 +18,7 @@ export function useFieldGuide(caseDetail: CaseDetailResponse, stepId: string, in
     .filter(({ answer }) => answer.stepId === stepId)
     .map(({ answer, definition, value }) => ({
       answer,
-      ...fillField(definition, typedTexts[answer.id] ?? value, dossier),
+      ...fillField(definition, typedTexts[answer.id] ?? value, dossier, answer.sensitive),
     }));
 
   // The page is tracked by answer, since an answer can add or remove other pages.
@@ -30,7 +30,8 @@ export function useFieldGuide(caseDetail: CaseDetailResponse, stepId: string, in
 
   function changeValue({ answer }: CaseField, text: string) {
     setTypedTexts((texts) => ({ ...texts, [answer.id]: text }));
-    saveAnswer(answer, text, false);
+    // An emptied field is confirmed as blank, or the dossier's value would come back.
+    saveAnswer(answer, text, text.trim() === "");
   }
 
   function goToPage(nextPageIndex: number) {

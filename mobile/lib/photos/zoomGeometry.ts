@@ -1,7 +1,7 @@
 export type Size = { width: number; height: number };
 export type Region = { x: number; y: number; w: number; h: number };
 
-/** Scale and offset of content whose centre rests on the viewport's centre. */
+/** Scale and offset of content whose centre is aligned with the viewport's centre. */
 export type Zoom = { scale: number; x: number; y: number };
 
 /** Zoomable content is laid out at this width and scaled down, so that it stays sharp when zoomed in. */

@@ -1,7 +1,7 @@
 import type { BoxOption, FieldAnswerResponse, FieldDefinition, ScanBoxResponse } from "@/lib/api/generated";
 import { collectKnownValues, getEnteredValue } from "@/lib/cases/caseFields";
 import type { Catalog } from "@/lib/catalog/catalog";
-import { mayApply } from "@/lib/catalog/conditions";
+import { findUndecidedKey, mayApply } from "@/lib/catalog/conditions";
 import type { Dossier } from "@/lib/dossier/dossier";
 import { buildFieldDefinition, type FilledField, fillField } from "@/lib/fields/fieldValue";
 
@@ -10,6 +10,8 @@ export type FormBox = FilledField & {
   /** The case's answer to the same field, which holds the value in place of the box. */
   answer?: FieldAnswerResponse;
   applies: boolean;
+  /** The dossier key whose missing value would decide whether the box applies. */
+  undecidedKey?: string;
   tickedOption?: BoxOption;
 };
 
@@ -41,12 +43,13 @@ export function listFormBoxes(
   return boxes.map((box) => {
     const definition = getDefinition(box, catalog);
     const answer = answers.find(({ fieldId }) => fieldId !== null && fieldId === box.fieldId);
-    const field = fillField(definition, (answer && getEnteredValue(answer)) ?? box.value, dossier);
+    const field = fillField(definition, (answer && getEnteredValue(answer)) ?? box.value, dossier, answer?.sensitive);
     return {
       ...field,
       box,
       answer,
       applies: definition.filledBy !== "office" && mayApply(definition, knownValues),
+      undecidedKey: findUndecidedKey([definition], knownValues),
       tickedOption: box.options.find(({ value }) => value === field.value),
     };
   });

@@ -26,7 +26,7 @@ export function useCapturedPages(kind: ScanKind) {
 
   useEffect(() => () => ownedUris.forEach((uri) => files.deleteFile(uri)), [ownedUris, files]);
 
-  const reading = useMutation({
+  const recognitionMutation = useMutation({
     async mutationFn({ sourceUri, index }: { sourceUri: string; index: number }): Promise<CapturedPage> {
       const { uri, width, height } = await encodePhoto(sourceUri, MAX_RECOGNITION_SIDE).finally(() =>
         files.deleteFile(sourceUri),
@@ -41,7 +41,7 @@ export function useCapturedPages(kind: ScanKind) {
 
   return {
     pages,
-    reading,
+    recognitionMutation,
     removePage: (index: number) => setPages((previous) => previous.filter((_, pageIndex) => pageIndex !== index)),
     releaseFiles: () => pages.forEach(({ uri }) => ownedUris.delete(uri)),
   };

@@ -14,9 +14,9 @@ import { useScanCreation } from "./useScanCreation";
 /** From photos to the result screen. A form has one page, and is analysed as soon as that page is read. */
 export function useScanCapture(kind: ScanKind, caseId: string | undefined) {
   const { files } = useServices();
-  const { pages, reading, removePage, releaseFiles } = useCapturedPages(kind);
-  const creation = useScanCreation(kind, caseId);
-  const { mutate: createScan, data: createdScan } = creation;
+  const { pages, recognitionMutation, removePage, releaseFiles } = useCapturedPages(kind);
+  const createMutation = useScanCreation(kind, caseId);
+  const { mutate: createScan, data: createdScan } = createMutation;
   const disableGuard = useDiscardGuard(pages.length > 0);
 
   const openResult = useEffectEvent((scan: ScanResponse) => {
@@ -38,11 +38,11 @@ export function useScanCapture(kind: ScanKind, caseId: string | undefined) {
   return {
     pages,
     removePage,
-    readPhoto: (sourceUri: string, index: number) => reading.mutate({ sourceUri, index }),
-    analysePages: () => createScan(pages),
-    isReading: reading.isPending,
-    isAnalysing: creation.isPending || creation.isSuccess,
-    isUnreadable: reading.data !== undefined && !isReadable(reading.data),
-    analysisError: creation.variables === pages ? creation.error : null,
+    readPhoto: (sourceUri: string, index: number) => recognitionMutation.mutate({ sourceUri, index }),
+    analyzePages: () => createScan(pages),
+    isReading: recognitionMutation.isPending,
+    isAnalyzing: createMutation.isPending || createMutation.isSuccess,
+    isUnreadable: recognitionMutation.data !== undefined && !isReadable(recognitionMutation.data),
+    analysisError: createMutation.variables === pages ? createMutation.error : null,
   };
 }

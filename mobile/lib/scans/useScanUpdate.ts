@@ -7,11 +7,11 @@ import { flushBeforeModelCall } from "@/lib/sync/flushOutbox";
 import { cacheScan } from "./scanCache";
 
 /** For changes after which the server may send the scan's text to the model again. */
+export async function sendScanUpdate(scanId: string, change: UpdateScanRequest): Promise<void> {
+  await flushBeforeModelCall();
+  cacheScan(await updateScan(scanId, change, { timeout: ASSISTANT_TIMEOUT_MS }));
+}
+
 export function useScanUpdate(scanId: string) {
-  return useMutation({
-    async mutationFn(change: UpdateScanRequest) {
-      await flushBeforeModelCall();
-      cacheScan(await updateScan(scanId, change, { timeout: ASSISTANT_TIMEOUT_MS }));
-    },
-  });
+  return useMutation({ mutationFn: (change: UpdateScanRequest) => sendScanUpdate(scanId, change) });
 }

@@ -25,7 +25,14 @@ export type Files = {
   deleteFile: (uri: string) => void;
   /** Deletes the photos and exports that a killed app left behind. */
   deleteTemporaryFiles: () => void;
-  shareFile: (file: { name: string; mimeType: string; content: string | Uint8Array<ArrayBuffer> }) => Promise<void>;
+  shareFile: (file: { name: string; mimeType: string; content: string }) => Promise<void>;
+  /** Streams `url` to disk, since an archive can be too large for memory. */
+  shareDownload: (file: {
+    name: string;
+    mimeType: string;
+    url: string;
+    headers: Record<string, string>;
+  }) => Promise<void>;
 };
 
 export type Printer = { sharePdf: (document: { name: string; html: string }) => Promise<void> };

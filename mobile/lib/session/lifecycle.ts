@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 
 import { queryClient } from "@/lib/api/queryClient";
+import { useScanUploadStore } from "@/lib/scans/scanPhotos";
 import type { Services } from "@/lib/services/types";
 import { encryptedStorage } from "@/lib/storage/encryptedStorage";
 import { QUERY_ROW_PREFIX, restoreQueries } from "@/lib/storage/queryPersistence";
@@ -25,6 +26,7 @@ function deactivateSession(): void {
   setStorageUser(null);
   useSessionStore.setState({ session: null });
   resetUserStores();
+  useScanUploadStore.setState({}, true);
   queryClient.clear();
   closeConfirmation();
   closeTermSheet();

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { deleteSession } from "@/lib/api/generated";
+import { listScanUploads } from "@/lib/scans/scanPhotos";
 import { useServices } from "@/lib/services/ServicesContext";
 import { requestConfirmation } from "@/lib/store/confirmationStore";
 import { useConversationStore } from "@/lib/store/conversationStore";
@@ -11,7 +12,8 @@ import { wipeSession } from "./lifecycle";
 
 function countUnsyncedChanges(): number {
   const { pendingEdits, rejectedEdits } = useOutboxStore.getState();
-  return pendingEdits.length + rejectedEdits.length + useConversationStore.getState().unsentMessages.length;
+  const { unsentMessages } = useConversationStore.getState();
+  return pendingEdits.length + rejectedEdits.length + unsentMessages.length + listScanUploads().length;
 }
 
 export function useSignOut(): () => void {

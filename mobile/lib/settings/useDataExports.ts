@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
-import { createArchive, exportDossier, getArchive, getArchiveContent } from "@/lib/api/generated";
-import { FILE_TRANSFER_TIMEOUT_MS } from "@/lib/api/httpClient";
+import { createArchive, exportDossier, getArchive } from "@/lib/api/generated";
+import { getAuthorizationHeader } from "@/lib/api/interceptors";
 import { useServices } from "@/lib/services/ServicesContext";
 import { flushOutbox } from "@/lib/sync/flushOutbox";
 
@@ -20,7 +20,7 @@ async function waitForArchive(archiveId: string): Promise<void> {
 }
 
 export function useDataExports() {
-  const { files } = useServices();
+  const { files, apiUrl } = useServices();
 
   const dossierExport = useMutation({
     async mutationFn() {
@@ -35,15 +35,11 @@ export function useDataExports() {
       await flushOutbox();
       const { id } = await createArchive({ id: randomUUID() });
       await waitForArchive(id);
-      // The generated type says Blob, but `responseType` decides what axios returns.
-      const buffer: unknown = await getArchiveContent(id, {
-        responseType: "arraybuffer",
-        timeout: FILE_TRANSFER_TIMEOUT_MS,
-      });
-      await files.shareFile({
+      await files.shareDownload({
         name: "pasapas-archive.zip",
         mimeType: "application/zip",
-        content: new Uint8Array(buffer as ArrayBuffer),
+        url: `${apiUrl}/archives/${id}/content`,
+        headers: { Authorization: getAuthorizationHeader() ?? "" },
       });
     },
   });

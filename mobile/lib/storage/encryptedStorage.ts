@@ -7,6 +7,7 @@ import { createSerialQueue } from "@/lib/serialQueue";
 import type { Keychain } from "@/lib/services/types";
 
 const KEYCHAIN_KEY = "storage-key";
+const IV_AND_TAG_LENGTH = 12 + 16;
 
 // Encryption is asynchronous, so without a queue an older value could be written after a newer one.
 const enqueueOperation = createSerialQueue();
@@ -41,8 +42,10 @@ async function readRow(key: string): Promise<string | null> {
   const decryptionKey = getEncryptionKey();
   try {
     // Android's `fromCombined` takes bytes only, although its type also allows base64.
-    const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-    return new TextDecoder().decode(await aesDecryptAsync(sealedData, decryptionKey));
+    const sealedBytes = toByteArray(ciphertext);
+    const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), decryptionKey);
+    // Before Android 10, the output is padded with as many NUL bytes as the tag has.
+    return new TextDecoder().decode(plaintext.subarray(0, sealedBytes.length - IV_AND_TAG_LENGTH));
   } catch (error) {
     // A damaged row cannot be recovered, and must not keep the app from starting.
     reportError(error);

@@ -4,7 +4,7 @@ import type { FailureCode } from "@/lib/api/errors";
 
 import { createUserStore } from "./createUserStore";
 
-export type UnsentMessage = { id: string; caseId: string; text: string; failureCode?: FailureCode };
+export type UnsentMessage = { id: string; caseId: string; text: string; createdAt?: string; failureCode?: FailureCode };
 
 type Conversations = {
   /** The id that the next case will have. It stays until the server has that case, so its draft can be found again. */

@@ -1,6 +1,6 @@
 import { createUserStore } from "./createUserStore";
 
-/** Offers that the user has answered or waved away on this phone. */
+/** Offers that the user has answered or dismissed on this phone. */
 export const usePromptStore = createUserStore("prompts", {
   isPlanOfferDismissed: false,
   hasAskedForReminders: false,

@@ -1,6 +1,6 @@
 import { CanceledError } from "axios";
 
-import { getFailureCode, isPermanentFailure } from "@/lib/api/errors";
+import { getFailureCode, isPermanentFailure, SensitiveEditRejectedError } from "@/lib/api/errors";
 import { createSerialQueue } from "@/lib/serialQueue";
 import { rejectEdit, removeEdits, useOutboxStore } from "@/lib/store/outboxStore";
 import { type Session, useSessionStore } from "@/lib/store/sessionStore";
@@ -40,6 +40,8 @@ export function flushOutbox(): Promise<void> {
 export async function flushBeforeModelCall(): Promise<void> {
   await flushOutbox();
   if (useOutboxStore.getState().rejectedEdits.some((edit) => edit.type === "dossierEntry" && edit.body.sensitive)) {
-    throw new Error("rejectedEdits holds a sensitive dossier entry that the server would not redact");
+    throw new SensitiveEditRejectedError(
+      "rejectedEdits holds a sensitive dossier entry that the server would not redact",
+    );
   }
 }

@@ -22,6 +22,7 @@ export const textVariants = StyleSheet.create({
   display: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   title: { fontFamily: bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
   header: { fontFamily: extraBold, fontSize: 19, lineHeight: 24, letterSpacing: -0.3 },
+  longHeader: { fontFamily: extraBold, fontSize: 16, lineHeight: 20 },
   subtitle: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   lead: { fontFamily: regular, fontSize: 19, lineHeight: 28 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 24 },

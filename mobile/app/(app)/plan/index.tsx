@@ -10,6 +10,7 @@ import { Column } from "@/components/ui/Flex";
 import { Notice } from "@/components/ui/Notice";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Section } from "@/components/ui/Section";
+import { TextLink } from "@/components/ui/TextLink";
 import { PlanStage } from "@/lib/api/generated";
 import { useArrivalPlan, usePlanQuestions } from "@/lib/plan/useArrivalPlan";
 
@@ -27,7 +28,11 @@ export default function PlanScreen() {
     >
       <Content refreshable>
         {!items && <QueryFallback query={query} />}
-        {answeredCount < questions.length && <Notice tone="warning" text={t("plan.incomplete")} />}
+        {answeredCount < questions.length && (
+          <Notice tone="warning" text={t("plan.incomplete")}>
+            <TextLink label={t("plan.answer")} onPress={() => router.replace("/plan/questions")} />
+          </Notice>
+        )}
         {stages.map((stage) => (
           <Section key={stage} title={t(`plan.stages.${stage}`)}>
             <Column>

@@ -1,4 +1,6 @@
+import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
+import { Platform } from "react-native";
 
 import { LOCALE_TAGS } from "@/lib/i18n/languages";
 
@@ -6,8 +8,13 @@ import type { Dictation } from "../types";
 
 const IGNORED_ERROR_CODES = ["no-speech", "aborted"];
 
+// Below this level, the library uses Android's default recogniser, which may go online.
+const MIN_ANDROID_API_LEVEL = 33;
+
 export const dictation: Dictation = {
-  isAvailable: () => recognizer.supportsOnDeviceRecognition(),
+  isAvailable: () =>
+    recognizer.supportsOnDeviceRecognition() &&
+    (Platform.OS !== "android" || Platform.Version >= MIN_ANDROID_API_LEVEL),
   async listen(language, onTranscript) {
     const { granted } = await recognizer.requestMicrophonePermissionsAsync();
     if (!granted) throw new Error("Microphone permission is denied");
@@ -23,7 +30,8 @@ export const dictation: Dictation = {
         }),
       ];
       recognizer.start({
-        lang: LOCALE_TAGS[language],
+        // iOS reports on-device support for the phone's locale only, and goes online for a locale without it.
+        lang: Platform.OS === "ios" ? getLocales()[0].languageTag : LOCALE_TAGS[language],
         interimResults: true,
         requiresOnDeviceRecognition: true,
         addsPunctuation: true,

@@ -18,7 +18,7 @@ function deleteIfPresent(entry: File | Directory): void {
 export async function shareTemporaryFile(
   name: string,
   mimeType: string,
-  writeFile: (file: File) => void | Promise<void>,
+  writeFile: (file: File) => unknown,
 ): Promise<void> {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, String(Date.now()));
   directory.create({ intermediates: true });
@@ -38,4 +38,6 @@ export const files: Files = {
   deleteTemporaryFiles: () =>
     TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
   shareFile: ({ name, mimeType, content }) => shareTemporaryFile(name, mimeType, (file) => file.write(content)),
+  shareDownload: ({ name, mimeType, url, headers }) =>
+    shareTemporaryFile(name, mimeType, (file) => File.downloadFileAsync(url, file, { headers })),
 };

@@ -8,6 +8,8 @@ export const speechSynthesizer: SpeechSynthesizer = {
   speak: (text, language, onEnd) =>
     Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
       language: LOCALE_TAGS[language],
+      // With the app's own audio session, an iPhone in silent mode stays mute.
+      useApplicationAudioSession: false,
       onDone: onEnd,
       onStopped: onEnd,
       onError: onEnd,

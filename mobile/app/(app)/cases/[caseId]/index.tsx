@@ -28,13 +28,14 @@ export default function ConversationScreen() {
   const { query, messages, isAwaitingReply } = useThread(caseId, isNewCase);
   const sendMessage = useSendMessage();
   const sendText = (text: string) => sendMessage({ id: randomUUID(), caseId, text });
+  const isClosed = caseDetail?.status === "closed";
   const promptKind = caseDetail?.stepCount ? "followUps" : "situations";
 
   return (
     <Screen
       title={caseDetail?.title ?? t("home.newConversation")}
       subtitle={caseDetail && t(`case.status.${caseDetail.status}`)}
-      actions={caseDetail && <CaseMenu caseDetail={caseDetail} hasPapersLink />}
+      actions={caseDetail && <CaseMenu caseDetail={caseDetail} hasProcedureGuideLink />}
     >
       {caseDetail && <CaseProgressBar summary={caseDetail} />}
       {messages.length > 0 ? (
@@ -48,8 +49,12 @@ export default function ConversationScreen() {
           {!isNewCase && <ScanList caseId={caseId} />}
           {isNewCase || query.data ? (
             <>
-              <EmptyState icon="chatbubbles-outline" title={t(`chat.${promptKind}.title`)} text={t("chat.emptyText")} />
-              <ExamplePrompts kind={promptKind} onSelect={sendText} />
+              <EmptyState
+                icon="chatbubbles-outline"
+                title={t(`chat.${promptKind}.title`)}
+                text={t(isClosed ? "errors.codes.case_closed" : "chat.emptyText")}
+              />
+              <ExamplePrompts kind={promptKind} disabled={isClosed} onSelect={sendText} />
             </>
           ) : (
             <QueryFallback query={query} />
@@ -58,7 +63,7 @@ export default function ConversationScreen() {
       )}
       <Footer>
         <Column fill>
-          {caseDetail?.status === "closed" ? (
+          {isClosed ? (
             <ReopenButton caseId={caseId} />
           ) : (
             <Composer caseId={caseId} disabled={isAwaitingReply} onSend={sendText} />

@@ -25,6 +25,8 @@ class FieldDefinition(CatalogRecord):
     value_type: ValueType = ValueType.TEXT
     options: list[ChoiceOption] = []
     dossier_key: Code | None = None
+    default_value: str | None = None
+    """Suggested when the dossier has no value, because it holds for nearly every newcomer."""
     filled_by: FieldAuthor = FieldAuthor.USER
     is_signature: bool = False
     required: bool = True

@@ -10,6 +10,7 @@ income_year: 2025
 
 fields:
   - id: 2042.is_first_return
+    default_value: "yes"
     official_label: Vous déposez une déclaration pour la première fois
     meaning:
       en: Tick this box if you have never filed a tax return in France.
