@@ -65,6 +65,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         "--disable-background-networking",
+        "--disable-gpu",
         `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`,
         "--use-fake-device-for-media-stream",
       ],

@@ -22,6 +22,8 @@ export async function configureDevice(context: BrowserContext, textRecognizer: T
 /** Airplane mode. The app's own files still load, as on a phone, so `page.reload()` is an offline cold start. */
 export async function goOffline(page: Page): Promise<void> {
   await page.context().route(`${APP_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  // A page served by the route above has no loopback address, so it needs this to reach the API once back online.
+  await page.context().grantPermissions(["local-network-access"]);
   await page.context().setOffline(true);
 }
 
