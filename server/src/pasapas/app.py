@@ -1,5 +1,8 @@
+import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import cache
 
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
@@ -22,25 +25,42 @@ from pasapas.settings import Settings
 
 # A 10 MB photo with its multipart framing, or five pages of recognised text.
 MAX_BODY_BYTES = 12 * 1024 * 1024
+MAX_CONCURRENT_MESSAGE_TRANSACTIONS = 2
+
+
+@cache
+def _load_static_data() -> None:
+    """An invalid catalog stops the start-up, and no request waits for it to load."""
+    for language in Language:
+        serialize_catalog(language)
+    build_search_indexes()
+    load_form_templates()
+    load_common_labels()
+    # Otherwise each full garbage collection walks this data and every module, and stalls all requests.
+    gc.freeze()
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def open_resources(app: FastAPI) -> AsyncIterator[None]:
-        # An invalid catalog stops the start-up, and no request waits for it to load.
-        for language in Language:
-            serialize_catalog(language)
-        build_search_indexes()
-        load_form_templates()
-        load_common_labels()
+        _load_static_data()
         async with (
             open_database(settings) as session_factory,
+            open_database(settings, autocommit=True) as read_session_factory,
             open_event_bus(settings) as event_bus,
             event_bus.open_subscription(),
         ):
             with create_celery(settings) as celery:
-                storage = FileStorage(settings.storage_directory)
-                app.state.resources = Resources(settings, services, session_factory, storage, event_bus, celery)
+                app.state.resources = Resources(
+                    settings=settings,
+                    services=services,
+                    session_factory=session_factory,
+                    read_session_factory=read_session_factory,
+                    storage=FileStorage(settings.storage_directory),
+                    event_bus=event_bus,
+                    celery=celery,
+                    message_semaphore=asyncio.Semaphore(MAX_CONCURRENT_MESSAGE_TRANSACTIONS),
+                )
                 yield
 
     app = create_api(lifespan=open_resources)

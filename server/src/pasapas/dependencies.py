@@ -1,12 +1,13 @@
 """What a route can ask for. Providers are `async`, since FastAPI would run a plain function in a thread."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
 from celery import Celery
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,9 +25,13 @@ class Resources:
     settings: Settings
     services: Services
     session_factory: SessionFactory
+    read_session_factory: SessionFactory
+    """A second pool, so that a read never queues behind writes. Autocommit saves it two round trips."""
     storage: FileStorage
     event_bus: EventBus
     celery: Celery
+    message_semaphore: asyncio.Semaphore
+    """Bounds the message transactions in progress, so that a burst of messages does not delay other requests."""
 
 
 async def get_resources(connection: HTTPConnection) -> Resources:
@@ -34,9 +39,10 @@ async def get_resources(connection: HTTPConnection) -> Resources:
     return resources
 
 
-async def _open_database_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    resources = await get_resources(connection)
-    async with resources.session_factory() as session:
+async def _open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
+    resources = await get_resources(request)
+    session_factory = resources.read_session_factory if request.method == "GET" else resources.session_factory
+    async with session_factory() as session:
         yield session
 
 

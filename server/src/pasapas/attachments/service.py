@@ -33,10 +33,19 @@ async def get_attachment(session: AsyncSession, user: User, attachment_id: UUID)
     return attachment
 
 
+async def get_attachment_without_lock(session: AsyncSession, user: User, attachment_id: UUID) -> Attachment:
+    attachment = await session.get(Attachment, attachment_id)
+    if attachment is None or attachment.user_id != user.id:
+        raise NotFoundError("attachment", attachment_id)
+    return attachment
+
+
 async def create_attachment(
     session: AsyncSession, user: User, request: CreateAttachmentRequest, storage: FileStorage, now: datetime
 ) -> Attachment:
     """Store a photo. Repeating an id returns the attachment that is already stored."""
+    # Returns the connection that authentication took, since decoding a large photo is slow.
+    await session.commit()
     photo = await asyncio.to_thread(normalize_photo, await request.file.read())
     await lock_user(session, user)
     if await session.get(Attachment, request.id):

@@ -63,6 +63,6 @@ async def _forward_events(websocket: WebSocket, resources: Resources, claims: Se
         while True:
             event = await queue.get()
             # Sign-out and deletion publish `user_changed`, so this check closes their sockets at once.
-            async with resources.session_factory() as session:
+            async with resources.read_session_factory() as session:
                 await authenticate_user(session, claims, resources.services.get_current_time())
             await websocket.send_text(event.model_dump_json())

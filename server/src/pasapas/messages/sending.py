@@ -26,18 +26,22 @@ async def send_message(
     session: AsyncSession, user: User, case_id: UUID, request: SendMessageRequest, resources: Resources
 ) -> tuple[Message, Message]:
     """Return the user's message and its reply, both committed."""
-    now = resources.services.get_current_time()
     timeout_seconds = resources.settings.assistant_timeout_seconds
-    reply_due_at = now + timedelta(seconds=timeout_seconds + STORAGE_MARGIN_SECONDS)
-
-    case = await get_case(session, user, case_id, lock=True)
-    user_message = await exchange.store_user_message(session, case, request, now, reply_due_at)
-    if user_message.get_status(now) is MessageStatus.SENT:
-        return user_message, await exchange.get_assistant_message(session, user_message)
-    context = await load_conversation_context(session, user, case, request.text, now)
-    user_message.redacted_text = redact_sensitive_values(request.text, context.sensitive_values)
-    await reserve_model_call(session, user, now)
+    # Returns the connection that authentication took, which must not be held while waiting for the semaphore.
     await session.commit()
+
+    async with resources.message_semaphore, session.begin():
+        now = resources.services.get_current_time()
+        reply_due_at = now + timedelta(seconds=timeout_seconds + STORAGE_MARGIN_SECONDS)
+        case = await get_case(session, user, case_id, lock=True)
+        user_message = await exchange.store_user_message(session, case, request, now, reply_due_at)
+        if user_message.get_status(now) is MessageStatus.SENT:
+            return user_message, await exchange.get_assistant_message(session, user_message)
+        # The message is inserted once, with its redacted text.
+        with session.no_autoflush:
+            context = await load_conversation_context(session, user, case, request.text, now)
+        user_message.redacted_text = redact_sensitive_values(request.text, context.sensitive_values)
+        await reserve_model_call(session, user, now)
 
     try:
         reply = await generate_reply(resources.services.assistant_model, context, timeout_seconds)
@@ -48,10 +52,9 @@ async def send_message(
         await resources.event_bus.publish_event(user.id, ServerEvent(type=EventType.MESSAGES_CHANGED, case_id=case_id))
         raise
 
-    # Both rows are read again, since they may have changed or been deleted during the call.
-    case = await get_case(session, user, case_id, lock=True)
-    user_message = await get_message(session, user, request.id, lock=True)
-    replied_at = resources.services.get_current_time()
-    assistant_message = await exchange.store_reply(session, case, user_message, reply, replied_at)
-    await session.commit()
-    return user_message, assistant_message
+    async with resources.message_semaphore, session.begin():
+        # Both rows are read again, since they may have changed or been deleted during the call.
+        case = await get_case(session, user, case_id, lock=True)
+        user_message = await get_message(session, user, request.id, lock=True)
+        replied_at = resources.services.get_current_time()
+        return user_message, await exchange.store_reply(session, case, user_message, reply, replied_at)
