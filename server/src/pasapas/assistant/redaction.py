@@ -17,15 +17,17 @@ def redact_sensitive_values(text: str, sensitive_values: Collection[str]) -> str
 
     A value matches in any case, accents, spacing and punctuation, and a date in any notation.
     """
-    # Folding can change a character's length, so each folded character keeps its index in `text`.
     folded_characters = {character: fold_text(character) for character in set(text)}
-    folded_text = "".join(folded_characters[character] for character in text)
-    text_indexes = [index for index, character in enumerate(text) for _ in folded_characters[character]]
+    folded_text = text.translate(str.maketrans(folded_characters))
     spans = [
         *find_identifier_spans(folded_text),
         *_find_value_spans(folded_text, sensitive_values),
         *_find_date_spans(folded_text, sensitive_values),
     ]
+    if not spans:
+        return text
+    # Folding can change a character's length, so each folded character keeps its index in `text`.
+    text_indexes = [index for index, character in enumerate(text) for _ in folded_characters[character]]
     return _replace_spans(text, [(text_indexes[start], text_indexes[end - 1] + 1) for start, end in spans])
 
 
@@ -36,11 +38,14 @@ def redact_texts(texts: Sequence[str], sensitive_values: Collection[str]) -> lis
 
 
 def _find_value_spans(folded_text: str, sensitive_values: Collection[str]) -> Iterator[Span]:
-    indexes = [index for index, character in enumerate(folded_text) if character.isalnum()]
     compact_text = _remove_separators(folded_text)
-    for value in sensitive_values:
-        compact_value = _remove_separators(fold_text(value))
-        offset = compact_text.find(compact_value) if compact_value else -1
+    compact_values = (_remove_separators(fold_text(value)) for value in sensitive_values)
+    found_values = [value for value in compact_values if value and value in compact_text]
+    if not found_values:
+        return
+    indexes = [index for index, character in enumerate(folded_text) if character.isalnum()]
+    for compact_value in found_values:
+        offset = compact_text.find(compact_value)
         while offset >= 0:
             start, end = indexes[offset], indexes[offset + len(compact_value) - 1] + 1
             if len(compact_value) >= _MIN_SUBSTRING_LENGTH or _is_whole_word(folded_text, start, end):

@@ -27,7 +27,7 @@ RecordT = TypeVar("RecordT", bound=CatalogRecord)
 
 @cache
 def load_catalog(language: Language) -> Catalog:
-    """Return the catalog in `language`. The files are read once per process and language."""
+    """Return the catalog in `language`. The files are read once per process."""
     procedures = _load_records(Procedure, "procedures/*.yaml", language)
     forms = _load_records(Form, "forms/*.yaml", language)
     fields = [field for form in forms for field in form.fields]
@@ -45,12 +45,18 @@ def load_catalog(language: Language) -> Catalog:
     )
 
 
+@cache
+def _read_items(path: Path) -> list[object]:
+    """A file holds one record or a list of records."""
+    content = yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader)
+    return content if isinstance(content, list) else [content]
+
+
 def _load_records(record_type: type[RecordT], pattern: str, language: Language) -> list[RecordT]:
-    """Validate the files that match `pattern`. A file holds one record or a list of records."""
+    """Validate the files that match `pattern`."""
     records = []
     for path in sorted(DATA_DIRECTORY.glob(pattern)):
-        content = yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader)
-        for index, item in enumerate(content if isinstance(content, list) else [content]):
+        for index, item in enumerate(_read_items(path)):
             try:
                 records.append(record_type.model_validate(item, context=language))
             except ValidationError as error:

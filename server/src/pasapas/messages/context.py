@@ -12,7 +12,7 @@ from pasapas.clock import get_paris_date
 from pasapas.dossier.values import get_non_sensitive_values
 from pasapas.messages.models import Message, MessageRole
 from pasapas.scans.case_letters import load_saved_letters
-from pasapas.steps.queries import list_field_answers, list_steps
+from pasapas.steps.queries import list_filled_answers, list_steps
 from pasapas.steps.sensitivity import get_sensitive_values, is_answer_sensitive
 from pasapas.users.models import User
 
@@ -46,7 +46,7 @@ async def _load_case_state(session: AsyncSession, case: Case) -> CaseState:
         ],
         answers=[
             AnswerState(official_label=answer.official_label, value=answer.value, box_code=answer.box_code)
-            for answer in await list_field_answers(session, case)
+            for answer in await list_filled_answers(session, case)
             if answer.value and not is_answer_sensitive(answer)
         ],
     )

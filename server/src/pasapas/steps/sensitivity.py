@@ -2,7 +2,7 @@
 
 from functools import cache
 
-from sqlalchemy import or_, select
+from sqlalchemy import CompoundSelect, Uuid, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pasapas.catalog.loader import load_catalog
@@ -30,11 +30,12 @@ def is_answer_sensitive(answer: FieldAnswer) -> bool:
     )
 
 
-async def get_sensitive_values(session: AsyncSession, user: User) -> set[str]:
-    """Return the values of the user's sensitive dossier entries, and of their sensitive answers in any case or scan."""
-    entry_values = select(DossierEntry.value).where(DossierEntry.user_id == user.id, DossierEntry.sensitive)
+@cache
+def _build_sensitive_values_query() -> CompoundSelect[str]:
+    user_id = bindparam("user_id", type_=Uuid)
+    entry_values = select(DossierEntry.value).where(DossierEntry.user_id == user_id, DossierEntry.sensitive)
     answer_values = select(FieldAnswer.value).where(
-        FieldAnswer.user_id == user.id,
+        FieldAnswer.user_id == user_id,
         FieldAnswer.value.is_not(None),
         # `is_answer_sensitive` in SQL, so that the user's other answers are not loaded.
         or_(
@@ -45,5 +46,10 @@ async def get_sensitive_values(session: AsyncSession, user: User) -> set[str]:
     )
     entry_keys = entry_values.with_only_columns(DossierEntry.key)
     is_box_sensitive = BoxAnswer.dossier_key.in_(_get_default_sensitive_keys()) | BoxAnswer.dossier_key.in_(entry_keys)
-    box_values = select(BoxAnswer.value).join(Scan).where(Scan.user_id == user.id, is_box_sensitive)
-    return {value for value in await session.scalars(entry_values.union_all(answer_values, box_values)) if value}
+    box_values = select(BoxAnswer.value).join(Scan).where(Scan.user_id == user_id, is_box_sensitive)
+    return entry_values.union_all(answer_values, box_values)
+
+
+async def get_sensitive_values(session: AsyncSession, user: User) -> set[str]:
+    """Return the values of the user's sensitive dossier entries, and of their sensitive answers in any case or scan."""
+    return {value for value in await session.scalars(_build_sensitive_values_query(), {"user_id": user.id}) if value}

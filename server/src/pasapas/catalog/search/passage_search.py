@@ -50,7 +50,7 @@ class Passage:
 
 @dataclass(frozen=True)
 class PassageIndex:
-    passages: list[Passage]
+    document_indexes: dict[Passage, int]
     texts: TextIndex
     field_ids_by_box_code: dict[str, list[str]]
     field_ids_by_label: dict[str, list[str]]
@@ -89,8 +89,9 @@ def _rank_by_text(query: Query, procedure: Procedure) -> list[Passage]:
     if "ask_definition" in query.concept_weights:
         candidates += [Passage(PassageKind.TERM, key) for key in procedure.term_keys]
     index = build_passage_index()
-    scores = dict(zip(index.passages, index.texts.score_documents(query), strict=True))
-    matches = [passage for passage in candidates if scores.get(passage, 0) >= _MIN_SCORE]
+    document_scores = index.texts.score_documents(query)
+    scores = {passage: document_scores[index.document_indexes[passage]] for passage in candidates}
+    matches = [passage for passage in candidates if scores[passage] >= _MIN_SCORE]
     return sorted(matches, key=lambda passage: -scores[passage])
 
 
@@ -131,4 +132,5 @@ def build_passage_index() -> PassageIndex:
         # A code such as "T" or "12" is also an ordinary word.
         if field.box_code and not field.box_code.isalpha() and not field.box_code.isdigit():
             by_box_code[_normalize_name(field.box_code)].append(field.id)
-    return PassageIndex(list(texts), TextIndex(list(texts.values())), by_box_code, by_label)
+    document_indexes = {passage: index for index, passage in enumerate(texts)}
+    return PassageIndex(document_indexes, TextIndex(list(texts.values())), by_box_code, by_label)
