@@ -1,0 +1,4 @@
+export { getCameraPermission as requestCameraPermissionsAsync } from "./expoCamera";
+
+export const launchCameraAsync = jest.fn(async () => ({ assets: [{ uri: "file:///cache/camera.jpg" }] }));
+export const launchImageLibraryAsync = jest.fn(async () => ({ assets: [{ uri: "file:///cache/library.jpg" }] }));
