@@ -30,7 +30,11 @@ test.describe("with real text recognition", () => {
 
   test("unreadable photo", async ({ browser, page, startApp, app, t }) => {
     await startApp("/form-lens");
+    const unblockRequests = await blockRequests(page, "/tesseract/worker.min.js");
     await pickPhoto(page, await drawPhoto(browser, "", { width: 210, height: 297 }), t("photos.library"));
+    await app.captureScreen("capture-reading", t("capture.reading"));
+
+    unblockRequests();
     await app.captureScreen("capture-unreadable", t("errors.codes.text_unreadable"));
   });
 });

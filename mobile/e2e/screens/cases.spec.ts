@@ -21,7 +21,7 @@ test("case in progress", async ({ api, startApp, app, t }) => {
   await app.captureSheet("case-delete", t("case.delete"));
 
   await app.pressButton(t("review.title"));
-  await app.captureScreen("case-review", t("review.problemsHint"), { fullHeight: true });
+  await app.captureScreen("case-review", t("review.openFirstProblem"), { fullHeight: true });
 
   await app.openRoute(`/cases/${id}/edit`);
   await app.fillField(t("case.deadlineLabel"), "31/02/2027");

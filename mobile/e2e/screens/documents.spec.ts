@@ -1,5 +1,7 @@
 import { formatRelativeDate } from "./support/dates";
 import { test } from "./support/fixtures";
+import { failRequests } from "./support/network";
+import { pickPhoto } from "../support/device";
 import { drawLetter } from "../support/photos";
 
 const INVOICE_LINES = ["Facture d'électricité", "Maya Okafor", "12 rue Oberkampf", "75011 Paris"];
@@ -12,8 +14,13 @@ test("documents, from the checklist to the bundle", async ({ browser, page, api,
   await app.openRoute(`/documents/passport?procedureCode=${procedureCode}`);
   await app.captureScreen("document-missing", t("documents.accepted"));
 
-  const photo = await api.uploadPhoto(await drawLetter(browser, INVOICE_LINES));
-  const documentEntry = { group: "identity", label: "Document", attachmentId: photo.id } as const;
+  const photo = await drawLetter(browser, INVOICE_LINES);
+  await failRequests(page, "/attachments", 503, "service_unavailable");
+  await pickPhoto(page, photo, t("photos.library"));
+  await app.captureScreen("document-upload-failed", t("photos.notSaved"));
+
+  const attachment = await api.uploadPhoto(photo);
+  const documentEntry = { group: "identity", label: "Document", attachmentId: attachment.id } as const;
   await api.saveEntry("document.passport", "", documentEntry);
   await api.saveEntry("document.proof_of_address", formatRelativeDate(-300, "dd/MM/yyyy"), documentEntry);
   await app.openRoute(`/cases/${id}/documents`);

@@ -12,10 +12,8 @@ test("loading and failing to load", async ({ page, startApp, app, t }) => {
 
   unblockRequests();
   await app.captureScreen("home-error", t("common.loadFailed"));
-});
 
-test("missing content", async ({ startApp, app, t }) => {
-  await startApp(`/cases/${randomUUID()}/steps`);
+  await app.openRoute(`/cases/${randomUUID()}/steps`);
   await app.captureScreen("case-not-found", t("errors.codes.not_found"));
 
   await app.openRoute(`/photos/${randomUUID()}`);
@@ -58,7 +56,9 @@ test("offline edit that the server rejects", async ({ page, startApp, app, t }) 
 });
 
 test.describe("when a crash report is expected", () => {
-  test.use({ prepareDevice: ({}, provide) => provide((context) => configureDevice(context, "fake")) });
+  test.use({
+    prepareDevice: ({ textRecognizer }, provide) => provide((context) => configureDevice(context, textRecognizer)),
+  });
 
   test("crash screen", async ({ page, startApp, app, t }) => {
     const scanId = randomUUID();

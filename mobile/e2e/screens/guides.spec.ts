@@ -1,6 +1,6 @@
 import { test } from "./support/fixtures";
 
-test("guides", async ({ startApp, app, t }) => {
+test("browsing and searching the guides", async ({ startApp, app, t }) => {
   await startApp("/guides");
   await app.captureScreen("guides", t("guides.byTopic"));
 
@@ -13,10 +13,8 @@ test("guides", async ({ startApp, app, t }) => {
 
   await app.openRoute("/glossary");
   await app.captureScreen("guides-glossary", t("guides.glossary"));
-});
 
-test("search", async ({ startApp, app, t }) => {
-  await startApp("/search");
+  await app.pressButton(t("search.title"));
   await app.captureScreen("search-empty", t("search.emptyTitle"));
 
   await app.fillField(t("search.placeholder"), "récépissé");

@@ -31,7 +31,7 @@ test("letter with a deadline", async ({ browser, page, api, startApp, app, t }) 
   await app.captureScreen("letter-lens-saved", t("letterLens.saved"));
 });
 
-test("other kinds of letter", async ({ api, startApp, app, t }) => {
+test("other kinds of letter", async ({ api, model, startApp, app, t }) => {
   await startApp();
   for (const { name, lines, expectedKey } of RESULTS) {
     const { id } = await api.createScan("letter", lines);
@@ -44,4 +44,12 @@ test("other kinds of letter", async ({ api, startApp, app, t }) => {
 
   await app.pressButton(t("letterLens.showOnLetter"));
   await app.captureScreen("letter-lens-no-photo", t("scans.noPhoto"));
+
+  await model.setScript({ output: "not JSON" });
+  const unsummarizedScan = await api.createScan("letter", [...letters.DEADLINE_LETTER, model.marker]);
+  await app.openRoute(`/scans/${unsummarizedScan.id}`);
+  await app.captureScreen("letter-lens-assistant-unavailable", t("errors.codes.assistant_unavailable"));
+
+  await app.openRoute("/");
+  await app.captureScreen("home-unsaved-scans", t("scans.unsaved"), { fullHeight: true });
 });

@@ -20,10 +20,6 @@ type Fixtures = {
 export const test = base.extend<Fixtures>({
   hasSampleData: [true, { option: true }],
 
-  // Without a GPU, Chromium's emulated one is much slower than its software compositor.
-  launchOptions: ({ launchOptions }, provide) =>
-    provide({ ...launchOptions, args: [...(launchOptions.args ?? []), "--disable-gpu"] }),
-
   contextOptions: { reducedMotion: "reduce" },
 
   email: ({ hasSampleData }, provide) => provide(createEmail(hasSampleData ? "sample" : "user")),

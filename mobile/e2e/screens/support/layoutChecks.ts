@@ -40,7 +40,8 @@ function findTruncatedFields(elements: Element[]): string[] {
       context.font = `${fontSize} ${fontFamily}`;
       context.letterSpacing = letterSpacing === "normal" ? "0px" : letterSpacing;
       const contentWidth = field.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
-      return context.measureText(text).width > contentWidth ? [`truncated field: ${text}`] : [];
+      const isRepeatedInFull = field.value !== "" && document.body.innerText.includes(field.value);
+      return context.measureText(text).width > contentWidth && !isRepeatedInFull ? [`truncated field: ${text}`] : [];
     });
 }
 
