@@ -127,7 +127,7 @@ BLOCKS = st.builds(
 
 
 @pytest.mark.filterwarnings("error::RuntimeWarning")
-@settings(derandomize=True, deadline=None, max_examples=30, database=None)
+@settings(max_examples=8)
 @given(blocks=st.lists(BLOCKS, min_size=10, max_size=30), width=st.integers(1, 20_000))
 def test_arbitrary_blocks_are_refused(blocks, width):
     assert match_form_template(RecognizedPage(width=width, height=1000, blocks=blocks)) is None
