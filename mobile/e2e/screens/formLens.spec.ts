@@ -9,7 +9,7 @@ test("known form", async ({ browser, page, api, startApp, app, t }) => {
   const scan = await scanTaxForm(api, browser, 1);
   const undatedScan = await scanTaxForm(api, browser, PAGE_WITHOUT_YEAR);
   await startApp(`/scans/${scan.id}`);
-  await app.captureScreen("form-lens-empty-box", page.getByRole("img", { name: t("photos.photo") }));
+  await app.captureScreen("form-lens-first-box", page.getByRole("img", { name: t("photos.photo") }));
 
   // The box may lie outside the zoomed area, where a pointer cannot reach it.
   await page
