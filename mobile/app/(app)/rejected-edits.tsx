@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { Text } from "@/components/ui/Text";
+import { goBack } from "@/lib/navigation";
 import { requestConfirmation } from "@/lib/store/confirmationStore";
 import { enqueueEdit, removeEdits, useOutboxStore } from "@/lib/store/outboxStore";
 
@@ -30,7 +31,9 @@ export default function RejectedEditsScreen() {
         {edits.length > 0 ? (
           <Text>{t("rejectedEdits.text")}</Text>
         ) : (
-          <EmptyState icon="checkmark-done" title={t("rejectedEdits.empty")} />
+          <EmptyState icon="checkmark-done" title={t("rejectedEdits.empty")}>
+            <Button label={t("common.done")} onPress={goBack} />
+          </EmptyState>
         )}
         <ListGroup>
           {edits.map((edit) => (

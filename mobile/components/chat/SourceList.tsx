@@ -41,7 +41,7 @@ export function SourceList({ sources }: { sources: Source[] }) {
             {sources.map((source) => (
               <ListRow
                 key={source.id}
-                title={source.title}
+                title={source.title.replace(/ (?=[:?])/g, "\u00a0")}
                 subtitle={describeSource(source)}
                 trailing={<Icon name="open-outline" />}
                 onPress={() => openUrl(source.url)}

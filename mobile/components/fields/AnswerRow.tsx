@@ -11,7 +11,7 @@ export function AnswerRow({ field, onEdit }: { field: FilledField; onEdit: () =>
   const problem = findFieldProblem(field);
   return (
     <ValueRow
-      label={joinDetails(getBoxCode(field), definition.officialLabel)}
+      label={joinDetails(getBoxCode(field), definition.officialLabel, definition.isAboutSpouse && t("fields.spouse"))}
       value={formatValue(definition, value)}
       placeholder={
         problem

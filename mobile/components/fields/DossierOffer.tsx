@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { TextLink } from "@/components/ui/TextLink";
@@ -13,7 +14,20 @@ type Props = { dossierKey: string | null; text: string; isSensitive: boolean };
 export function DossierOffer({ dossierKey, text, isSensitive }: Props) {
   const { t } = useTranslation();
   const dossier = useDossier();
-  const definition = useCatalog().dossierKeys.get(dossierKey);
+  const { dossierKeys } = useCatalog();
+  const definition = dossierKeys.get(dossierKey);
+  // A derived value, such as a full name, cannot be split reliably, so its parts are entered one by one.
+  const missingPart = dossierKeys.get(definition?.parts.find((key) => dossier.values[key] === undefined));
+
+  if (missingPart) {
+    return (
+      <TextLink
+        icon="folder-open-outline"
+        label={t("fields.addPartToDossier", { label: missingPart.label })}
+        onPress={() => router.push({ pathname: "/entries/edit", params: { entryKey: missingPart.key } })}
+      />
+    );
+  }
   if (!definition || definition.parts.length > 0) return null;
 
   const { status, value } = validateValue(definition.valueType, text);

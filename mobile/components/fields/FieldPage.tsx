@@ -41,7 +41,10 @@ export function FieldPage({ field, caseId, isSaved, onChange }: Props) {
         >
           {officialLabel}
         </Text>
-        {boxCode !== null && <Badge tone="warning" icon="locate-outline" label={t("fields.box", { boxCode })} />}
+        <Row wrap>
+          {definition.isAboutSpouse && <Badge tone="success" icon="people-outline" label={t("fields.spouse")} />}
+          {boxCode !== null && <Badge tone="warning" icon="locate-outline" label={t("fields.box", { boxCode })} />}
+        </Row>
         <Text>{definition.meaning}</Text>
         <TermChips termKeys={definition.termKeys} />
       </Column>

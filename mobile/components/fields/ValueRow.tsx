@@ -47,7 +47,7 @@ export function ValueRow({ label, value, placeholder, warning, isSensitive, isCo
           {!!warning && <StatusLine tone="warning" text={warning} />}
         </Column>
         {hasPhoto && <Icon name="image-outline" />}
-        {!hasCopyButton && <Icon name={isMasked ? "eye-outline" : "chevron-forward"} />}
+        {(isMasked || !hasCopyButton) && <Icon name={isMasked ? "eye-outline" : "chevron-forward"} />}
       </Touchable>
       {isRevealed && <IconButton icon="eye-off-outline" label={t("fields.hide", { label })} onPress={mask} />}
       {hasCopyButton && (

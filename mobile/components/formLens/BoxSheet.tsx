@@ -48,6 +48,7 @@ export function BoxSheet({ scan, formBox, position, isMasked, onReveal }: Props)
         <Text role="heading" variant="subtitle" accessibilityLanguage="fr">
           {definition.officialLabel}
         </Text>
+        {definition.isAboutSpouse && <Badge tone="success" icon="people-outline" label={t("fields.spouse")} />}
       </Column>
       {formBox.undecidedKey !== undefined && (
         <TextLink

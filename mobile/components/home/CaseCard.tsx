@@ -35,7 +35,9 @@ export function CaseCard({ summary }: { summary: CaseResponse }) {
           <Text variant="detail" color="textSecondary">
             {t("home.next")}
           </Text>{" "}
-          {status === "in_progress" ? summary.nextStepTitle : t(`home.nextByStatus.${status}`)}
+          {status === "in_progress"
+            ? summary.nextStepTitle
+            : t(deadline && status !== "ready" ? "home.actByDeadline" : `home.nextByStatus.${status}`)}
         </Text>
       )}
     </Card>

@@ -39,7 +39,7 @@ export function Header({ title, subtitle, leading = "back", actions }: HeaderPro
             onPress={goBack}
           />
         )}
-        <Column fill>
+        <Column fill style={!actions && styles.titleWithoutActions}>
           <Text
             role="heading"
             variant={title.length > MAX_SHORT_TITLE_LENGTH ? "longHeader" : "header"}
@@ -63,5 +63,6 @@ export function Header({ title, subtitle, leading = "back", actions }: HeaderPro
 const useStyles = createStylesHook((colors) => ({
   header: { backgroundColor: colors.headerBackground, borderBottomWidth: 1, borderBottomColor: colors.pressed },
   bar: { minHeight: 60, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  titleWithoutActions: { paddingRight: spacing.md },
   logo: { paddingLeft: spacing.md, paddingRight: spacing.sm },
 }));

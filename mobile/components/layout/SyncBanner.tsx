@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useRoute } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,6 +13,7 @@ import { createStylesHook } from "@/lib/theme/useColors";
 export function SyncBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const routeName = useRoute().name;
   const isOnline = useIsOnline();
   const pendingCount = useOutboxStore((state) => state.pendingEdits.length);
   const rejectedCount = useOutboxStore((state) => state.rejectedEdits.length);
@@ -27,7 +28,7 @@ export function SyncBanner() {
       </View>
     );
   }
-  if (rejectedCount === 0) return null;
+  if (rejectedCount === 0 || routeName === "rejected-edits") return null;
   return (
     <Touchable onPress={() => router.navigate("/rejected-edits")} style={[styles.banner, styles.errorBanner]}>
       <Icon name="alert-circle" size="sm" color="error" />

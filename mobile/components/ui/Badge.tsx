@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import type { ColorName } from "@/lib/theme/colors";
 import { spacing } from "@/lib/theme/metrics";
 import { type Tone, toneColors } from "@/lib/theme/tones";
 import { useColors } from "@/lib/theme/useColors";
@@ -8,12 +9,13 @@ import { Row } from "./Flex";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
+const BORDER_COLORS: Partial<Record<Tone, ColorName>> = { primary: "primaryOutline", neutral: "outline" };
 const SOLID_ERROR_COLORS = { foreground: "onStatus", background: "error" } as const;
 
 export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }) {
   const colors = useColors();
   const { foreground, background } = tone === "error" ? SOLID_ERROR_COLORS : toneColors[tone];
-  const borderColor = colors[tone === "primary" ? "primaryOutline" : background];
+  const borderColor = colors[BORDER_COLORS[tone] ?? background];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background], borderColor }]}>
       {icon && <Icon name={icon} size="sm" color={foreground} />}

@@ -4,7 +4,7 @@ import { isAxiosError, isCancel } from "axios";
 import { reportError } from "@/lib/errorReporting";
 import { showToast } from "@/lib/store/toastStore";
 
-import { getErrorMessage, isPermanentFailure } from "./errors";
+import { getErrorMessage, getFailureCode, isPermanentFailure } from "./errors";
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
@@ -14,7 +14,7 @@ export const INLINE_ERROR = { hasInlineError: true };
 
 /** A failed request is expected on a phone. Any other error is a defect. */
 export function reportUnexpectedError(error: unknown): void {
-  if (!isAxiosError(error)) reportError(error);
+  if (!isAxiosError(error) && getFailureCode(error) === "unknown") reportError(error);
 }
 
 export function showFailure(error: unknown): void {

@@ -32,8 +32,12 @@ export function useReminderSync(): void {
     if (permission === "granted") {
       const reminders = buildReminders(agenda, new Date(), t);
       const remindersJson = JSON.stringify(reminders);
-      if (remindersJson !== scheduledJsonRef.current) reminderScheduler.replaceReminders(reminders).catch(reportError);
+      if (remindersJson === scheduledJsonRef.current) return;
       scheduledJsonRef.current = remindersJson;
+      reminderScheduler.replaceReminders(reminders).catch((error) => {
+        scheduledJsonRef.current = null;
+        reportError(error);
+      });
     } else if (permission === "undetermined" && agenda.length > 0 && !usePromptStore.getState().hasAskedForReminders) {
       requestReminderPermission(reminderScheduler).catch(reportError);
     }

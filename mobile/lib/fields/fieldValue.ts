@@ -21,6 +21,7 @@ export function buildFieldDefinition({ options = [], ...description }: FieldDesc
     tip: null,
     page: null,
     section: null,
+    isAboutSpouse: false,
     isSignature: false,
     required: true,
     when: {},

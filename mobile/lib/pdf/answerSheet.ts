@@ -1,7 +1,7 @@
 import { t } from "i18next";
 
 import { type FilledField, findFieldProblem, formatValue, getBoxCode } from "@/lib/fields/fieldValue";
-import { formatNumericDate } from "@/lib/formatting";
+import { formatNumericDate, joinDetails } from "@/lib/formatting";
 
 import { buildMarkup, type Markup } from "./markup";
 import { buildPdfDocument } from "./pdfDocument";
@@ -14,7 +14,7 @@ function buildAnswerRow(field: FilledField): Markup {
   return buildMarkup`
     <tr>
       <td class="box-code">${getBoxCode(field)}</td>
-      <td>${field.definition.officialLabel}</td>
+      <td>${joinDetails(field.definition.officialLabel, field.definition.isAboutSpouse && t("fields.spouse"))}</td>
       <td><strong>${formatValue(field.definition, field.value)}</strong>${note}</td>
     </tr>`;
 }

@@ -18,6 +18,7 @@ import { QueryFallback } from "@/components/ui/QueryFallback";
 import { useCase } from "@/lib/cases/useCase";
 import { useSendMessage } from "@/lib/conversation/useSendMessage";
 import { useThread } from "@/lib/conversation/useThread";
+import { useCaseLetter } from "@/lib/scans/useCaseLetter";
 import { useConversationStore } from "@/lib/store/conversationStore";
 
 export default function ConversationScreen() {
@@ -29,7 +30,8 @@ export default function ConversationScreen() {
   const sendMessage = useSendMessage();
   const sendText = (text: string) => sendMessage({ id: randomUUID(), caseId, text });
   const isClosed = caseDetail?.status === "closed";
-  const promptKind = caseDetail?.stepCount ? "followUps" : "situations";
+  const letter = useCaseLetter(isNewCase ? undefined : caseId);
+  const promptKind = caseDetail?.stepCount || letter ? "followUps" : "situations";
 
   return (
     <Screen

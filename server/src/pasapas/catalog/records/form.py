@@ -28,6 +28,7 @@ class FieldDefinition(CatalogRecord):
     default_value: str | None = None
     """Suggested when the dossier has no value, because it holds for nearly every newcomer."""
     filled_by: FieldAuthor = FieldAuthor.USER
+    is_about_spouse: bool = False
     is_signature: bool = False
     required: bool = True
     when: Conditions = {}

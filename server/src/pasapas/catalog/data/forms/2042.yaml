@@ -44,6 +44,7 @@ fields:
     term_keys: [numero_fiscal]
 
   - id: 2042.spouse_tax_number
+    is_about_spouse: true
     official_label: N° fiscal du conjoint
     meaning:
       en: The 13-digit French tax number of your spouse or Pacs partner, if they have one.
@@ -176,6 +177,7 @@ fields:
     required: false
 
   - id: 2042.spouse_title
+    is_about_spouse: true
     official_label: Monsieur / Madame
     meaning:
       en: Tick the box for your spouse or Pacs partner. They are déclarant 2, in the right column.
@@ -203,6 +205,7 @@ fields:
     term_keys: [declarant]
 
   - id: 2042.spouse_birth_surname
+    is_about_spouse: true
     official_label: Nom de naissance
     meaning:
       en: Your spouse’s family name as it is on their birth certificate.
@@ -214,6 +217,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042.spouse_first_names
+    is_about_spouse: true
     official_label: Prénoms
     meaning:
       en: All your spouse’s given names, as on their identity document.
@@ -225,6 +229,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042.spouse_birth_date
+    is_about_spouse: true
     official_label: Date de naissance
     meaning:
       en: "Your spouse’s date of birth: day, then month, then year."
@@ -237,6 +242,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042.spouse_birth_department
+    is_about_spouse: true
     official_label: "Lieu de naissance : département"
     meaning:
       en: If your spouse was born in France, the number of the département.
@@ -248,6 +254,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042.spouse_birth_place
+    is_about_spouse: true
     official_label: Commune ou pays si né(e) à l’étranger
     meaning:
       en: >-
@@ -263,6 +270,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042.spouse_usage_surname
+    is_about_spouse: true
     official_label: Nom auquel vos courriers seront adressés
     meaning:
       en: The surname your spouse wants on letters, such as a married name.
@@ -274,6 +282,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042.spouse_phone
+    is_about_spouse: true
     official_label: Votre téléphone
     meaning:
       en: Your spouse’s phone number.
@@ -286,6 +295,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042.spouse_email
+    is_about_spouse: true
     official_label: Votre mél
     meaning:
       en: Your spouse’s email address.
@@ -903,6 +913,7 @@ fields:
     term_keys: [net_imposable]
 
   - id: 2042.spouse_salary
+    is_about_spouse: true
     official_label: Traitements et salaires
     meaning:
       en: >-
@@ -934,6 +945,7 @@ fields:
     required: false
 
   - id: 2042.spouse_household_employee_salary
+    is_about_spouse: true
     official_label: Revenus des salariés des particuliers employeurs
     meaning:
       en: Your spouse’s taxable pay from a private person who employs them directly.
@@ -969,6 +981,7 @@ fields:
     term_keys: [exoneration]
 
   - id: 2042.spouse_exempt_overtime
+    is_about_spouse: true
     official_label: Heures supplémentaires et jours RTT exonérés
     meaning:
       en: Your spouse’s tax-free overtime pay for the year.
@@ -998,6 +1011,7 @@ fields:
     required: false
 
   - id: 2042.spouse_unemployment_benefit
+    is_about_spouse: true
     official_label: "Autres revenus imposables : chômage, préretraite"
     meaning:
       en: Your spouse’s French unemployment or early retirement benefit.
@@ -1032,6 +1046,7 @@ fields:
     term_keys: [convention_fiscale, credit_impot]
 
   - id: 2042.spouse_foreign_salary_with_credit
+    is_about_spouse: true
     official_label: Salaires de source étrangère avec crédit d’impôt égal à l’impôt français
     meaning:
       en: >-
@@ -1078,6 +1093,7 @@ fields:
     term_keys: [convention_fiscale, taux_effectif]
 
   - id: 2042.spouse_other_foreign_salary
+    is_about_spouse: true
     official_label: Autres salaires imposables de source étrangère
     meaning:
       en: >-
@@ -1117,6 +1133,7 @@ fields:
     term_keys: [frais_reels]
 
   - id: 2042.spouse_actual_expenses
+    is_about_spouse: true
     official_label: Frais réels
     meaning:
       en: >-
@@ -1151,6 +1168,7 @@ fields:
     required: false
 
   - id: 2042.spouse_pension
+    is_about_spouse: true
     official_label: Pensions, retraites et rentes
     meaning:
       en: The taxable amount of your spouse’s French retirement pensions.
@@ -1179,6 +1197,7 @@ fields:
     required: false
 
   - id: 2042.spouse_maintenance_received
+    is_about_spouse: true
     official_label: Pensions alimentaires perçues
     meaning:
       en: Maintenance paid to your spouse.
@@ -1213,6 +1232,7 @@ fields:
     term_keys: [convention_fiscale, credit_impot]
 
   - id: 2042.spouse_foreign_pension_with_credit
+    is_about_spouse: true
     official_label: Pensions de source étrangère avec crédit d’impôt égal à l’impôt français
     meaning:
       en: >-
@@ -1258,6 +1278,7 @@ fields:
     term_keys: [convention_fiscale, taux_effectif]
 
   - id: 2042.spouse_other_foreign_pension
+    is_about_spouse: true
     official_label: Autres pensions imposables de source étrangère
     meaning:
       en: >-
@@ -1453,6 +1474,7 @@ fields:
     term_keys: [prelevement_source]
 
   - id: 2042.spouse_tax_withheld
+    is_about_spouse: true
     official_label: Retenue à la source sur les salaires et pensions
     meaning:
       en: The French income tax already taken from your spouse’s pay or pension during the year.

@@ -105,6 +105,7 @@ fields:
     required: false
 
   - id: 2042_c_pro.spouse_operator_surname
+    is_about_spouse: true
     official_label: Nom de l’exploitant
     meaning:
       en: >-
@@ -118,6 +119,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042_c_pro.spouse_operator_first_names
+    is_about_spouse: true
     official_label: Prénom
     meaning:
       en: Your spouse’s first name, only if they are self-employed.
@@ -129,6 +131,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042_c_pro.spouse_business_address
+    is_about_spouse: true
     official_label: Adresse d’exploitation
     meaning:
       en: The address where your spouse’s business is registered.
@@ -140,6 +143,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042_c_pro.spouse_siret
+    is_about_spouse: true
     official_label: N° Siret
     meaning:
       en: The SIRET number of your spouse’s business.
@@ -151,6 +155,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2042_c_pro.spouse_income_category
+    is_about_spouse: true
     official_label: Nature des revenus
     meaning:
       en: The tax category of your spouse’s activity.
@@ -198,6 +203,7 @@ fields:
     term_keys: [versement_liberatoire, abattement]
 
   - id: 2042_c_pro.spouse_flat_rate_sales_turnover
+    is_about_spouse: true
     official_label: Ventes de marchandises et assimilées
     meaning:
       en: >-
@@ -235,6 +241,7 @@ fields:
     term_keys: [versement_liberatoire, abattement]
 
   - id: 2042_c_pro.spouse_flat_rate_services_turnover
+    is_about_spouse: true
     official_label: Prestations de services et locations meublées
     meaning:
       en: >-
@@ -272,6 +279,7 @@ fields:
     term_keys: [versement_liberatoire, abattement]
 
   - id: 2042_c_pro.spouse_flat_rate_professional_receipts
+    is_about_spouse: true
     official_label: "Revenus non commerciaux : recettes brutes"
     meaning:
       en: >-
@@ -335,6 +343,7 @@ fields:
     term_keys: [versement_liberatoire, abattement]
 
   - id: 2042_c_pro.spouse_sales_turnover
+    is_about_spouse: true
     official_label: Ventes de marchandises et assimilées
     meaning:
       en: >-
@@ -372,6 +381,7 @@ fields:
     term_keys: [versement_liberatoire, abattement]
 
   - id: 2042_c_pro.spouse_services_turnover
+    is_about_spouse: true
     official_label: Prestations de services et locations meublées
     meaning:
       en: >-
@@ -409,6 +419,7 @@ fields:
     term_keys: [versement_liberatoire, abattement]
 
   - id: 2042_c_pro.spouse_professional_receipts
+    is_about_spouse: true
     official_label: "Revenus imposables : recettes brutes"
     meaning:
       en: >-

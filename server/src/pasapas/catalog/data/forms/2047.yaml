@@ -93,6 +93,7 @@ fields:
     required: false
 
   - id: 2047.spouse_salary_country
+    is_about_spouse: true
     official_label: "Traitements, salaires, déclarant 2 : pays d’origine ou d’encaissement"
     meaning:
       en: If your spouse had pay from abroad, the country it came from.
@@ -104,6 +105,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2047.spouse_salary_sector
+    is_about_spouse: true
     official_label: "Traitements, salaires, déclarant 2 : nature du revenu"
     meaning:
       en: Whether your spouse’s employer was a public body or a private one.
@@ -127,6 +129,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2047.spouse_salary
+    is_about_spouse: true
     official_label: "Traitements, salaires, déclarant 2 : revenu en €"
     meaning:
       en: Your spouse’s pay from abroad, in whole euros, before foreign income tax.
@@ -191,6 +194,7 @@ fields:
     required: false
 
   - id: 2047.spouse_pension_country
+    is_about_spouse: true
     official_label: "Pensions, retraites, déclarant 2 : pays d’origine ou d’encaissement"
     meaning:
       en: If your spouse had a pension from abroad, the country that pays it.
@@ -202,6 +206,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2047.spouse_pension_sector
+    is_about_spouse: true
     official_label: "Pensions, retraites, déclarant 2 : nature du revenu"
     meaning:
       en: Whether your spouse’s pension is for a past public job or a private one.
@@ -225,6 +230,7 @@ fields:
       family.marital_status: [married, civil_partnership]
 
   - id: 2047.spouse_pension
+    is_about_spouse: true
     official_label: "Pensions, retraites, déclarant 2 : revenu en €"
     meaning:
       en: Your spouse’s pensions from abroad, in whole euros, before foreign income tax.
