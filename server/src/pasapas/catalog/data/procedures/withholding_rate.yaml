@@ -204,6 +204,7 @@ fields:
     term_keys: [net_imposable]
 
   - id: withholding_rate.spouse_estimated_income
+    is_about_spouse: true
     official_label: Revenu net imposable estimé du conjoint
     meaning:
       en: The taxable income your spouse or Pacs partner expects for the whole current year.
