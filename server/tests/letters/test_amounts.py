@@ -21,6 +21,8 @@ def test_reads_amount_spelling(printed_amount):
         ("Vous êtes redevable de 300 €, dont 50 € de majorations.", "due"),
         ("Sur les 450 € réclamés, vous avez versé 150 €. Il reste 300 € à régler.", "due"),
         ("Vous paierez trois mensualités de 100 € pour solder votre dette de 300 €.", "due"),
+        ("Apportez des timbres d'un montant de 300 € (taxe de 250 € et droit de timbre de 50 €).", "due"),
+        ("Sur votre dette de 412 €, nous accordons une remise de 112 €. Réglez les 300 € restants.", "due"),
         ("La somme de 300 € sera prélevée le 25 mars 2027.", "due"),
         ("Nous vous avons versé à tort 300 €.", "due"),
         ("Vos acomptes (1 000 €) dépassent l'impôt dû (700 €). Vous serez remboursé de 300 €.", "refund"),
@@ -38,6 +40,10 @@ def test_ignores_figures_in_footer():
     facts = extract_from_body("Votre dossier est complet.", footer="SA au capital de 50 000 €\nService 0,06 €/min")
 
     assert facts.amounts == []
+
+
+def test_ignores_incidental_figure():
+    assert extract_from_body("Vous avez déduit 4 800 € de frais de garde.").amounts == []
 
 
 def test_number_in_previous_cell_is_not_thousands():

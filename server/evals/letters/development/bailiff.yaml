@@ -514,3 +514,75 @@
     Nous procédons à l'archivage.
     Veuillez agréer nos salutations.
     Me Aubert
+- id: bailiff_027
+  sender_type: bailiff
+  letter_date: 2026-06-16
+  deadline: 2026-07-01
+  amount: {eur: 2954.81, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SELAS JURIS-ALPES
+    Commissaires de justice associes a Annecy
+    SIGNIFICATION DE C0NTRAINTE
+    Acte du 16 JUIN 2026
+    A LA DEMANDE DE : URSSAF RHONE-ALPES
+    A : M. KRASNIQI Besnik
+    Je vous signifie une contrainte emise le 2 juin 2026
+    apres mise en demeure du 18 mars 2026.
+    Cotisations 2 740,00
+    Majorations 137,00
+    Cout de l'acte 77,81
+    SOLDE A PAYER 2 954,8l
+    TRES IMPORTANT
+    Faute de paiement ou d'opposition devant le tribunal
+    judiciaire dans les QUINZE JOURS de la date du present
+    acte, la contrainte sera executee comme un jugement.
+- id: bailiff_028
+  sender_type: bailiff
+  letter_date: 2026-04-30
+  deadline: 2026-06-30
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    Maître Paul ESTÈVE
+    Commissaire de justice
+    17 boulevard Wilson, Perpignan
+    COMMANDEMENT DE QUITTER LES LIEUX
+    Le 30 avril 2026
+    À Mme Rosa MENDES
+    À la demande de M. Albert Vidal, propriétaire
+    En vertu d'un jugement du 19 février 2026,
+    signifié le 12 mars 2026, résiliant le bail
+    du 1er août 2021,
+    je vous fais commandement de libérer de toutes
+    personnes et de tous biens le logement, et ce
+    AU PLUS TARD LE 30 JUIN 2026.
+    À défaut, il sera procédé à votre expulsion.
+    Vous pouvez demander des délais au juge de l'exécution.
+    Copie est adressée au préfet.
+- id: bailiff_029
+  sender_type: bailiff
+  letter_date: 2026-01-30
+  deadline: 2026-02-28
+  amount: {eur: 1208.35, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    SCP NOEL - FABRE
+    Commissaires de justice, Troyes
+    DENONCIATION DE SAISIE-ATTRIBUTI0N
+    Date de l'acte : 3O janvier 2026
+    A M. RAHIMI Farid
+    Je vous remets copie du proces-verbal de saisie
+    dresse le 26 janvier 2026 entre les mains de
+    LA BANQUE POSTALE, en vertu d'un jugement
+    du 4 septembre 2025,
+    pour paiement de la somme de 1 208,35 euros.
+    Une somme a caractere alimentaire de 646,52 euros
+    est laissee a votre disposition.
+    Les contestations doivent etre soulevees, a peine
+    d'irrecevabilite, dans le delai d'un mois suivant
+    la signification du present acte, devant le juge
+    de l'execution.

@@ -745,3 +745,73 @@
     Le défaut de réponse est passible d'une amende de 1 500 €.
     Une enveloppe T est jointe.
     Votre conseillère
+- id: bank_039
+  sender_type: bank
+  letter_date: 2026-03-13
+  deadline: 2026-03-28
+  amount: {eur: 391.20, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE POPULAIRE DU NORD
+    Service recouvrement amiable
+    Marcq-en-Barœul, le 13 mars 2026
+    Mme Joy ADEBAYO
+    Prêt personnel de 6 000 € du 18/09/2024
+    MISE EN DEMEURE
+    Madame,
+    Échéance impayée du 05/02/2026 188,00 €
+    Échéance impayée du 05/03/2026 188,00 €
+    Indemnités 15,20 €
+    Nous vous mettons en demeure de régler l'arriéré,
+    soit 391,20 €, dans les quinze (15) jours.
+    À défaut, le capital restant dû de 3 412,77 €
+    deviendra exigible et le dossier sera confié
+    à un commissaire de justice.
+    Le responsable du service
+- id: bank_040
+  sender_type: bank
+  letter_date: 2026-05-05
+  deadline: 2026-05-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CIC Est
+    Agence Reims Erlon
+    Reims, le 5 mai 2O26
+    M. ADAM Mahamat
+    Objet : droit au compte
+    Monsieur,
+    La Banque de France nous a designes le 28 avril 2026
+    pour vous ouvrir un compte de depot.
+    Mme Henry vous attend a l'agence mercredi 2O mai
+    a 15 h pour signer la convention.
+    Apportez votre attestation de la prefecture, valable
+    jusqu'au 9 octobre 2026, et votre domiciliation CCAS.
+    Le compte sera ouvert sous trois jours ouvres.
+    Les services bancaires de base sont gratuits.
+    Le directeur d'agence
+- id: bank_041
+  sender_type: bank
+  letter_date: 2026-12-04
+  deadline: null
+  amount: {eur: 249.99, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    BoursoBanque
+    Service rec1amations cartes
+    Le O4 decembre 2026
+    Mme REYES Camila
+    Dossier de fraude F-2611-0874
+    Madame,
+    Vous avez fait opposition le 25/11/2026 apres avoir
+    saisi votre numero de carte sur le faux site
+    amendes-antai-paiement.com.
+    L'operation contestee du 24/11/2026 est annulee :
+    nous recreditons votre compte de 249,99 €.
+    Votre nouvelle carte arrivera sous 5 jours ouvres.
+    Ne communiquez jamais vos codes, meme a un conseiller.
+    Cordialement,
+    Le service clients

@@ -1279,3 +1279,121 @@
     Enfants : Can, ne le 11/10/2020 ; Ela, nee le 15/11/2025
     Attestation delivree compte tenu des informations
     connues a ce jour, pour faire valoir ce que de droit.
+- id: caf_062
+  sender_type: caf
+  letter_date: 2026-05-11
+  deadline: 2026-06-10
+  amount: {eur: 900.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de Seine-et-Marne
+    Direction comptable et financière
+    Melun, le 11 mai 2026
+    M. Patrick LUKUSA
+    Créance IN5/002
+    Monsieur,
+    Le 5 mai 2026, la commission a examiné votre demande.
+    Dette initiale 1 500,00 €
+    Remise accordée 600,00 €
+    Reste à rembourser 900,00 €
+    Vous pouvez vous en libérer en 18 versements de 50 €.
+    Le premier devra intervenir le 10 juin 2026,
+    les suivants le 10 de chaque mois,
+    jusqu'au 10 novembre 2027.
+    Paiement par carte sur caf.fr ou par virement.
+    Le directeur comptable
+- id: caf_063
+  sender_type: caf
+  letter_date: 2026-02-18
+  deadline: 2026-03-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de Vauc1use
+    218 bd Pierre Boulle Avignon
+    Le l8 fevrier 2026
+    Mme CHERIF Amel
+    Procedure contradictoire
+    Madame,
+    Lors du controle du 27 janvier 2026, nous avons releve
+    un sejour hors de France du 3 juin au 21 octobre 2025
+    et des virements non declares pour 2 350 €.
+    Aucune decision n'est encore prise.
+    Vous avez un mois, a dater de la presente, pour nous
+    faire connaitre vos explications.
+    Vos droits seront ensuite reexamines.
+    Vous pouvez vous faire assister.
+    Le controleur
+    Droit a l'erreur : loi du 10 aout 2018
+- id: caf_064
+  sender_type: caf
+  letter_date: 2026-08-04
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Calvados
+    8 avenue du Six Juin, Caen
+    Le 4 août 2026
+    Mme Dalia IBRAHIM
+    Nouveau numéro : 1877204
+    Madame,
+    Suite à votre déménagement du 1er juillet 2026,
+    votre dossier nous a été transféré.
+    Nous l'étudierons d'ici le 28 août 2026.
+    Il est inutile de renvoyer vos justificatifs.
+    Attention : des messages imitant la Caf renvoient vers
+    des sites comme caf-versement.com et réclament des
+    frais de dossier. N'y répondez pas.
+    Nos services sont gratuits.
+    Votre Caf - www.caf.fr
+- id: caf_065
+  sender_type: caf
+  letter_date: 2027-01-05
+  deadline: 2027-01-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE LA HAUTE-VIENNE
+    Le 5 janvier 2027
+    M. Abel GEBRE
+    N° 0561187
+    Déclaration trimestrielle RSA
+    Monsieur,
+    Vérifiez les ressources préremplies :
+    Septembre 2026 312 €
+    Octobre 2026 0 €
+    Novembre 2026 148 €
+    Validez votre déclaration sur caf.fr dès maintenant
+    et sans dépasser le 31/01/2027.
+    Sans elle, nous ne pourrons pas effectuer
+    le paiement du 5 février 2027.
+    Votre caisse d'Allocations familiales
+    La loi punit toute fausse déclaration.
+- id: caf_066
+  sender_type: caf
+  letter_date: 2026-09-29
+  deadline: 2026-10-20
+  amount: {eur: 152.45, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de l'Aube
+    Service recouvrement
+    Troyes, 1e 29 septembre 2026
+    Mme MOHAMED Hodan
+    MISE EN DEMEURE
+    Madame,
+    Le 16 juin 2026 nous vous avons reclame une prime
+    versee a tort en decembre 2025. Le delai fixe au
+    16 aout 2026 est depasse.
+    Vous restez redevable de l52,45 EUR.
+    Un ultime delai, expirant le 2O octobre 2026,
+    vous est laisse pour payer.
+    Nous pourrons ensuite faire signifier une contrainte
+    par huissier, a vos frais.
+    Le directeur comptable et financier

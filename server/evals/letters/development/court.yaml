@@ -511,3 +511,74 @@
     La décision sera lue le 27/10/2026.
     Votre avocat a reçu copie du présent avis.
     Le secrétaire d'audience
+- id: court_028
+  sender_type: court
+  letter_date: 2026-04-07
+  deadline: 2026-05-19
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAlRE D'EVREUX
+    Juge aux affaires fami1iales - cabinet 2
+    N° RG 26/00744
+    M. Hicham OUALI
+    CONVOCATION EN CHAMBRE DU CONSEIL
+    Par requete recue le 2 mars 2026, Mme Roux demande
+    la modification du jugement du 14 juin 2023
+    concernant Adam, ne le 8 octobre 2018.
+    Vous etes prie de comparaitre en personne le
+    l9 mai 2O26 a 10 heures 45
+    30 rue Josephine, 1er etage.
+    Apportez votre avis d'impot et votre releve CAF.
+    L'avocat n'est pas obligatoire.
+    Fait au greffe le 7 avril 2026
+    P/ le directeur de greffe
+- id: court_029
+  sender_type: court
+  letter_date: 2026-10-09
+  deadline: 2026-11-09
+  amount: {eur: 424.80, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE CHARTRES
+    Greffe correctionnel
+    RELEVÉ DE CONDAMNATION PÉNALE
+    Délivré le 9 octobre 2026
+    M. Ion MUNTEANU
+    Faits du 16 mai 2026 : défaut d'assurance
+    Décision prononcée ce jour
+    Amende et droit fixe de procédure : 531,00 €
+    Si vous payez dans le délai d'un mois à compter de
+    la décision, une diminution de 20 % s'applique.
+    Diminution 106,20 €
+    Montant à payer dans ce délai 424,80 €
+    Chèque à l'ordre du Trésor public.
+    Article 707-2 du code de procédure pénale
+    Pour extrait conforme,
+    le greffier
+- id: court_030
+  sender_type: court
+  letter_date: 2026-12-16
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMINISTRATIF DE RENNES
+    3 contour de la Motte
+    Rennes, le 16/12/2026
+    Dossier 2607741-2
+    Mme Mariam SIDIBE c/ Préfet du Morbihan
+    ACCUSÉ DE RÉCEPTION DE LA REQUÊTE
+    Madame,
+    Votre requête dirigée contre le refus de regroupement
+    familial du 20/10/2026 a été enregistrée le 14/12/2026.
+    Elle est communiquée au préfet, à qui un délai
+    de 60 jours est imparti pour présenter sa défense.
+    La procédure est écrite. Vous serez avertie de la date
+    de l'audience au moins sept jours à l'avance.
+    Signalez tout changement d'adresse.
+    Le greffier en chef,
+    ou par délégation le greffier

@@ -777,3 +777,97 @@
     Retrait de 3 points
     CARTE DE PAIEMENT
     N° de telepaiement 3336 1180 4472 91 cle 08
+- id: fines_agency_040
+  sender_type: fines_agency
+  letter_date: 2026-08-03
+  deadline: 2026-09-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAI - Centre national de traitement
+    L'officier du ministère public
+    35911 Rennes Cedex 9
+    Le 03/08/2026
+    Mme Lucia FERNANDEZ
+    Objet : désignation de conducteur incomplète
+    Avis de contravention du 22/06/2026
+    Infraction du 14/06/2026
+    Madame,
+    Votre formulaire reçu le 15/07/2026 ne mentionne pas
+    le numéro de permis de la personne désignée.
+    Un nouveau délai de 45 jours, courant à partir de la
+    date du présent courrier, vous est ouvert pour
+    le compléter sur www.antai.gouv.fr.
+    Ne joignez aucun paiement.
+    Article 529-10 du code de procédure pénale
+- id: fines_agency_041
+  sender_type: fines_agency
+  letter_date: 2026-03-05
+  deadline: 2026-03-20
+  amount: {eur: 22.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    AVIS DE CONTRAVENTION
+    Date de l'infraction Date de l'avis
+    24/02/2026 05/03/2026
+    M. Tomasz NOWAK
+    Changement de direction sans avertissement préalable
+    Avenue Foch, Saint-Mandé - agent 441207
+    Pour bénéficier du tarif minoré de 22 €, votre paiement
+    doit être envoyé dans les 15 jours qui suivent
+    la date de l'avis.
+    Tarif normal : 35 €
+    Tarif majoré, passé 45 jours : 75 €
+    Le paiement entraîne la reconnaissance de l'infraction.
+    Suivi du dossier : www.antai.gouv.fr
+    Centre d'encaissement des amendes, Rennes
+- id: fines_agency_042
+  sender_type: fines_agency
+  letter_date: 2026-11-05
+  deadline: 2026-12-01
+  amount: {eur: 375.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GENERALE DES FINANCES PUBLIQUES
+    TRESORERIE AMENDES DE L'ESS0NNE
+    Le O5/11/2026
+    M. SOUMARE Bakary
+    Ref. SOUM91044AA
+    Amende forfaitaire majoree du 21/08/2026
+    Controle automatise, infraction du 09/04/2026
+    Monsieur,
+    Je vous autorise a regler votre amende de 375,00 €
+    selon le calendrier suivant :
+    ler decembre 2026 125,00 €
+    4 janvier 2027 125,00 €
+    ler fevrier 2027 125,00 €
+    Payez sur amendes.gouv.fr ou chez un buraliste agree.
+    Tout retard entrainera une saisie sur votre compte.
+    Le comptable public
+- id: fines_agency_043
+  sender_type: fines_agency
+  letter_date: 2026-02-12
+  deadline: null
+  amount: {eur: 68.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Tresorerie du contro1e automatise
+    Service des amendes
+    CS 81239 35012 Rennes Cedex
+    Le 12 fevrier 2O26
+    Mme MARKOVIC Jelena
+    Avis de contravention du 06/10/2025
+    Madame,
+    L'officier du ministere public a accueilli votre
+    contestation le 20 janvier 2026.
+    La consignation de 68,OO € que vous avez payee
+    le 28/10/2025 va vous etre restituee.
+    Votre RIB nous est bien parvenu.
+    Le virement sera execute avant le 13 mars 2026.
+    L'amende majoree de 180 € est annulee.
+    Le comptable public

@@ -755,3 +755,95 @@
     Un bilan aura lieu le 30/06/2026.
     Votre conseiller
     Loi du 18 decembre 2023 pour le plein emploi
+- id: france_travail_040
+  sender_type: france_travail
+  letter_date: 2026-07-02
+  deadline: null
+  amount: {eur: 1047.30, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Nouvelle-Aquitaine
+    RELEVÉ DE SITUATION
+    Limoges, le 02 juillet 2026
+    M. Samir HAMDI
+    Identifiant 3309127T
+    Actualisation enregistrée le 29/06/2026
+    Allocation d'aide au retour à l'emploi
+    Période du 01/06/2026 au 30/06/2026 : 30 jours
+    Montant brut 1 101,00
+    Retraite complémentaire 53,70
+    Impôt sur le revenu 0,00
+    Net payé 1 047,30 euros
+    Virement émis vers votre banque le 02/07/2026.
+    Au 30 juin 2026, il vous reste 214 jours de droits.
+    Ce relevé peut vous être demandé par d'autres organismes.
+- id: france_travail_041
+  sender_type: france_travail
+  letter_date: 2026-09-18
+  deadline: 2026-10-20
+  amount: {eur: 624.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAlL Hauts-de-France
+    Service recouvrement
+    Le 18 septembre 2026
+    Mme NGOMA Prisca
+    Votre demande d'echelonnement
+    Madame,
+    Le trop-percu de 624,00 euros notifie le 12 aout 2026
+    etait a rembourser avant le 12 septembre 2026.
+    Nous acceptons un paiement en six fois.
+    Montant de chaque virement : 104,00 euros
+    Premier virement a effectuer le : 2O octobre 2026
+    Dernier virement : 20 mars 2027
+    Rappelez la reference 20260812I04.
+    Tout manquement rend le solde exigible.
+    Le directeur
+- id: france_travail_042
+  sender_type: france_travail
+  letter_date: 2026-01-08
+  deadline: 2026-01-19
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail
+    (anciennement Pôle emploi)
+    Agence Tours Deux Lions
+    Tours, le 8 janvier 2026
+    M. Oleh TKACHENKO
+    Entretien téléphonique
+    Monsieur,
+    Vous êtes inscrit depuis le 6 octobre 2025.
+    Je vous appellerai le lundi 19/01 à 11h00
+    au 06 39 98 55 02 pour faire le point.
+    Vous devez être joignable à cette heure :
+    ce rendez-vous est obligatoire.
+    Ne vous déplacez pas à l'agence.
+    À noter : forum de l'emploi le 14 janvier, entrée libre.
+    Votre conseiller
+- id: france_travail_043
+  sender_type: france_travail
+  letter_date: 2026-04-28
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Provence-Alpes-Côte d'Azur
+    Agence d'Aubagne
+    ATTESTATION DES PÉRIODES D'INSCRIPTION
+    Mme Leila SAADI
+    née le 30 avril 1992
+    Madame,
+    Comme vous l'avez demandé le 27 avril 2026, nous
+    certifions que vous avez été inscrite :
+    du 03/02/2025 au 30/06/2025 catégorie 1
+    du 01/07/2025 au 19/12/2025 catégorie 4
+    Vous avez déclaré un emploi à compter du 5 janvier 2026
+    et n'avez plus à vous actualiser avant le 15 du mois.
+    Ce document peut être remis à la CAF ou à la préfecture.
+    Fait à Aubagne, le 28 avril 2026
+    Le directeur

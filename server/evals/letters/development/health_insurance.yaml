@@ -1037,3 +1037,122 @@
     Nous repondrons dans un delai de deux mois.
     Votre correspondante
     ameli.fr - 3646
+- id: health_insurance_052
+  sender_type: health_insurance
+  letter_date: 2026-01-15
+  deadline: 2026-02-06
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie de l'Oise
+    Service recours contre tiers
+    1 rue de Savoie 60013 Beauvais Cedex
+    M. Moses KAMARA
+    N° 1 88 04 99 342 118
+    Date : 15 janvier 2026
+    Accident du 19 décembre 2025
+    Monsieur,
+    Nous avons pris en charge 1 412,60 € de soins à la suite
+    de votre hospitalisation du 19 au 21 décembre 2025.
+    Un tiers est peut-être responsable de cet accident.
+    Votre réponse au questionnaire figurant au dos est
+    souhaitée pour le 6 févr. 2026.
+    Joignez, le cas échéant, le constat amiable.
+    Cela ne modifie pas vos remboursements.
+    Votre correspondant
+    Loi n° 85-677 du 5 juillet 1985
+- id: health_insurance_053
+  sender_type: health_insurance
+  letter_date: 2026-07-27
+  deadline: 2026-08-26
+  amount: {eur: 47.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM DE LA DROME
+    AVIS DE SOMMES A PAYER
+    Valence, le 27/O7/2026
+    M. MANUKYAN Aram
+    Monsieur,
+    Avec le tiers payant, certaines sommes n'ont pas pu
+    etre retenues sur vos remboursements.
+    Soins du 04/02/2025 au 18/12/2025
+    Participations forfaitaires 28,00 €
+    Franchises medicales 19,00 €
+    Total 47,OO €
+    Reglez sous 3O jours par carte bancaire depuis
+    votre compte sur ameli.fr, ou par cheque.
+    Nous ne demandons jamais vos coordonnees
+    bancaires par SMS.
+    Le directeur comptable et financier
+- id: health_insurance_054
+  sender_type: health_insurance
+  letter_date: 2026-04-09
+  deadline: 2026-04-29
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse primaire d'assurance maladie de l'Ain
+    Risques professionnels
+    Bourg-en-Bresse, le 9 avril 2026
+    M. Carlos TAVARES
+    Accident du travail du 23 mars 2026
+    Monsieur,
+    Votre dossier est complet depuis le 1er avril 2026
+    mais des investigations sont nécessaires.
+    Nous vous demandons de compléter, sous 20 jours,
+    le questionnaire disponible sur
+    questionnaires-risquepro.ameli.fr
+    Vous pourrez consulter le dossier du 10 au 22 juin 2026.
+    Nous vous adresserons notre décision au plus tard
+    le 30 juin 2026.
+    Votre correspondant
+- id: health_insurance_055
+  sender_type: health_insurance
+  letter_date: 2026-12-08
+  deadline: null
+  amount: {eur: 412.94, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    Maine-et-Loire
+    Angers, le 8 décembre 2026
+    Mme Esther OKORO
+    Objet : votre réclamation
+    Madame,
+    Vous deviez nous adresser votre arrêt de travail sous
+    48 heures, ce que vous avez bien fait le 3 novembre.
+    Le retard vient de nos services et nous le regrettons.
+    Du 02/11 au 04/11/2026 : carence
+    Du 05/11 au 15/11/2026 : 11 jours à 37,54 €
+    Nous procédons ce jour au règlement de 412,94 €
+    en votre faveur.
+    Comptez trois jours de délai bancaire.
+    Avec toute mon attention,
+    Votre correspondante
+- id: health_insurance_056
+  sender_type: health_insurance
+  letter_date: 2026-05-22
+  deadline: 2026-06-15
+  amount: {eur: 168.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ASSURANCE MALADlE DU VAR
+    Toulon, le 22 mai 2026
+    M. BOUAZIZ Nizar
+    Complementaire sante solidaire avec participation
+    Monsieur,
+    Au vu de vos ressources (12 380 €), votre demande
+    du 20 avril 2026 est acceptee.
+    Votre participation annuelle a payer est de 168 €,
+    soit 14 € par mois.
+    Pour que vos droits s'ouvrent au ler juillet 2026,
+    le bulletin d'adhesion et le mandat de prelevement
+    sont a nous retourner signes avant le l5 juin 2026.
+    Votre attestation suivra sous dix jours.
+    Votre correspondant
+    Recours possible dans les deux mois.

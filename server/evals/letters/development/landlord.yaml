@@ -826,3 +826,97 @@
     Le technicien ne demande jamais d'argent.
     Décret n° 2009-649 du 9 juin 2009
     L'agence de proximité
+- id: landlord_043
+  sender_type: landlord
+  letter_date: 2026-10-12
+  deadline: 2026-11-13
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OPH DE LA METROP0LE
+    Service gestion locative
+    Le Havre, le 12 octobre 2026
+    M. et Mme SYLLA - logement 2207
+    ENQUETE RESSOURCES 2027
+    Chers locataires,
+    Indiquez les occupants du logement au ler janvier 2027
+    et joignez l'avis d'impot 2026 sur les revenus 2025.
+    Retour imperatif : 13/11/2O26
+    Par courrier ou a la loge du gardien.
+    Sans reponse, nous appliquerons un supplement de loyer
+    des le 1er janvier 2027, ainsi que 25 € de frais
+    de dossier.
+    Le directeur de la clientele
+    Art. L441-9 du code de la construction et de l'habitation
+- id: landlord_044
+  sender_type: landlord
+  letter_date: 2026-01-20
+  deadline: 2026-02-10
+  amount: {eur: 1350.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FONCIÈRE SAINT-ROCH
+    Administration de biens
+    Nîmes, le 20 janvier 2026
+    M. Edwin CASTRO, locataire
+    PLAN D'APUREMENT
+    Monsieur,
+    Suite à notre entretien du 14 janvier, votre dette
+    de loyer est arrêtée à mille trois cent cinquante
+    euros (1 350 €).
+    En plus du loyer courant, vous verserez :
+    1re échéance 10-02-2026 450 €
+    2e échéance 10-03-2026 450 €
+    3e échéance 10-04-2026 450 €
+    Nous en informerons la Caf avant le 31 janvier 2026
+    afin de maintenir votre aide au logement.
+    Pour le bailleur, le gestionnaire
+- id: landlord_045
+  sender_type: landlord
+  letter_date: 2026-06-25
+  deadline: null
+  amount: {eur: 574.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RESIDENCE ETUDIANTE LE CAMPUS
+    Gestion locative - Ta1ence
+    Appel de loyer du 25/O6/2026
+    Mlle WANG Yue - studio 318
+    Periode du 01/07/2026 au 31/07/2026
+    Loyer 505,00
+    Forfait charges 55,00
+    Internet 14,00
+    Total de l'echeance 574,OO €
+    Mode de reglement : prelevement SEPA
+    Date de prelevement : 06/07/2026
+    Merci de ne pas envoyer de cheque.
+    Depot de garantie detenu : 505,00 €
+    Fin du bail : 31/08/2027
+    Cet avis n'est pas une quittance.
+- id: landlord_046
+  sender_type: landlord
+  letter_date: 2026-02-20
+  deadline: 2026-08-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Indivision Morvan
+    8 venelle du Port, Vannes
+    Recommandée avec avis de réception
+    Vannes, le 20 février 2026
+    M. et Mme HAIDARI
+    Objet : congé pour reprise
+    Madame, Monsieur,
+    Le bail qui a pris effet le 1er septembre 2023
+    ne sera pas renouvelé : notre fille, née le
+    4 avril 2001, habitera le logement.
+    Le préavis légal de six mois étant respecté, vous devrez
+    avoir libéré les lieux et rendu les clés le
+    31 août 2026 à minuit.
+    Nous restituerons le dépôt de garantie dans le mois.
+    Les bailleurs
+    Article 15 de la loi du 6 juillet 1989

@@ -635,3 +635,97 @@
     d'un délai de trente jours, le dossier vous sera
     retourné.
     Le bureau du regroupement familial
+- id: ofii_032
+  sender_type: ofii
+  letter_date: 2026-04-20
+  deadline: 2026-05-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office Français de l'Immigration et de l'Intégration
+    Direction territoriale de Bordeaux
+    PRESCRIPTION DE FORMATION LINGUISTIQUE
+    Mme Nasrin AKTER, née le 11/02/1996
+    CIR n° 33-26-01877
+    Test de positionnement passé le 20/04/2026
+    Parcours prescrit : 400 heures
+    Organisme : Alpha Gironde, 40 rue Achard
+    Date d'entrée en formation : 11/05/2026 à 9h00
+    Évaluation intermédiaire : 24/07/2026
+    Date de fin prévisionnelle : 30/10/2026
+    Présentez-vous le premier jour avec ce document.
+    La formation est entièrement financée par l'État.
+    Remis à Bordeaux, le 20/04/2026
+    L'auditrice d'intégration
+- id: ofii_033
+  sender_type: ofii
+  letter_date: 2026-06-09
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Strasbourg
+    ATTESTATION DE DÉPÔT
+    d'une demande de regroupement familial
+    M. Kofi MENSAH
+    né le 25/12/1984
+    Votre dossier, reçu le 13 avril 2026 et complété le
+    28 mai 2026, est enregistré sous le n° 67-26-0914.
+    Bénéficiaire : Mme Ama MENSAH, épouse
+    Le maire dispose de deux mois pour vérifier vos
+    conditions de logement et de ressources.
+    Le préfet doit se prononcer dans un délai de six mois,
+    soit au plus tard le 9 décembre 2026.
+    Aucune autre pièce n'est attendue.
+    Strasbourg, le 9 juin 2026
+    La directrice territoriale
+- id: ofii_034
+  sender_type: ofii
+  letter_date: 2026-09-11
+  deadline: 2026-09-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANCAlS DE L'IMMIGRATION
+    ET DE L'INTEGRATI0N
+    Direction territoriale de Lille
+    REFUS DES CONDITIONS MATERIELLES D'ACCUEIL
+    M. BALDE Mamadou, ne le 01/01/1999
+    Demande d'asile enregistree le 10/09/2026
+    Vous etes entre en France le 2 mars 2026 et n'avez
+    pas demande l'asile dans le delai de 90 jours.
+    L'hebergement et l'allocation vous sont refuses.
+    Fait a Lille, le 11/O9/2026
+    Le directeur territorial
+    Cette decision peut etre contestee devant le tribunal
+    administratif dans un delai de sept jours suivant
+    sa notification.
+    Remis en main propre, avec interprete.
+- id: ofii_035
+  sender_type: ofii
+  letter_date: 2027-01-06
+  deadline: 2027-01-22
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Toulouse
+    7 rue Arthur Rimbaud
+    Toulouse, le 6 janvier 2027
+    M. Pedro ALMEIDA
+    Entretien de fin de contrat
+    Monsieur,
+    Vos formations se sont achevées le 11 décembre 2026.
+    Votre entretien de bilan est prévu le 9 février 2027
+    à 10 h 15.
+    Vous devez confirmer votre venue en renvoyant le
+    coupon ci-dessous avant le vingt-deux janvier 2027,
+    sans quoi le créneau sera réattribué.
+    Apportez votre attestation d'inscription à France Travail.
+    La directrice territoriale
+    [ ] Je serai présent [ ] Je demande une autre date

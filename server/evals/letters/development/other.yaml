@@ -1520,3 +1520,187 @@
     L'attestation vous sera délivrée sans avoir
     à assister aux cours.
     Le directeur général
+- id: other_088
+  sender_type: other
+  letter_date: 2026-01-29
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    INSTITUT NATIONAL DE L'AFFICHAGE LÉGAL
+    Pôle conformité des entreprises
+    Paris, le 29 janvier 2026
+    Mme TRAN Mai, entrepreneur individuel
+    AVIS DE RÉGULARISATION
+    Votre immatriculation du 16 janvier 2026 n'est pas
+    finalisée dans notre registre national.
+    Droits d'inscription et affichage 198,72 €
+    Date limite de règlement : 12/02/2026
+    Le défaut d'affichage est puni de 7 500 € d'amende.
+    Paiement : www.registre-affichage-legal.eu
+    ou par chèque à l'ordre de INAL Ltd.
+    Talon à détacher
+    Société commerciale de droit privé. Offre non obligatoire.
+    Tout paiement vaut abonnement de trois ans.
+- id: other_089
+  sender_type: other
+  letter_date: 2026-09-15
+  deadline: 2026-09-25
+  amount: {eur: 14.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    École élémentaire Jean-Moulin
+    Académie de Créteil
+    Classe de CE2 de Mme Robin
+    Mardi 15 septembre 2026
+    Chers parents,
+    Les élèves visiteront le château de Vincennes
+    le jeudi 8 octobre, de 9 h à 16 h.
+    La mairie finance le car (380 €).
+    La participation demandée est de 14 € par enfant.
+    Merci de rapporter le coupon signé et le règlement
+    pour le vendredi 25 septembre.
+    Prévoir un pique-nique.
+    La maîtresse
+    Je soussigné(e) ..............
+    autorise mon enfant à participer à la sortie.
+- id: other_090
+  sender_type: other
+  letter_date: 2026-07-08
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Mon Compte Formation
+    en partenariat avec France Travai1
+    Le O8/07/2026
+    DERNIER RAPPEL
+    Madame, Monsieur,
+    Vos droits de 2 400 € expirent le 31 juillet 2026.
+    Vous pouvez exceptionnellement les convertir en
+    argent verse sur votre compte.
+    Renvoyez-nous des aujourd'hui :
+    - votre numero de securite sociale
+    - votre mot de passe FranceConnect
+    - votre RIB
+    ou saisissez-les sur moncompte-formation-solde.org
+    Une tablette vous est offerte.
+    Le service des droits
+- id: other_091
+  sender_type: other
+  letter_date: 2026-03-18
+  deadline: null
+  amount: {eur: 153.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    CROUS de Normandie
+    Service social étudiant
+    Rouen, le 18 mars 2026
+    M. Yao KOUASSI
+    INE 0931 2204 7AB
+    Monsieur,
+    Après votre entretien du 5 mars 2026, la commission
+    vous attribue une aide ponctuelle de 153 €.
+    Le paiement interviendra sous dix jours sur le RIB
+    que vous avez déjà fourni.
+    Aucuns frais ne sont demandés pour l'obtenir.
+    Elle se cumule avec l'aide au logement de la CAF.
+    Voies de recours : deux mois à compter de la notification.
+    La directrice générale
+- id: other_092
+  sender_type: other
+  letter_date: 2026-11-10
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    GESTION LOCATIVE - SERVICE COMPTABLE
+    Le 10 novembre 2026
+    À tous les locataires
+    URGENT : changement de coordonnées bancaires
+    Madame, Monsieur,
+    Le compte de votre propriétaire est bloqué pour audit.
+    Annulez votre virement habituel et versez le loyer
+    de décembre, soit 690 €, sous 48 h sur le compte
+    de notre partenaire à l'étranger :
+    Titulaire : J. Smith Trading
+    IBAN MT84 MALT 0000 0000 0000 4471
+    N'appelez pas l'agence, nos lignes sont en panne.
+    Envoyez la preuve à compta.loyers2026@gmail.com.
+    Sans paiement, vos serrures seront changées le 16/11/2026.
+    La comptabilité
+- id: other_093
+  sender_type: other
+  letter_date: 2026-05-28
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    URSSAF - RECOUVREMENT NATIONAL
+    Cellule de regu1arisation
+    Le 28 mai 2026
+    Cher auto-entrepreneur,
+    Votre numero SIRET n'a pas ete active.
+    Des frais d'activation obligatoires de 89,00 €
+    restent dus depuis votre inscription.
+    Echeance : O2/06/2026
+    Reglez uniquement sur notre nouveau portail
+    www.urssaf-regularisation-pro.net
+    Ce montant n'apparait pas dans votre espace habituel.
+    Sans paiement, votre entreprise sera radiee et un
+    huissier sera mandate.
+    Le directeur du recouvrement
+    Article L.244 du code des entreprises
+- id: other_094
+  sender_type: other
+  letter_date: 2026-10-15
+  deadline: 2026-10-29
+  amount: {eur: 126.73, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    EAUX DU PAYS D'AUGE
+    Facture n° 2026-884102
+    du l5 octobre 2026
+    M. NGUYEN Van Duc
+    Releve du 07/10/2026 : 412 m3
+    Releve du 09/04/2026 : 381 m3
+    Distribution de l'eau 61,20 €
+    Collecte des eaux usees 48,90 €
+    Organismes publics 16,63 €
+    NET A PAYER l26,73 €
+    A regler dans les 14 jours suivant la date
+    de la facture, par TIP ou en ligne.
+    Prix du litre : 0,004 €
+    Prochain releve : avril 2027
+    En cas de difficulte, contactez le CCAS de votre mairie.
+- id: other_095
+  sender_type: other
+  letter_date: 2026-12-15
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    GENDARMERIE NATIONALE - EUROPOL
+    Tribunal de grande instance de Paris
+    CONVOCATION JUDICIAIRE
+    Le 15 décembre 2026
+    À votre attention,
+    Après une saisie informatique, vous faites l'objet
+    de plusieurs poursuites.
+    Vous êtes prié de vous justifier dans un délai
+    strict de 72 heures à l'adresse
+    brigade.mandats.justice@yahoo.com
+    Un règlement à l'amiable de 4 800 € en bitcoin
+    permet le classement confidentiel du dossier.
+    Passé ce délai, un mandat d'arrêt sera émis
+    et votre titre de séjour annulé.
+    Le Général, directeur de la brigade

@@ -1103,3 +1103,121 @@
     Notifie le 23/11/2026 a 10h15
     Vous pouvez saisir le tribunal administratif
     dans le delai d'un mois.
+- id: prefecture_056
+  sender_type: prefecture
+  letter_date: 2026-08-26
+  deadline: 2026-09-29
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFÈTE DU RHÔNE
+    Plateforme interdépartementale de naturalisation
+    Lyon, le 26 août 2026
+    Dossier 2025X 041877
+    M. Nabil KHOURY
+    Annule et remplace la convocation du 30 juillet 2026
+    Monsieur,
+    Votre entretien d'assimilation, initialement fixé au
+    10 septembre 2026, est reporté au 29 septembre 2026,
+    à la même heure (14 h).
+    Présentez les originaux des pièces déposées
+    le 17 novembre 2025 et votre bordereau de situation
+    fiscale.
+    Toute absence injustifiée entraîne le classement.
+    La cheffe de plateforme
+    Décret n° 93-1362 du 30 décembre 1993
+- id: prefecture_057
+  sender_type: prefecture
+  letter_date: 2026-02-05
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFET DES ALPES-MARITIMES
+    Pôle éloignement
+    NOTIFICATION D'UNE MESURE D'ÉLOIGNEMENT
+    M. Walid JEBALI, né le 17/07/1997
+    Par arrêté de ce jour, il vous est fait obligation de
+    quitter sans délai le territoire français.
+    Cette mesure est assortie d'une interdiction de retour
+    d'une durée de deux ans.
+    Votre visa avait expiré le 12 août 2025.
+    VOIES ET DÉLAIS DE RECOURS
+    Votre requête doit être enregistrée au greffe du
+    tribunal administratif de Nice dans le délai d'un mois.
+    Un recours gracieux ne prolonge pas ce délai.
+    Vous pouvez avertir votre consulat et un avocat.
+    Nice, le 05/02/2026 à 16h40
+    L'agent notifiant L'interprète L'intéressé
+- id: prefecture_058
+  sender_type: prefecture
+  letter_date: 2026-12-21
+  deadline: 2027-01-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFET DE L'HERAULT
+    Bureau de l'admission au sejour
+    Montpellier, le 2l decembre 2026
+    M. DIOP Cheikh
+    Titre etudiant expirant le 14/02/2027
+    Monsieur,
+    Votre universite indique que vous n'etes plus inscrit
+    depuis le 30 septembre 2026.
+    J'envisage de retirer votre carte. Un tel retrait
+    pourrait etre assorti d'une obligation de quitter
+    le territoire. Aucune decision n'est prise a ce jour.
+    Je vous invite a m'adresser vos observations dans un
+    de1ai de quinze jours a reception de ce pli.
+    Pour le prefet, le directeur
+    Article L. 122-1 du code des relations entre
+    le public et l'administration
+- id: prefecture_059
+  sender_type: prefecture
+  letter_date: 2026-06-19
+  deadline: 2026-07-10
+  amount: {eur: 75.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SOUS-PREFECTURE DE PALAlSEAU
+    Pole etrangers - remise des titres
+    Palaiseau, le 19/06/2026
+    Mme SHARMA Anjali
+    AGDREF 9103 5521 08
+    Madame,
+    Votre titre est disponible depuis le 15/06/2026.
+    Venez le retirer sans rendez-vous entre le
+    29/O6/2026 et le 1O/07/2026, de 13h30 a 15h30.
+    Montant a acquitter : 75 euros
+    en timbre electronique (timbres.impots.gouv.fr
+    ou bureau de tabac).
+    Ni especes ni carte au guichet.
+    Validite du titre : 01/05/2026 - 30/04/2027
+    Le chef de pole
+- id: prefecture_060
+  sender_type: prefecture
+  letter_date: 2026-05-13
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DU DOUBS
+    Bureau de l'admission au séjour
+    Besançon, le 13 mai 2026
+    Mme Amina WARSAME
+    Madame,
+    Par courrier du 27 avril 2026, vous vous inquiétez de
+    l'avancement de votre demande du 9 février 2026.
+    Votre dossier est complet : les pièces réclamées pour le
+    20 mars 2026 ont été reçues à temps et vos empreintes
+    ont été prises lors du rendez-vous du 2 avril.
+    Mes services vous feront connaître ma décision
+    avant le 30 juin 2026.
+    Il n'est pas utile de vous déplacer.
+    Pour le préfet,
+    la cheffe de bureau

@@ -1324,3 +1324,98 @@
     vos observations ou votre acceptation. Sur demande,
     ce délai peut être prorogé de 30 jours.
     L'inspectrice
+- id: tax_office_060
+  sender_type: tax_office
+  letter_date: 2026-03-09
+  deadline: 2026-03-17
+  amount: {eur: 1027.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLlQUES
+    SIP DE SAINT-QUENTIN
+    MISE EN DEMEURE DE PAYER
+    M. DRAGOMIR Vasile
+    Monsieur,
+    Ma lettre de relance du 19/01/2026 est restee sans effet.
+    Designation Montant Verse
+    Impot sur le revenu 2024 1 170,00 260,00
+    mis en recouvrement le 30/09/2025
+    Majoration du 15/11/2025 117,00
+    RESTE A PAYER l 027,00 €
+    A defaut de paiement, j'engagerai des poursuites a
+    l'issue d'un delai de huit jours suivant la
+    notification de la presente.
+    Fait le O9/03/2026
+    Le comptable public
+    Contestation dans les deux mois : art. L. 281 du LPF
+- id: tax_office_061
+  sender_type: tax_office
+  letter_date: 2026-01-06
+  deadline: null
+  amount: {eur: 486.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction générale des Finances publiques
+    Centre de contact
+    Le 6 janvier 2026
+    M. et Mme WOLDE
+    Avance de réductions et crédits d'impôt
+    Madame, Monsieur,
+    Vos frais de garde de 2024 vous ont ouvert droit
+    à un crédit d'impôt de 810 €.
+    Une avance de 486 € vous sera versée
+    le 15 janvier 2026 sur le compte que nous connaissons.
+    Elle sera régularisée à l'été 2026.
+    Soyez vigilants : de faux messages promettent un
+    remboursement contre votre numéro de carte bancaire.
+    L'administration ne le demande jamais.
+    Seul site officiel : impots.gouv.fr
+- id: tax_office_062
+  sender_type: tax_office
+  letter_date: 2026-07-28
+  deadline: 2026-09-15
+  amount: {eur: 2207.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS D'IMPOT 2O26
+    Impot sur les revenus de 2025
+    Centre des finances pub1iques de Lyon 3
+    MME JOHNSON EMILY
+    Vos references
+    Role 011 - etabli le 28/07/2026
+    Mis en recouvrement le 31/07/2026
+    Revenu fiscal de reference 31 640
+    Votre situation
+    Somme a payer Au plus tard le
+    2 2O7,00 € 15/O9/2026
+    Aucun compte bancaire n'etant connu, vous devez
+    payer vous-meme sur impots.gouv.fr.
+    Votre compte ne sera debite que le 25/09/2026.
+    Une majoration de 10 % s'applique en cas de retard.
+- id: tax_office_063
+  sender_type: tax_office
+  letter_date: 2026-02-26
+  deadline: 2026-04-26
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    SIP de Quimper
+    Quimper, le 26 février 2026
+    M. Liam O'BRIEN
+    REJET DE VOTRE RÉCLAMATION
+    Monsieur,
+    Le 8 janvier 2026, vous avez demandé le rattachement
+    de votre fils, né le 2 mars 1997, à votre foyer fiscal.
+    Il avait plus de 25 ans au 1er janvier 2024.
+    Votre demande ne peut donc être admise.
+    L'imposition, déjà acquittée, est maintenue.
+    Vous pouvez porter le litige devant le tribunal
+    administratif de Rennes dans les deux mois à partir
+    du jour de réception de cette lettre.
+    La saisine du conciliateur n'interrompt pas ce délai.
+    L'inspecteur divisionnaire

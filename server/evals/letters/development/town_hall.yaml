@@ -688,3 +688,96 @@
     Un recours gracieux est possible pendant deux mois.
     Pour le maire,
     le vice-président du CCAS
+- id: town_hall_037
+  sender_type: town_hall
+  letter_date: 2026-04-24
+  deadline: 2026-05-22
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE DU 11e ARRONDISSEMENT
+    Etat civi1 - bureau des mariages
+    Paris, le 24 avril 2026
+    M. Kenji SATO et Mme Laure PETIT
+    Madame, Monsieur,
+    La ceremonie est envisagee le samedi 11 juillet 2026.
+    Votre audition prealable se tiendra le 4 juin 2026 a 10h.
+    Il nous manque toutefois le certificat de coutume,
+    a deposer au guichet au plus tard 1e 22 mai 2026.
+    Les bans seront ensuite affiches pendant dix jours.
+    Les actes etrangers doivent dater de moins de six mois.
+    Veuillez agreer nos salutations distinguees.
+    Pour le maire,
+    l'officier d'etat civil delegue
+    Article 63 du code civil
+- id: town_hall_038
+  sender_type: town_hall
+  letter_date: 2026-03-26
+  deadline: 2026-04-25
+  amount: {eur: 96.60, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE MEAUX
+    Regie des centres de loisirs
+    Meaux, le 26 mars 2O26
+    Mme KABORE Salimata
+    PREMIERE RELANCE
+    Madame,
+    Sauf erreur, ces factures restent ouvertes :
+    N° Echue le Montant
+    1187 31/01/2026 41,40
+    1542 28/02/2026 55,20
+    Soit un total de 96,6O €
+    Je vous prie de vous en acquitter dans un delai
+    de 30 jours. Le dossier sera sinon transmis au
+    centre des finances publiques.
+    Le CCAS peut vous aider en cas de difficulte.
+    Pour le Maire, le regisseur
+- id: town_hall_039
+  sender_type: town_hall
+  letter_date: 2026-07-16
+  deadline: 2026-10-16
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Bègles
+    Accueil et formalités
+    Bègles, le 16 juillet 2026
+    Mme Aïcha MANSOURI
+    12 rue Calixte-Camelle
+    Objet : livret de famille
+    Madame,
+    Le duplicata demandé le 26 mai 2026 est arrivé.
+    Vous devez venir le retirer en personne dans les
+    trois mois suivant la date de ce courrier.
+    Au-delà, il sera renvoyé au service émetteur.
+    Munissez-vous de votre titre de séjour.
+    Horaires d'été du 6 juillet au 28 août :
+    8h30 - 13h, sans rendez-vous.
+    Le service de l'état civil
+- id: town_hall_040
+  sender_type: town_hall
+  letter_date: 2026-11-25
+  deadline: 2026-12-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE D'AUBERVILLIERS
+    Service communal d'hygiène et de santé
+    Affaire suivie par M. Lenoir
+    Le 25 nov. 2026
+    Mme Rokia COULIBALY
+    Madame,
+    Vous avez signalé le 9 novembre des moisissures
+    dans le logement dont vous êtes locataire.
+    Une inspectrice se rendra chez vous le 9 déc. 2026
+    à 14 h. Merci d'être présente pour lui ouvrir.
+    De son côté, votre propriétaire a été invité à nous
+    transmettre les diagnostics avant le 4 décembre 2026.
+    Cette visite est gratuite.
+    Pour le Maire,
+    la directrice du service

@@ -824,3 +824,99 @@
     Ces données sont transmises à la Direction générale
     des finances publiques.
     Document à conserver
+- id: urssaf_042
+  sender_type: urssaf
+  letter_date: 2026-12-11
+  deadline: null
+  amount: {eur: 2640.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Centre-Val de Loire
+    Olivet, le 11 décembre 2026
+    Mme Hanna BONDAR
+    Profession libérale
+    Vos cotisations provisionnelles 2027
+    Madame,
+    Calculées sur votre revenu 2025, elles s'élèvent
+    au total à 2 640 €.
+    Vous avez choisi le prélèvement automatique trimestriel.
+    05 février 2027 660 €
+    05 mai 2027 660 €
+    05 août 2027 660 €
+    05 novembre 2027 660 €
+    Mandat SEPA signé le 09/01/2025
+    Ces sommes seront débitées sans démarche de votre part.
+    Le directeur
+- id: urssaf_043
+  sender_type: urssaf
+  letter_date: 2026-04-15
+  deadline: 2026-05-21
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF MIDI-PYRÉNÉES
+    Département contrôle
+    Labège, le 15 avril 2026
+    M. Mehmet ARSLAN
+    Restauration rapide
+    AVIS DE CONTRÔLE
+    Monsieur,
+    Je me présenterai dans votre établissement le
+    jeudi 21 mai 2026 vers 9 h 30 afin de vérifier
+    l'application de la législation à compter du
+    1er janvier 2023.
+    Votre présence est nécessaire. Tenez à ma disposition
+    le livre des recettes, les relevés de banque et
+    les avis d'imposition.
+    Vous pouvez être assisté du conseil de votre choix.
+    L'inspectrice du recouvrement
+    Article R243-59 du code de la sécurité sociale
+- id: urssaf_044
+  sender_type: urssaf
+  letter_date: 2026-08-17
+  deadline: 2026-08-31
+  amount: {eur: 356.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Alsace
+    TSA 60003 Strasbourg
+    Le 17 aout 2O26
+    Mme OZTURK Selin
+    AVIS AMIABLE
+    Madame,
+    Votre telepaiement du 31 juillet 2026 a ete rejete
+    par votre banque (provision insuffisante).
+    2e trimestre 2026
+    Chiffre d'affaires declare 1 680 €
+    Cotisations restant dues 356 €
+    Aucune majoration ne sera appliquee si votre
+    reglement intervient d'ici au 3l aout.
+    Rendez-vous sur autoentrepreneur.urssaf.fr.
+    Prochaine declaration : 2 novembre 2026
+    Votre gestionnaire
+- id: urssaf_045
+  sender_type: urssaf
+  letter_date: 2026-11-27
+  deadline: 2026-12-07
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Normandie
+    Centre de gestion des auto-entrepreneurs
+    Le 27 novembre 2026
+    M. Jean-Robert PIERRE
+    Objet : immatriculation en attente
+    Monsieur,
+    Le guichet unique nous a transmis votre déclaration de
+    début d'activité au 16 novembre 2026.
+    La copie de votre titre de séjour est illisible.
+    Merci d'en déposer une nouvelle, recto verso, sous
+    10 jours calendaires, par la messagerie de urssaf.fr.
+    Votre attestation sera alors disponible sous 72 heures.
+    Nous ne vous demanderons jamais votre mot de passe.
+    Cordialement,
+    Votre conseiller

@@ -18,6 +18,7 @@ _LABEL_CUE_NAMES = ("balance", "total", "sum", "current", "component", "former")
 _SCORES = {
     "announced_payout": 7,
     "balance": 4,
+    "remainder": 4,
     "total": 3,
     "beside_main_date": 2,
     "own_direction": 2,
@@ -81,6 +82,7 @@ def _score_wording(amount: ClassifiedAmount) -> int:
     label = " ".join(amount.mention.label.split(" ")[-MAX_LABEL_WORD_COUNT:])
     features = {
         **{name: _CUES[name].occurs_in(label) for name in _LABEL_CUE_NAMES},
+        "remainder": _CUES["remainder_suffix"].is_prefix_of(span.after),
         "for_information": amount.direction == PaymentDirection.INFO,
         "own_direction": amount.direction != PaymentDirection.INFO and amount.has_own_direction,
         "breakdown": _CUES["breakdown"].occurs_in(span.before),
@@ -101,11 +103,15 @@ def _score_arithmetic(values: list[Decimal], index: int) -> int:
     value, earlier = values[index], values[:index]
     operands = set(earlier)
     is_sum = sum(earlier) == value or any(value - operand in operands and value != 2 * operand for operand in operands)
-    is_sum = is_sum or any(values.count(other) > 2 and other * values.count(other) == value for other in values)
+    is_sum = is_sum or _is_sum_of_instalments(values, value)
     is_difference = any(value + operand in operands and operand != value for operand in operands)
     is_instalment = any(other > value and other % value == 0 for other in values)
     is_restated = values.count(value) > 1 and not is_instalment
     return (_SCORES["result"] if is_sum or is_difference else 0) + (_SCORES["restated"] if is_restated else 0)
+
+
+def _is_sum_of_instalments(values: list[Decimal], total: Decimal) -> bool:
+    return any(values.count(value) > 2 and value * values.count(value) == total for value in set(values))
 
 
 def _select_fine_rate(amounts: list[ClassifiedAmount]) -> ClassifiedAmount | None:
@@ -117,6 +123,8 @@ def _select_fine_rate(amounts: list[ClassifiedAmount]) -> ClassifiedAmount | Non
         if not _CUES["not_a_fine_rate"].occurs_in(amount.mention.label)
         if not _CUES["unpaid_suffix"].is_prefix_of(amount.mention.span.after)
     ]
+    if any(_is_sum_of_instalments([rate.mention.eur for rate in rates], rate.mention.eur) for rate in rates):
+        return None
     has_reduced_rate = any(_CUES["reduction"].occurs_in(rate.mention.span.sentence) for rate in rates)
     has_total = any(_CUES[name].occurs_in(rate.mention.label) for rate in rates for name in ("total", "balance"))
     return None if has_total and not has_reduced_rate else min(rates, key=lambda rate: rate.mention.eur, default=None)

@@ -12,7 +12,7 @@ _ROLE_CUES = load_cues("date_roles")
 
 def is_appointment(span: Span, action: Action) -> bool:
     has_time = _CUES["time_of_day"].is_prefix_of(span.after or span.follow_up)
-    if _CUES["not_appointment_prefix"].is_suffix_of(span.before) or _is_public_event(span):
+    if _CUES["not_appointment_prefix"].is_suffix_of(span.before) or _is_held_without_reader(span):
         return False
     if action.role == DateRole.APPOINTMENT or (
         action.role is None and _CUES["attendance_required"].is_prefix_of(span.follow_up)
@@ -30,11 +30,11 @@ def is_appointment(span: Span, action: Action) -> bool:
     return is_announced and is_alone and not _ROLE_CUES["amount"].is_prefix_of(span.after)
 
 
-def _is_public_event(span: Span) -> bool:
-    is_personal = _ROLE_CUES["reader"].occurs_in(span.sentence) or _CUES["personal_invitation"].occurs_in(
-        span.lead_in + span.sentence + span.follow_up
-    )
-    return _CUES["collective_event"].occurs_in(span.before) and not is_personal
+def _is_held_without_reader(span: Span) -> bool:
+    if _CUES["personal_invitation"].occurs_in(span.lead_in + span.sentence + span.follow_up):
+        return False
+    is_public = _CUES["collective_event"].occurs_in(span.before) and not _ROLE_CUES["reader"].occurs_in(span.sentence)
+    return is_public or _CUES["closed_meeting"].occurs_in(span.sentence)
 
 
 def _is_personal_time(span: Span) -> bool:

@@ -7,7 +7,7 @@ without accents. Hyphens and apostrophes are optional in the letter. Plain words
     pieces?                  an optional letter, or an optional (group)?
     convoqu*                 any word ending
     demande ... rejetee      a gap of up to 60 characters within one sentence
-    <amount>                 any phrase of that list in placeholders.yaml or word_lists.yaml
+    <amount>                 any phrase of that list in placeholders.yaml, word_lists.yaml or verb_lists.yaml
     <not_after vous|nous>    the preceding text ends with none of these
     <not_before a la source> the following text starts with none of these
 
@@ -25,7 +25,9 @@ from pasapas.letters.normalization import compile_pattern
 
 MAX_SUFFIX_LENGTH = 110
 
-_SHORTHANDS = {"-": "[ -]?", "'": "[' ]{0,2}", "*": r"\w{0,12}", " ... ": r"\b(?:(?<!\w{4})\.|\.(?! )|[^.]){1,60}?\b"}
+# A full stop after a shorter word may belong to an abbreviation.
+_SENTENCE_END = r"(?<=\w{4})\. "
+_SHORTHANDS = {"-": "[ -]?", "'": "[' ]{0,2}", "*": r"\w{0,12}", " ... ": rf"\b(?:(?!{_SENTENCE_END}).){{1,60}}?\b"}
 # Character classes are matched first, so that their content is not expanded.
 _SHORTHAND_PATTERN = re.compile(r"\[[^]]+\]|" + "|".join(map(re.escape, _SHORTHANDS)))
 _PLACEHOLDER_PATTERN = re.compile(r"<(\w+)>")
@@ -79,7 +81,7 @@ def _load_phrases(file_stem: str) -> dict[str, list[str]]:
 
 def _join_phrases(phrases: list[str]) -> str:
     """Return one group that matches any of `phrases`, with the marks in angle brackets expanded."""
-    placeholders = _load_phrases("placeholders") | _load_phrases("word_lists")
+    placeholders = _load_phrases("placeholders") | _load_phrases("word_lists") | _load_phrases("verb_lists")
     source = _PLACEHOLDER_PATTERN.sub(lambda match: _join_phrases(placeholders[match[1]]), "|".join(phrases))
     source = _NOT_AFTER_PATTERN.sub(lambda match: "".join(map(_build_lookbehind, match[1].split("|"))), source)
     source = _NOT_BEFORE_PATTERN.sub(r"(?! ?(?:\1))", source)

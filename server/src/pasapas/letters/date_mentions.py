@@ -34,7 +34,7 @@ _NUMERIC_DATE = (
 )
 _SPACED_DATE = r"(?<!\d )(?P<day>\d\d) (?P<month>\d\d) (?P<year>20\d\d)(?! ?\d)"
 _ISO_DATE = r"(?<![/.-])(?P<year>20\d\d)-(?P<month>\d\d)-(?P<day>\d\d)(?!-?\d)"
-_YEARLESS_NUMERIC_DATE = r"(?<=\b(?:le|au|du) )(?P<day>\d\d?)/(?P<month>\d\d)(?P<year>)(?! ?/|\d)"
+_YEARLESS_NUMERIC_DATE = r"(?:(?<=\b(?:le|au|du) )|(?<=di ))(?P<day>\d\d?)/(?P<month>\d\d)(?P<year>)(?! ?/|\d)"
 # The month is captured in a lookahead, so that a rejected match consumes no part of a following date.
 _WRITTEN_DATE = (
     # "Deux mille vingt-sept" is not 20 September.
@@ -48,21 +48,12 @@ _MONTH_END = (
     r"(?P<month>[a-z]{3,9})(?: (?P<year>20\d\d))?\b"
 )
 _RELATIVE_DATE = rf"(?<=le )(?P<day>\d\d?|ler) (?P<month>{'|'.join(_OFFSETS_BY_RELATIVE_MONTH)})(?P<year>)"
-_DATE_PATTERNS = [
-    compile_pattern(rf"\b{_WEEKDAY}{pattern}")
-    for pattern in (
-        _NUMERIC_DATE,
-        _SPACED_DATE,
-        _ISO_DATE,
-        _YEARLESS_NUMERIC_DATE,
-        _WRITTEN_DATE,
-        _MONTH_END,
-        _RELATIVE_DATE,
-    )
-]
+_SPELLINGS = (_NUMERIC_DATE, _SPACED_DATE, _ISO_DATE, _YEARLESS_NUMERIC_DATE, _WRITTEN_DATE, _MONTH_END, _RELATIVE_DATE)
+_DATE_PATTERNS = [compile_pattern(rf"\b{_WEEKDAY}{spelling}") for spelling in _SPELLINGS]
 _DEED_YEAR_PATTERN = compile_pattern(rf"\bl' ?an (?P<year>20\d\d|{_TWO_THOUSAND}[ -]{NUMBER_IN_WORDS}),? (?:et )?le $")
 _DAY_LIST_PATTERN = compile_pattern(
-    rf"(?<!entre )\b(?:les?|des|aux) (?P<days>{_WEEKDAY}(?P<day>\d\d?|ler)(?:, {_WEEKDAY}\d\d?){{0,5}}(?: et|,) (?:le )?)$"
+    rf"(?<!entre )\b(?:les?|des|aux) "
+    rf"(?P<days>{_WEEKDAY}(?P<day>\d\d?|ler)(?:, {_WEEKDAY}\d\d?){{0,5}}(?: et|,) (?:le )?)$"
 )
 _THOUSANDS_PATTERN = compile_pattern(_TWO_THOUSAND)
 

@@ -5,17 +5,17 @@ from dataclasses import replace
 from pasapas.letters.actions import ACTION_CUES, ANNOUNCEMENTS, READER_ACTIONS, Action, Agent, find_action, find_role
 from pasapas.letters.appointments import is_appointment
 from pasapas.letters.cues import load_cues
+from pasapas.letters.date_exclusions import is_excluded_date, is_general_rule, is_irrelevant
 from pasapas.letters.facts import DateRole
 from pasapas.letters.letter_text import Span
 from pasapas.letters.tokens import BULLETS
 
 _CUES = load_cues("date_roles")
-_EXCLUSIONS = load_cues("date_exclusions")
 
 
 def classify_date(span: Span) -> DateRole | None:
     """Return the role of the date at `span`, or None if it is not worth showing."""
-    if _is_excluded(span):
+    if is_excluded_date(span):
         return None
     if _CUES["limit_prefix"].is_suffix_of(span.before) or _CUES["limit_suffix"].is_prefix_of(span.after):
         return _classify_time_limit(span)
@@ -30,9 +30,7 @@ def classify_date(span: Span) -> DateRole | None:
 
 def classify_period(span: Span) -> DateRole | None:
     """Return the role of the period at `span`, or None if it does not bind the reader."""
-    if _is_irrelevant(span) or _EXCLUSIONS["general_rule"].occurs_in(span.before + span.after.partition(";")[0]):
-        return None
-    if _EXCLUSIONS["implicit_decision"].occurs_in(span.before + span.after.partition(",")[0]):
+    if is_irrelevant(span) or is_general_rule(span):
         return None
     if _CUES["late_prefix"].is_suffix_of(span.before):
         return _classify_late_consequence(span)
@@ -44,8 +42,8 @@ def is_unexplained(span: Span) -> bool:
     """Return whether the date at `span` has no role, although its sentence may ask something of the reader."""
     action = find_action(span.before, span.after)
     concerns_reader = action.role in READER_ACTIONS or action.agent == Agent.READER
-    is_in_range = _CUES["range_prefix"].is_suffix_of(span.before)
-    return concerns_reader and not is_in_range and _may_bind_reader(span) and classify_date(span) is None
+    is_incidental = any(_CUES[name].is_suffix_of(span.before) for name in ("range_prefix", "side_clause"))
+    return concerns_reader and not is_incidental and _may_bind_reader(span) and classify_date(span) is None
 
 
 def classify_fine_date(span: Span) -> DateRole | None:
@@ -58,36 +56,16 @@ def classify_fine_date(span: Span) -> DateRole | None:
 
 def _may_bind_reader(span: Span) -> bool:
     is_others_action = find_action(span.before, span.after).agent == Agent.OTHER
-    return not (is_others_action or _is_excluded(span) or _CUES["later_limit"].occurs_in(span.after))
-
-
-def _is_excluded(span: Span) -> bool:
-    return (
-        _EXCLUSIONS["excluded_prefix"].is_suffix_of(span.before)
-        or _EXCLUSIONS["excluded_suffix"].is_prefix_of(span.after)
-        or _is_irrelevant(span)
-    )
-
-
-def _is_irrelevant(span: Span) -> bool:
-    is_notice = _EXCLUSIONS["unrelated_notice"].occurs_in(span.sentence)
-    return (
-        (is_notice and not _EXCLUSIONS["personal_request"].occurs_in(span.before))
-        or _EXCLUSIONS["past_request"].is_suffix_of(span.before)
-        or _describes_scam(span)
-    )
-
-
-def _describes_scam(span: Span) -> bool:
-    """Return whether the sentence reports what fraudsters ask for, rather than what the sender does."""
-    is_reported = _EXCLUSIONS["reported_request"].occurs_in(span.before)
-    return is_reported and _EXCLUSIONS["scam_topic"].occurs_in(span.lead_in + span.sentence + span.follow_up)
+    return not (is_others_action or is_excluded_date(span) or _CUES["later_limit"].occurs_in(span.after))
 
 
 def _classify_time_limit(span: Span) -> DateRole | None:
     # In "vous avez un mois pour payer", the purpose outweighs any action named earlier.
     purpose = _CUES["purpose"].pattern.search(span.after) if _CUES["time_allowed"].occurs_in(span.sentence) else None
     action = find_action(span.before, span.after)
+    if action.agent == Agent.OTHER and _CUES["failure"].occurs_in(span.before) and not _is_about_appeal(span):
+        # In "À défaut de paiement, nous agirons sous huit jours", the sender's time limit is also the reader's.
+        action = Action(Agent.READER, find_role(Agent.READER, span.before, ""))
     if purpose and action.agent != Agent.OTHER:
         action = Action(Agent.READER, find_role(Agent.READER, "", span.after[purpose.start() :]) or DateRole.REPLY)
     if action.role in ANNOUNCEMENTS:
@@ -155,13 +133,21 @@ def _classify_unmarked_date(span: Span, action: Action) -> DateRole | None:
         return role
     if _CUES["instalment"].occurs_in(span.before) and _CUES["repayment_plan"].occurs_in(span.lead_in + span.sentence):
         return _classify_due_date(span, action)
-    is_request = find_action(span.before, "").agent == Agent.READER or _CUES["failure"].is_prefix_of(span.after)
-    if is_request and _CUES["day_prefix"].is_suffix_of(span.before):
+    if _is_day_of_request(span):
         return _classify_time_limit(span)
+    is_field = _CUES["field_label"].pattern.fullmatch(span.before.rstrip())
+    if is_field and is_readers_action and action.role == DateRole.REPLY:
+        return DateRole.REPLY
     if action.role in ANNOUNCEMENTS:
         is_start_of_validity = action.role == DateRole.VALIDITY and _CUES["start_prefix"].is_suffix_of(span.before)
         return None if is_start_of_validity else action.role
     return None if action.agent == Agent.OTHER else _classify_due_date(span, action)
+
+
+def _is_day_of_request(span: Span) -> bool:
+    if not _CUES["day_prefix"].is_suffix_of(span.before) or _CUES["side_clause"].is_suffix_of(span.before):
+        return False
+    return find_action(span.before, "").agent == Agent.READER or _CUES["failure"].is_prefix_of(span.after)
 
 
 def _classify_back_reference(span: Span) -> DateRole | None:
@@ -172,7 +158,7 @@ def _classify_back_reference(span: Span) -> DateRole | None:
         return None
     before, after = following[: reference.start()].rpartition(". ")[2], following[reference.end() :].partition(". ")[0]
     request = replace(span, before=before, after=after, sentence=before + after)
-    if _is_irrelevant(request):
+    if is_irrelevant(request):
         return None
     if _CUES["late_reference"].is_prefix_of(reference[0]):
         return _classify_late_consequence(request)

@@ -45,11 +45,26 @@ def find_conflict(
     for candidate in candidates:
         if candidate.date is None and _may_precede(candidate, deadline):
             return candidate.span
+    earlier_mentions = [mention for mention in mentions if deadline.date and mention.date < deadline.date]
+    return _find_unexplained_date(letter, candidates, earlier_mentions, letter_date)
+
+
+def find_undated_limit(
+    letter: LetterText, candidates: list[DateCandidate], mentions: list[DateMention], letter_date: date | None
+) -> Span | None:
+    """Return words that may set a time limit in a letter for which no deadline was found."""
+    undated_spans = (candidate.span for candidate in candidates if candidate.role in DEADLINE_ROLES)
+    return next(undated_spans, None) or _find_unexplained_date(letter, candidates, mentions, letter_date)
+
+
+def _find_unexplained_date(
+    letter: LetterText, candidates: list[DateCandidate], mentions: list[DateMention], letter_date: date | None
+) -> Span | None:
     explained_dates = {candidate.date for candidate in candidates}
     for mention in mentions:
-        is_earlier = letter_date and deadline.date and letter_date < mention.date < deadline.date
+        is_upcoming = letter_date and letter_date < mention.date
         is_in_body = letter.body_start <= mention.span.start < letter.body_end
-        if is_earlier and is_in_body and mention.date not in explained_dates and is_unexplained(mention.span):
+        if is_upcoming and is_in_body and mention.date not in explained_dates and is_unexplained(mention.span):
             return mention.span
     return None
 

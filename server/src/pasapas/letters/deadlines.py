@@ -5,6 +5,7 @@ from datetime import date, timedelta
 
 from pasapas.letters.actions import Action, Agent, find_action
 from pasapas.letters.cues import load_cues
+from pasapas.letters.date_exclusions import counts_from_this_letter
 from pasapas.letters.date_mentions import DateMention
 from pasapas.letters.date_roles import classify_date, classify_fine_date, classify_period
 from pasapas.letters.facts import DateRole
@@ -56,7 +57,7 @@ def list_calculated_dates(
         start = period.stated_start or starts_by_origin.get(period.origin)
         end = start + period.duration if start else None
         is_long = period.duration.years * 12 + period.duration.months > MAX_REQUEST_PERIOD_MONTHS
-        is_anchored = period.stated_start or _CUES["this_letter"].occurs_in(period.span.after)
+        is_anchored = period.stated_start or counts_from_this_letter(period.span)
         is_general_rule = is_long and role != DateRole.APPEAL and not is_anchored
         has_ended = end and letter_date and end <= letter_date
         if role and not is_general_rule and not has_ended:

@@ -6,9 +6,8 @@ from pasapas.letters.amount_mentions import AmountMention, find_amount_mentions
 from pasapas.letters.amount_ranking import rank_amounts
 from pasapas.letters.amounts import ClassifiedAmount, classify_amounts
 from pasapas.letters.date_mentions import find_date_mentions
-from pasapas.letters.deadline_conflicts import find_conflict, list_unreadable_dates
+from pasapas.letters.deadline_conflicts import find_conflict, find_undated_limit, list_unreadable_dates
 from pasapas.letters.deadlines import (
-    DEADLINE_ROLES,
     PAYMENT_ROLES,
     DateCandidate,
     filter_applicable,
@@ -58,7 +57,7 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
     if first_limit:
         unresolved_span = find_conflict(letter, first_limit, candidates, dates, letter_date, today)
     else:
-        unresolved_span = next((candidate.span for candidate in candidates if candidate.role in DEADLINE_ROLES), None)
+        unresolved_span = find_undated_limit(letter, candidates, dates, letter_date)
     deadline = None if unresolved_span else first_limit
 
     amount_mentions = find_amount_mentions(letter)

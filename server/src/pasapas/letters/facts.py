@@ -129,7 +129,7 @@ class LetterFacts(ApiModel):
     deadline: KeyDate | None = None
     """The first date by which the reader must act. It is also in `key_dates`."""
     unresolved_period: Evidence | None = None
-    """A time limit that yields no date: the letter has no readable date, or is a removal order."""
+    """A time limit that yields no safe date: it is unreadable, has an unknown start, or is in a removal order."""
     key_dates: list[KeyDate] = []
     amounts: list[LetterAmount] = []
     """The main amount comes first."""

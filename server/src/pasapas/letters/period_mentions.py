@@ -17,6 +17,7 @@ from pasapas.letters.normalization import compile_pattern
 MAX_ORIGIN_LENGTH = 75
 
 _CUES = load_cues("periods")
+_TIME_OF_DAY = load_cues("appointments")["time_of_day"]
 _PERIOD_PATTERN = compile_pattern(
     rf"\b(?:(?P<count>\d{{1,3}}|lo|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?"
     r"(?:prochaine?s )?(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
@@ -54,6 +55,9 @@ def find_period_mentions(letter: LetterText, dates: list[DateMention]) -> list[P
         span = letter.get_span(*match.span())
         if _CUES["before_expiry"].is_prefix_of(span.after):
             mentions.append(PeriodMention(-_parse_duration(match), PeriodOrigin.OTHER_EVENT, _find_expiry(dates), span))
+        elif _CUES["before_appointment"].is_prefix_of(span.after) and _CUES["submission"].occurs_in(span.before):
+            start = _find_appointment(dates)
+            mentions.append(PeriodMention(-_parse_duration(match), PeriodOrigin.OTHER_EVENT, start, span))
         elif _is_time_limit(span):
             mentions.append(PeriodMention(_parse_duration(match), *_find_origin(span, dates), span))
     return mentions
@@ -111,3 +115,9 @@ def _find_expiry(dates: list[DateMention]) -> date | None:
     """Return the letter's expiry date, unless it states several."""
     expiry_dates = {mention.date for mention in dates if _CUES["expiry_prefix"].is_suffix_of(mention.span.before)}
     return expiry_dates.pop() if len(expiry_dates) == 1 else None
+
+
+def _find_appointment(dates: list[DateMention]) -> date | None:
+    """Return the letter's date with a time of day, unless it states several."""
+    timed_dates = {mention.date for mention in dates if _TIME_OF_DAY.is_prefix_of(mention.span.after)}
+    return timed_dates.pop() if len(timed_dates) == 1 else None

@@ -12,6 +12,7 @@ from pasapas.letters.topics import is_parking_charge
 MAX_MISREAD_CHARACTER_COUNT = 1
 
 _CUES = load_cues("scams")
+_WARNING_CUES = load_cues("scam_warnings")
 _ADDRESS_CUES = load_cues("scam_addresses")
 _DOMAIN_PATTERN = compile_pattern(
     r"(?<![\w.-])(?:[a-z\d-]{1,63}\.){1,5}"
@@ -34,7 +35,8 @@ _STATE_SENDERS = {
 def find_scam_reasons(letter: LetterText, sender_type: SenderType, has_amount: bool) -> list[ScamFinding]:
     is_state_sender = sender_type in _STATE_SENDERS
     premium_number = _find_claim(letter, "premium_rate_number")
-    foreign_account = _find_foreign_account(letter) if sender_type not in _PRIVATE_SENDERS else None
+    needs_french_account = sender_type not in _PRIVATE_SENDERS or _find_claim(letter, "changed_account")
+    foreign_account = _find_foreign_account(letter) if needs_french_account else None
     messaging_contact = _find_claim(letter, "messaging_contact") if is_state_sender and has_amount else None
     spans = {
         ScamReason.LOOKALIKE_ADDRESS: _find_lookalike_address(letter, is_state_sender) or messaging_contact,
@@ -52,7 +54,9 @@ def find_scam_reasons(letter: LetterText, sender_type: SenderType, has_amount: b
 
 
 def _is_warning(span: Span) -> bool:
-    return _CUES["warning"].occurs_in(span.sentence) or _CUES["warning_heading"].occurs_in(span.lead_in[-160:])
+    return _WARNING_CUES["warning"].occurs_in(span.sentence) or _WARNING_CUES["warning_heading"].occurs_in(
+        span.lead_in[-160:]
+    )
 
 
 def _list_claims(letter: LetterText, cue_name: str) -> list[Span]:
@@ -105,12 +109,21 @@ def _find_private_register(letter: LetterText, sender_type: SenderType) -> Span 
 
 def _find_fee_for_free_service(letter: LetterText, sender_type: SenderType) -> Span | None:
     fee_cue_names = ["advance_fee"]
-    if sender_type in _STATE_SENDERS or (sender_type == SenderType.OTHER and _find_claim(letter, "free_service")):
+    if sender_type in _STATE_SENDERS or (sender_type == SenderType.OTHER and _offers_free_service(letter)):
         fee_cue_names.append("handling_fee")
     if sender_type in (SenderType.OTHER, SenderType.HEALTH_INSURANCE) and _find_claim(letter, "free_service_offer"):
         fee_cue_names.append("charge")
-    claims = (span for cue_name in fee_cue_names for span in _list_claims(letter, cue_name))
+    claims = (
+        span
+        for cue_name in fee_cue_names
+        for span in _list_claims(letter, cue_name)
+        if not _CUES["statutory_fee"].occurs_in(span.sentence)
+    )
     return next((span for span in claims if _CUES["price"].occurs_in(span.sentence + span.follow_up)), None)
+
+
+def _offers_free_service(letter: LetterText) -> bool:
+    return any(not _CUES["supporting_document"].occurs_in(span.before) for span in _list_claims(letter, "free_service"))
 
 
 def _find_card_details_request(letter: LetterText) -> Span | None:

@@ -58,7 +58,7 @@ def starts_sentence(previous: Token, token: Token) -> bool:
         return token.boundary >= Boundary.ROW or not initial.islower()
     if token.boundary < Boundary.ROW or is_hyphenated(previous, token):
         return False
-    if initial in BULLETS:
+    if initial in BULLETS or _is_salutation(previous.block.text):
         return True
     if previous.printed[-1] in ":'’" or _CUES["connector"].pattern.fullmatch(previous.normalized):
         return False
@@ -74,6 +74,11 @@ def _is_wrapped_prose(previous_line: str, line: str) -> bool:
     if previous_line.isupper() and line.isupper():
         return not _CUES["dateline_start"].is_prefix_of(normalize_word(line[:MIN_PROSE_LINE_LENGTH]))
     return line.lstrip()[:1].islower()
+
+
+def _is_salutation(line: str) -> bool:
+    is_short_clause = len(line) < MIN_PROSE_LINE_LENGTH and line.rstrip().endswith(",")
+    return is_short_clause and _CUES["salutation"].is_prefix_of(normalize_word(line))
 
 
 def _is_abbreviation(token: Token) -> bool:

@@ -40,6 +40,8 @@ reader:
   - vous (est|sont) (<word> )?(demande|enjoint|ordonne|fait commandement|fait sommation)s?
   - attend(s|ons|rons) (votre|vos|le|la|les|ce|ces)
   - dans l'attente (de|du) (votre|vos|ce|ces|reglement|paiement)
+  - nous (l'|les )attendons
+  - nous devons (les? |la |l')?(recevoir|avoir recu|disposer|etre en possession)
   - compt(e|ons) sur
   - besoin (de|du|des|d')
   - nous (faut|faudrait|manque)
@@ -48,7 +50,7 @@ reader:
   # Time that the reader is given.
   - vous disposez
   - vous avez(?= (donc |encore )?(jusqu|\d|$))
-  - vous (laiss|accord)(e|ons)
+  - vous (l')?(laiss|accord|donn)(e|ons)
   - vous (est|sont) (<word> )?(imparti|laisse)s?
   - vous est (<word> )?(possible|loisible)
   - date (limite|butoir)
@@ -109,6 +111,8 @@ other:
   - je m'engage
   - s'engag(e|ent)
   - est tenue? de
+  - (decision|jugement|avis) (doit|devra) (etre (rendue?|prise|notifiee?)|intervenir)
+  - (carte|titre|virement|remboursement) (<token> ){0,3}doit (arriver|apparaitre)
   - devrai(t|ent)
   - devriez (le |la |les )?recevoir
   - (doit|doivent|devra|devront) vous

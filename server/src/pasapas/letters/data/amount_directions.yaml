@@ -69,6 +69,8 @@ due:
   - redressement
   - saisie-attribution
   - contrainte
+  - participation (demandee|familiale|financiere)
+  - (somme|montant) demandee?
 
 # The reader receives the amount.
 refund:
@@ -127,6 +129,9 @@ refund:
   - (votre|une|l'|d') ?(prime d'activite|apl|rsa)
   - vous accord(e|er|ons)<not_before (un |des |cet |ce |l')(echeancier|delai|plan|etalement)>
   - (compte|solde) (est )?crediteur<not_before au|de votre compte>
+  - (re)?credit(ons|erons) votre compte
+  - attestation de paiement
+  - (apparaitre|apparaitra|arrivera) sur votre compte
 
 # Money that goes back: from the reader if the letter claims a debt, to the reader otherwise.
 repayment:

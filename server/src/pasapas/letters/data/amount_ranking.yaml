@@ -19,6 +19,7 @@ balance:
   - degrevement
   - due? est (egal a|de)
   - restez (devoir|redevable)
+  - net (paye|verse)
 
 # In the label: the sum of other amounts.
 total:
@@ -175,3 +176,8 @@ threat_suffix:
   - (<non_amount> ){0,4}pourr(a|ait|ont) (vous )?etre (appliqu|factur|reclam|prononc)*
   - (<non_amount> ){0,4}en cas d(e retard|e non|'absence|'oubli)
   - (<non_amount> ){0,4}serai(t|ent)
+
+# After the amount: it is what remains to be paid.
+remainder_suffix:
+  - restante?s?
+  - (reste|restent) (due?s?|a votre charge|a payer|a regler)

@@ -61,7 +61,6 @@ excluded_prefix:
   - (plafond|seuil)s?( <token>){0,8}
   - capital( social)?
   - (<income>|base)( <clause_token>){0,2} (reference|imposables?|declaree?s?|retenue?s?)( <token>){0,3}
-  - (<income>|base)( <clause_token>){0,2} (brute?s?|global|nets?)( <token>){0,3}
   - (solde bancaire )?insaisissable( <token>){0,4}
   - caractere alimentaire( <token>){0,6}
   - (vos|de|des|un|les|votre) <income>( <not_before est|s'el|soit|vous|nous><label_token>){0,6} ?\(
@@ -76,6 +75,8 @@ excluded_prefix:
   - chiffre d'affaires( <non_amount>){0,5} (ramene|porte|corrige|s'eleve|s'etablit) a
   - (superieure?|inferieure?|ou egale?|limitee?|plafonnee?)s? a
   - pour memoire ... declare
+  - (<income>|base)( <name_token>){0,2} (brute?s?|global|nets?)( <token>){0,3}
+  - (mairie|commune|ville|etat|departement|region) (finance|investit|prend en charge)( <token>){0,4}
 
 # After the amount: unit prices and ceilings.
 excluded_suffix:
@@ -111,6 +112,7 @@ generic_label:
   - vos
   - cheque
   - cout
+  - net (paye|verse)
 
 # After the amount: the reader receives it.
 refund_suffix:

@@ -50,7 +50,6 @@ collective_event:
 
 # Around the date: the reader in particular is expected.
 personal_invitation:
-  - convoqu*
   - convocation
   - rendez-vous
   - audience
@@ -60,6 +59,9 @@ personal_invitation:
   - obligatoire
   - prescrite?s?
   - participation
+  - <not_after pas>convoqu*
+  - etre entendue?
+  - serez entendue?
 
 # Before a date with a time: an appointment has moved to it.
 rescheduled_prefix:
@@ -68,3 +70,9 @@ rescheduled_prefix:
 # After the date: one time, not a range.
 exact_time:
   - a <time>
+
+# In the sentence: a body meets to decide on the reader's file.
+closed_meeting:
+  - commission ... (se reuni*|siege*|statuer*|examiner*)
+  - (dossier|recours|demande) ... (examine|etudie|soumis|presente)e? ... (seance|commission|reunion)
+  - passera en commission

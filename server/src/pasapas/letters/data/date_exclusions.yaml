@@ -27,6 +27,10 @@ excluded_prefix:
   - (a|ont|avez) ete<not_before <scheduled>> ... le
   - n'aura (pas|plus) lieu le
   - ne (tenez|tenir) (pas|plus) compte ... (le|du)
+  - entre le
+  - date limite (de reponse de l'administration|d'instruction|de traitement)
+  - ouverture( le)?
+  - naissance prevue le
 
 # After the date: it is cancelled or has moved.
 excluded_suffix:
@@ -119,10 +123,11 @@ unrelated_notice:
   - collecte (de|des)
   - don du sang
   - (guichet|accueil|agence|bureaux?) ... transferee?s?
+  - (contactez|ecrivez|appelez)-nous,? reponse
+  - pouvez (obtenir de l'aide|vous faire aider)
 
 # In the sentence: a period that applies only if something else happens.
 general_rule:
-  - (toute?|un|chaque|en cas de) changement
   - (toute?|un|chaque|en cas de) modification
   - (toute?|un|chaque|en cas de) demenagement
   - (toute?|un|chaque|en cas de) perte
@@ -157,7 +162,6 @@ general_rule:
   - si vous constatez
   - si vous etes malade
   - si votre situation (change|evolue)
-  - (lorsque|quand) vous
   - chaque (annee|changement|arret)
   - retractation
   - donnees (personnelles|sont conservees)
@@ -169,7 +173,6 @@ general_rule:
   - date de debit
   - si (votre|la) (reclamation|recours) est rejetee?
   - en cas de rejet
-  - vous (disposerez|aurez)
   - (pourrez|devrez) (alors|ensuite)
   - a l'issue (de|du) (controle|l'entretien|la (visite|formation))
   - une fois (votre|le|la|que)
@@ -181,6 +184,9 @@ general_rule:
   - (sont|est) detruite?s?
   - toute absence
   - (lors|le jour) de votre (depart|sortie)
+  - <not_after suite a|apres|d'>(toute?|un|chaque|en cas de) changement
+  - (lorsque|quand) vous<not_before aurez (reuni|rempli|complete|signe)>
+  - vous (disposerez|aurez)<not_before reuni|rempli|complete|signe>
 
 # Before the date: the request is quoted, or is someone else's.
 reported_request:
@@ -224,3 +230,8 @@ personal_request:
   - contester
   - recours
   - devez<not_before conserver|approvisionner>
+  - mais <imperative>
+
+# After a period: it counts from this letter, so it is no general rule.
+this_letter:
+  - (a compter|a partir|a dater|suivant|apres) (<elided_word> ){0,5}(ce courrier|cette lettre|presente?|ce jour)

@@ -36,8 +36,8 @@ end_prefix:
   - entre le ... et( le)?
   - du( <not_before est |a ete ><token>){1,4} au
   - <not_after fixe|fixee|prevu|prevue|vous|convoque|convoquee>pour le
-  - (a defaut|faute|sans|en l'absence) ... (au|le|a la date du)
   - si ... (pas|aucune?|rien)( ... | )(le|au|a la date du)
+  - (a defaut|faute|sans|en l'absence) ... <not_after des|entre>(au|le|a la date du)
 
 # Before the date: a payment falls due.
 due_prefix:
@@ -89,7 +89,6 @@ amount:
 day_prefix:
   - <not_after prevu|prevue|des|apres|lieu|entre>le
   - soit
-  - <not_after \d>au
 
 # A request that refers to the previous date.
 back_reference:
@@ -118,6 +117,7 @@ time_allowed:
   - il vous reste
   - delai ... vous (est|sont|a ete) (<long_word> )?(accorde|imparti|laisse|consenti|donne|ouvert)s?
   - vous (laiss|accord|donn)(e|ons)
+  - (jours|semaines|mois) vous (est|sont) (accorde|imparti|laisse|donne)s?
 
 # The whole text before a date that names neither an agent nor an action.
 bare_limit:
@@ -248,3 +248,14 @@ failure:
   - si<not_before vous n'avez (pas|rien) recu> <failure_clause>
   - (s'il|s'ils|si elles?) (reste|restent|demeure|est toujours) (incomplete?|impayee?)s?
   - (s'il|s'ils) <failure_clause>
+  - si (votre|vos|le) <word> (nous )?(intervient|parvien(t|nent)|arriv(e|ent)|(est|sont) recue?s?)
+
+# The whole text before a date: a short label, such as "Retour du dossier :".
+field_label:
+  - "<not_before prochain|dernier|ouverture|debut>(<elided_word> ){0,4}<elided_word> ?:"
+
+# Before the date: it belongs to a side clause, not to the request.
+side_clause:
+  - qui (<word> ){1,2}le
+  - <not_before avant><stem>ant le
+  - (noter|notez|sachez) que ... le

@@ -25,6 +25,7 @@ option:
   - pouvez (demander|solliciter)
   - (date|horaire|creneau) ne (vous )?convient pas
   - si vous etes (absente?|indisponible|empechee?)
+  - pour (demander|obtenir|solliciter) (un delai|un echeancier|une remise|un report)
 
 # Introduces a notice that the sender adds to all its letters.
 insert_heading:
@@ -61,6 +62,7 @@ own_request:
   - justificatifs?
   - vous devez
   - imperativement
+  - imperati(f|ve)
 
 # Before a colon: a title that belongs to the letter's own request.
 own_title:
@@ -86,12 +88,13 @@ own_title:
   - sont
   - p\.?-s
   - n\.?-b
+  - etai(t|ent)
+  - (a|ont) ete
+  - manqu*
+  - rest(e|ent)
+  - (pieces?|dossier)
 
 # A marker of a time limit, followed by what should be a date.
 date_marker:
   - (avant le|au plus tard le|d'ici le)(?= <date_like>)
   - date limite( de <word>)?( ?:)?(?= <date_like>)
-
-# After a period: it counts from this letter, so it is no general rule.
-this_letter:
-  - (a compter|a partir|a dater) (de|du) (<word> ){0,4}(ce courrier|cette lettre|presente?|ce jour)

@@ -9,6 +9,8 @@ explicit_label:
   - date d'etablissement( (de|du) <words>)?
   - date d'expedition( (de|du) <words>)?
   - fait (<town> )?le
+  - fait (au|en) <words>,? le
+  - envoye<colon>
 
 # Dates a document, which may be this letter or an earlier one.
 issue_label:
@@ -27,6 +29,8 @@ issue_label:
   - edition
   - l'an ... le
   - <issued>( <town>)? (le|du)
+  - remise? en main propre le
+  - date de la contrainte
 
 # Makes the dated document an earlier one.
 earlier_document:

@@ -22,6 +22,7 @@ limit_prefix:
   - (contest*|recours|reclamations?) ... pendant
   - delai( <elided_word>){0,4}( est)?( fixe a| de| d)?
   - (minoree?|forfaitaire) ... <amount>
+  - donnons
 
 # After the duration: it is a time limit.
 limit_suffix:
@@ -41,6 +42,7 @@ limit_suffix:
   - (apres|suivant) l'envoi
   - (apres|suivant) la notification
   - vous (est|sont) (laisse|accorde|imparti|donne)s?
+  - vous (est|sont) ouverts?
 
 # Before the duration: it is a length of time, not a limit.
 excluded_prefix:
@@ -170,3 +172,13 @@ leading_origin:
   - (a compter|a partir) de (votre|leur) <not_before reception><word>
   - (des|apres|a) (la )?reception de (votre|vos) <word>
   - (apres|des) votre (arrivee|entree|emmenagement|installation|inscription)
+
+# After the duration: it counts back from an appointment.
+before_appointment:
+  - (au moins |au plus tard )?avant (la date (de |du ))?(le |l'|la |votre |cet? )?(rendez-vous|entretien|audience|visite)
+
+# Before the duration: the reader must send something ahead.
+submission:
+  - parvenir
+  - (r?envoy|retourn|adress|depos)(er|ez)
+  - transmett(re|ez)

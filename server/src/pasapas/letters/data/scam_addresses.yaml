@@ -20,6 +20,7 @@ official_domain:
   - (caf|cpam|urssaf)-\d{2,3}\.fr
   - \w{3,20}gouv\.fr
   - justice\.fr
+  - net-entreprises\.fr
 
 # A part of an address that suggests an office.
 imitated_name:
@@ -49,11 +50,11 @@ imitated_name:
   - vignettes?
   - officiel(le)?s?
   - cartes?-grises?
-  - sejour
   - naturalisation
   - <word>?ameli<not_before e|or><word>?
   - <word>?antai<not_before n|s><word>?
   - <word>?(impot|urssaf|amende|cartevitale|critair)*
+  - <not_after taxe->sejour
 
 # A provider with which anyone can open a mailbox.
 webmail_domain:
@@ -84,6 +85,7 @@ money_request:
 
 # The name of a webmail account that poses as the police or a court.
 imitated_mailbox:
-  - (police|gendarmerie|brigade)
   - (europol|interpol)
   - (tribunal|parquet|procureur)
+  - police(?![.-]municipale)
+  - (gendarmerie|brigade)

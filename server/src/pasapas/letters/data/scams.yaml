@@ -1,4 +1,4 @@
-# What a fraudulent letter asks for, and the wording of genuine warnings against it.
+# What a fraudulent letter asks for.
 
 # A fee that no state office charges for its own services.
 handling_fee:
@@ -103,16 +103,15 @@ optional_offer:
 # A request for card details or passwords.
 card_details_request:
   - (<send_verb>|<enter_verb>) ... (cryptogramme|cvv)
-  - (<send_verb>|<enter_verb>) ... code (confidentiel|secret|pin) (de (votre|la) carte|a (4|quatre) chiffres)
-  - (<send_verb>|<enter_verb>) ... code ... recu par sms
   - (<send_verb>|<enter_verb>) ... (numeros?|coordonnees|informations|donnees) de (votre )?carte (bancaire|de credit|bleue)
-  - (communiqu|transmett|r?envoy|retourn|remett)* ... (votre|vos|son) (mot de passe|identifiants bancaires)
-  - (communiqu|transmett|r?envoy|retourn|remett)* ... (votre|vos|son) codes? (confidentiel|secret|pin|d'acces)s?
   - cryptogramme( visuel)?<colon>
   - photo ... de votre carte bancaire
   - <send_verb> ... (<word> ... )?(identifiants?|mot de passe) (france-connect|bancaires?|de banque)
-  - (inscri|not|ecri|indiqu)* (votre|le) code (confidentiel|secret|pin)
-  - (remett|confi|donn)* ... a (notre|un|au) coursier
+  - <send_verb> ... code ... recu par sms
+  - <send_verb> ... (votre|vos|son) (mot de passe|identifiants bancaires)
+  - <send_verb> ... (votre|vos|son|le) codes? (confidentiel|secret|pin|d'acces)s?
+  - (inscrivez|notez|ecrivez|confirmez) (votre|le) code (confidentiel|secret|pin)
+  - (remett|confi|donn)ez ... a (notre|un) coursier
 
 # A means of payment that cannot be reversed.
 untraceable_payment:
@@ -134,80 +133,21 @@ untraceable_payment:
 
 # An IBAN from outside France.
 foreign_iban:
-  - (ad|at|be|bg|ch|cy|cz|de|ee|es|gb|hu|ie|it|lt|lu|lv|mt|nl|pl|pt|ro|sk)\d\d ?\w{4}( ?\d{4}){2,6}
+  - <foreign_country>\d\d ?\w{4}( ?\d{4}){2,6}
 
 # Before an IBAN: it is the reader's own.
 readers_account:
   - votre (compte|rib|iban|nouveau)
   - vos coordonnees
   - compte (a debiter|debite|credite)
-  - titulaire
   - vous sera
   - prelev*
   - votre virement
+  - titulaire du compte
 
 # A telephone number that starts with 089.
 premium_rate_number:
   - 0 ?89[ .]?\d([ .]?\d){6}
-
-# A sentence that warns about a scam, or rules the practice out.
-warning:
-  - jamais
-  - fraud*
-  - arnaques?
-  - escro*
-  - hameconnage
-  - phishing
-  - mefiez*
-  - vigilan*
-  - faux
-  - fausses?
-  - usurp*
-  - imit(e|ent|ant)
-  - se (faire|faisant|font) passer
-  - malveillant*
-  - trompeu*
-  - suspects?
-  - aucuns? frais
-  - sans frais
-  - ni frais
-  - attention aux?
-  - ignorez
-  - n'appelez
-  - pas acceptee?s?
-  - en aucun cas ... (demand|reclam)*
-  - (demand|reclam)* en aucun cas
-  - ils (vous )?(invitent|demandent|reclament|renvoient|proposent)
-  - circulent
-  - ne provien(t|nent) pas
-  - (un|des|ces|ce|par) (sms|courriels?|e?-mails?|appels?|messages?) (<word> ){0,2}vous (demand|invit|reclam|propos|annonc|inform)*
-  - (on|il|quelqu'un) vous (demande|invite|reclame|propose)
-  - si vous recevez
-  - supprimez
-  - (demarche|service|procedure)s? (est|sont) (<long_word> )?gratuite?s?
-  - seule?s? (le |les |l')?(sites?|adresses?)
-  - (sites|adresses) (comme|tel(le)?s que|du type)
-  - ne (les? |la |leur |lui )?(communiquez|donnez|transmettez|payez)
-  - ne (les? |la |leur |lui )?(repondez|cliquez|rappelez)
-  - ne (vous |les? |la )?demand*
-  - <not_after vous>(ne |n')\w<stem>ez (pas|aucune?|rien)
-  - (des|ces|certaine?s|nombreu*|aucune?) (<word> )?(societes?|organismes prives|entreprises privees)
-  - (des|ces|certaine?s|nombreu*|aucune?) (<word> )?(officines|intermediaires?|demarcheurs)
-  - (des|ces|certaine?s|nombreu*|aucune?) (<word> )?(offres|sites|courriers|sollicitations)
-
-# Makes the sentences that follow part of a warning.
-warning_heading:
-  - arnaques?
-  - escro*
-  - hameconnage
-  - phishing
-  - mefiez*
-  - (sms|courriels?|messages|sites?|courriers|mails) frauduleux
-  - faux (sites?|sms|courriers?|courriels?|conseillers?)
-  - circulent
-  - (soyez|restez) (vigilant|prudent)*
-  - alerte (fraude|securite)
-  - attention aux
 
 # Formalities that private companies imitate.
 formality:
@@ -216,7 +156,6 @@ formality:
   - repertoire
   - kbis
   - bulletin d'(enregistrement|inscription|adhesion)
-  - immatriculation
   - formalites?
   - conformite
   - rgpd
@@ -234,6 +173,7 @@ formality:
   - affichage
   - numero fiscal
   - numero de tva
+  - <not_after vehicule>immatriculation
 
 # The reader runs a business.
 business:
@@ -265,3 +205,21 @@ messaging_contact:
 # A sum of money.
 price:
   - <number> ?(€|euros?|eur|e)
+
+# A private sender redirects a payment, which makes a foreign IBAN suspect.
+changed_account:
+  - changement (de |d')(coordonnees bancaires|rib|iban|compte|banque)
+  - (notre|nos) (nouveau|nouvel|nouvelles) (rib|iban|compte|coordonnees bancaires)
+
+# In the sentence of a fee: it is one that an office really charges.
+statutory_fee:
+  - timbres? (fiscal|fiscaux|electroniques?)
+  - certificat d'immatriculation
+  - participation ... par mois
+
+# Before a free service's name: the letter only asks for it as a document.
+supporting_document:
+  - joi(gnez|ndre)
+  - (photo)?copie
+  - apport(ez|er)
+  - muni(e|ssez)?

@@ -116,6 +116,9 @@ automatic_debit:
   - prelevements? (<long_word> )?ser(a|ont) (effectue|presente|opere)s?
   - etes mensualisee?
   - fera l'objet d'un prelevement
+  - (reglee?|payee?) par prelevement
+  - (montant|total|somme) prelevee? (le|a partir du)
+  - prelevement (automatique )?(prevu |effectue )?(le|a partir du) <number>
 
 # The reader must pay, although a direct debit is mentioned.
 manual_payment:
@@ -129,6 +132,8 @@ manual_payment:
   - (payez|reglez|remboursez) ce montant
   - (payez|reglez|remboursez) avant
   - (payez|reglez|remboursez) sous
+  - prelevement ... (refuse|revenu|echoue)
+  - (echec|rejet) (du|de votre) prelevement
 
 # A town's charge for unpaid parking, which is not a fine.
 parking_charge:
