@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, status
 
 from pasapas.auth.dependencies import CurrentUser
+from pasapas.clock import get_paris_date
 from pasapas.dependencies import AppResources, CurrentTime, DatabaseSession
 from pasapas.events.dependencies import PublishEvent
 from pasapas.events.schemas import EventType
@@ -26,12 +27,22 @@ router = APIRouter(tags=["scans"])
 async def list_scans(
     session: DatabaseSession,
     user: CurrentUser,
+    now: CurrentTime,
     case_id: Annotated[UUID | None, Query(alias="caseId")] = None,
+    has_pending_deadline: Annotated[bool, Query(alias="hasPendingDeadline")] = False,
     cursor: str | None = None,
     limit: PageLimit = DEFAULT_PAGE_SIZE,
 ) -> ScanPageResponse:
-    """Newest first. Without `caseId`, lists the scans that are not saved to a case."""
-    scans, next_cursor = await queries.list_scans(session, user, case_id, cursor, limit)
+    """Newest first. Without `caseId`, lists the scans that are not saved to a case.
+
+    `hasPendingDeadline` lists instead the letters, saved or not, whose deadline is today or later, except those of a
+    closed case and those whose deadline a submission has met.
+    """
+    if has_pending_deadline:
+        today = get_paris_date(now)
+        scans, next_cursor = await queries.list_pending_letters(session, user, case_id, cursor, limit, today)
+    else:
+        scans, next_cursor = await queries.list_scans(session, user, case_id, cursor, limit)
     return ScanPageResponse(items=[build_scan_summary(scan) for scan in scans], next_cursor=next_cursor)
 
 
