@@ -1,10 +1,8 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from pasapas.assistant.redaction import redact_sensitive_values, redact_texts
-
-SEEDED = settings(derandomize=True, database=None, deadline=None, max_examples=60)
 
 
 @st.composite
@@ -92,7 +90,6 @@ def test_keeps_unrelated_numbers_in_consecutive_texts():
     assert redact_texts(["75011", "06 12 34 56 78"], []) == ["75011", "06 12 34 56 78"]
 
 
-@SEEDED
 @given(st.data(), st.text("ABCDEFGH0123456789", min_size=1, max_size=20))
 def test_redacts_a_sensitive_value_in_any_spacing_and_case(data, value):
     typed_value = data.draw(retype_value(value))
@@ -100,7 +97,6 @@ def test_redacts_a_sensitive_value_in_any_spacing_and_case(data, value):
     assert redact_sensitive_values(f"Œ n°: {typed_value}, ok?", [value]) == "Œ n°: [redacted], ok?"
 
 
-@SEEDED
 @given(
     st.one_of(generate_digits(13), generate_digits(15), generate_digits(25).map("FR{}".format)).flatmap(retype_value)
 )
@@ -108,7 +104,6 @@ def test_redacts_an_unknown_identifier_in_any_spacing_and_case(identifier):
     assert redact_sensitive_values(f"n°: {identifier}, ok?", []) == "n°: [redacted], ok?"
 
 
-@SEEDED
 @given(st.lists(st.text(), min_size=1), st.lists(st.text(max_size=8)))
 def test_returns_one_text_for_each_input(texts, values):
     assert len(redact_texts(texts, values + texts[:1])) == len(texts)

@@ -33,7 +33,7 @@ def test_choice_must_be_one_of_its_options(text, expected_status):
     assert validate_value(ValueType.CHOICE, text, options).status == expected_status
 
 
-@settings(derandomize=True, deadline=None, max_examples=300)
+@settings(max_examples=300)
 @given(st.sampled_from(ValueType), TYPED_TEXT)
 def test_validate_value_is_idempotent(value_type, text):
     result = validate_value(value_type, text)
@@ -41,7 +41,6 @@ def test_validate_value_is_idempotent(value_type, text):
     assert validate_value(value_type, result.value) == result
 
 
-@settings(derandomize=True, deadline=None)
 @given(st.dates(date(1900, 1, 1), date(2100, 12, 31)), st.sampled_from("/.- "))
 def test_date_is_read_day_first_with_any_separator(day, separator):
     text = separator.join(str(part) for part in (day.day, day.month, day.year))
@@ -49,7 +48,6 @@ def test_date_is_read_day_first_with_any_separator(day, separator):
     assert validate_value(ValueType.DATE, text).value == day.strftime("%d/%m/%Y")
 
 
-@settings(derandomize=True, deadline=None)
 @given(st.integers(0, 10**9), st.integers(1, 99), st.sampled_from([(" ", ","), (".", ","), (",", "."), ("", ".")]))
 def test_amount_is_the_same_in_every_notation(euros, cents, separators):
     thousands_separator, decimal_separator = separators

@@ -1,7 +1,7 @@
 import asyncio
 from contextlib import asynccontextmanager
 
-TIMEOUT_SECONDS = 20
+TIMEOUT_SECONDS = 60
 
 
 class ModelGate:

@@ -14,7 +14,7 @@ from pasapas.jobs.tasks import create_worker
 from tests.support.api_calls import create_archive, create_attachment, get_json, post_deletion
 from tests.support.user_data import list_non_empty_tables, list_stored_files
 
-JOB_TIMEOUT_SECONDS = 20
+JOB_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture

@@ -4,9 +4,17 @@ from collections import Counter
 import pytest
 from sqlalchemy import update
 
+from pasapas.messages import exchange
 from pasapas.quota.models import ModelUsage
 from tests.fakes.assistant_model import DEFAULT_OUTPUT
 from tests.support.api_calls import create_case, list_messages, post_message, read_error, send_message
+
+
+@pytest.fixture
+def message_limit(monkeypatch):
+    """Lower the daily limit, for the tests that are not about its value."""
+    monkeypatch.setattr(exchange, "MAX_MESSAGES_PER_CASE_PER_DAY", 2)
+    return 2
 
 
 async def post_concurrent_messages(client, case, message_count):
@@ -26,24 +34,26 @@ async def test_concurrent_requests_cannot_exceed_50_messages(client, case):
     assert outcomes == {(200, None): 50, (429, "message_limit_reached"): 5}
 
 
-async def test_message_limit_is_per_case(client, case):
-    await post_concurrent_messages(client, case, 50)
+async def test_message_limit_is_per_case(client, case, message_limit):
+    await post_concurrent_messages(client, case, message_limit)
 
     assert (await post_message(client, await create_case(client))).status_code == 200
 
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(659, 429), (660, 200)], ids=["23:59", "00:00"])
-async def test_message_limit_resets_at_midnight_in_paris(client, case, clock, elapsed_minutes, expected_status):
-    await post_concurrent_messages(client, case, 50)
+async def test_message_limit_resets_at_midnight_in_paris(
+    client, case, clock, message_limit, elapsed_minutes, expected_status
+):
+    await post_concurrent_messages(client, case, message_limit)
 
     clock.advance_time(minutes=elapsed_minutes)
 
     assert (await post_message(client, case)).status_code == expected_status
 
 
-async def test_failed_messages_do_not_use_up_the_limit(client, case, assistant_model):
+async def test_failed_messages_do_not_use_up_the_limit(client, case, assistant_model, message_limit):
     assistant_model.set_refusal()
-    await post_concurrent_messages(client, case, 50)
+    await post_concurrent_messages(client, case, message_limit)
     assistant_model.set_json_output(DEFAULT_OUTPUT)
 
     assert (await post_message(client, case)).status_code == 200

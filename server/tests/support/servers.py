@@ -12,6 +12,7 @@ from httpx import ASGITransport, AsyncClient
 from pasapas.mail.smtp import SmtpMailer, SmtpSettings
 
 LOOPBACK_ADDRESS = "127.0.0.1"
+SMTP_START_TIMEOUT_SECONDS = 60
 
 
 def find_unused_port():
@@ -53,7 +54,9 @@ class SmtpServer:
 
     @contextmanager
     def accept_connections(self):
-        controller = Controller(self, hostname=LOOPBACK_ADDRESS, port=self._port)
+        controller = Controller(
+            self, hostname=LOOPBACK_ADDRESS, port=self._port, ready_timeout=SMTP_START_TIMEOUT_SECONDS
+        )
         controller.start()
         try:
             yield
