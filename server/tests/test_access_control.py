@@ -1,11 +1,7 @@
 """Driven by the OpenAPI document, so a new route is covered as soon as it exists."""
 
-from uuid import uuid4
-
 import pytest
 
-from pasapas.api import create_api
-from tests.fakes.clock import START_TIME
 from tests.support.api_calls import (
     create_case,
     get_json,
@@ -18,35 +14,14 @@ from tests.support.api_calls import (
     save_entry,
 )
 from tests.support.images import build_image
-from tests.support.user_data import PERSONAL_TEXT, create_user_data
+from tests.support.operations import ROUTES, build_json_body, build_method_and_url
+from tests.support.user_data import PERSONAL_TEXT
 
-ROUTES = {
-    operation["operationId"]: (method, path)
-    for path, operations in create_api().openapi()["paths"].items()
-    for method, operation in operations.items()
-}
 PUBLIC_OPERATIONS = {"get_health", "sign_in_with_google"}
 # A dossier key names the caller's own entry, which these two create if it is missing.
 OWN_ENTRY_OPERATIONS = {"save_dossier_entry", "delete_dossier_entry"}
 RECORD_OPERATIONS = [name for name, (_, path) in ROUTES.items() if "{" in path and name not in OWN_ENTRY_OPERATIONS]
 COLLECTION_PATHS = [path for method, path in ROUTES.values() if method == "get" and "{" not in path]
-REQUEST_BODIES = {
-    "update_case": {"title": "Mine"},
-    "start_procedure": {"procedureCode": "first_tax_return"},
-    "submit_case": {"submittedOn": "2027-01-09"},
-    "send_message": {"id": str(uuid4()), "text": "Hello"},
-    "update_step": {"done": True, "updatedAt": START_TIME},
-    "save_field_answer": {"value": "Mine", "confirmed": True, "updatedAt": START_TIME},
-    "update_scan": {"deadline": "2027-02-01"},
-    "save_scan_box": {"value": "Mine", "done": True, "updatedAt": START_TIME},
-}
-# `scan_id` names a letter, which has no boxes.
-PATH_OVERRIDES = {"save_scan_box": "/scans/{form_scan_id}/boxes/1"}
-
-
-@pytest.fixture
-async def record_ids(client, assistant_model):
-    return await create_user_data(client, assistant_model)
 
 
 @pytest.mark.parametrize("operation", sorted(ROUTES.keys() - PUBLIC_OPERATIONS))
@@ -58,8 +33,8 @@ async def test_route_refuses_anonymous_caller(anonymous_client, operation):
 
 @pytest.mark.parametrize("operation", RECORD_OPERATIONS)
 async def test_route_hides_record_from_other_user(client, other_user_client, record_ids, operation):
-    method, path = ROUTES[operation]
-    url, body = PATH_OVERRIDES.get(operation, path).format(**record_ids), REQUEST_BODIES.get(operation)
+    method, url = build_method_and_url(operation, record_ids)
+    body = build_json_body(operation)
 
     other_user_response = await other_user_client.request(method, url, json=body)
     owner_response = await client.request(method, url, json=body)

@@ -1,5 +1,8 @@
+from contextlib import AsyncExitStack
+
 from sqlalchemy import text
 
+from pasapas.database.engine import POOL_SIZE
 from pasapas.jobs.queue import Job
 from tests.support.api_calls import create_case, get_case, post_deletion, read_error
 from tests.support.redis_proxy import RedisProxy
@@ -31,11 +34,23 @@ async def test_sweep_completes_a_deletion_requested_while_redis_was_down(
 
 async def test_first_request_after_postgresql_closed_its_connections_succeeds(client, database_engine):
     case = await create_case(client, title="Before the restart")
+    await get_case(client, case)
     with database_engine.connect() as connection:
         other_backends = "pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
         connection.execute(text(f"SELECT pg_terminate_backend(pid, 5000) FROM {other_backends}"))
 
     assert (await get_case(client, case))["title"] == "Before the restart"
+
+
+async def test_read_succeeds_while_writes_hold_all_their_connections(app, client):
+    case = await create_case(client, title="Mine")
+
+    async with AsyncExitStack() as cleanup:
+        for _ in range(POOL_SIZE):
+            session = await cleanup.enter_async_context(app.state.resources.session_factory())
+            await session.connection()
+
+        assert (await get_case(client, case))["title"] == "Mine"
 
 
 async def test_unreachable_postgresql_gives_a_retryable_error(start_app):
