@@ -2,9 +2,13 @@ import json
 from uuid import uuid4
 
 import pytest
+from pydantic import ValidationError
 
+from pasapas.recognized_text import RecognizedPage
+from tests.scans.pages import build_block, build_block_page
 from tests.support.api_calls import create_case, read_error
 
+MEGABYTE = 1024 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
@@ -49,7 +53,31 @@ async def test_unknown_path_has_an_error_code(client):
     assert read_error(await client.get("/unknown")) == (404, "not_found")
 
 
-async def test_oversized_body_is_refused(anonymous_client):
-    response = await anonymous_client.post("/auth/google", content=bytes(13 * 1024 * 1024))
+async def stream_chunks(chunks):
+    while chunks:
+        yield chunks.pop()
 
-    assert response.status_code == 413
+
+async def test_body_declared_over_12_megabytes_is_refused_unread(client):
+    chunks = [bytes(MEGABYTE)] * 13
+
+    response = await client.post(
+        "/scans", content=stream_chunks(chunks), headers={"Content-Length": str(13 * MEGABYTE)}
+    )
+
+    assert (response.status_code, len(chunks)) == (413, 13)
+
+
+async def test_body_of_undeclared_length_is_refused_at_its_13th_megabyte(client):
+    chunks = [bytes(MEGABYTE)] * 100
+
+    response = await client.post("/scans", content=stream_chunks(chunks))
+
+    assert (read_error(response), len(chunks)) == ((413, "payload_too_large"), 87)
+
+
+def test_page_validation_stops_at_the_first_invalid_word():
+    block = build_block("Nom") | {"words": [None] * 200}
+
+    with pytest.raises(ValidationError, match=r"^1 validation error"):
+        RecognizedPage.model_validate(build_block_page([block] * 200))

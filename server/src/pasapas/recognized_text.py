@@ -31,10 +31,11 @@ class RecognizedBlock(Rectangle):
     """One line of text."""
 
     text: str = Field(max_length=MAX_BLOCK_LENGTH)
-    words: list[RecognizedWord] = Field(default=[], max_length=MAX_WORDS_PER_BLOCK)
+    words: list[RecognizedWord] = Field(default=[], max_length=MAX_WORDS_PER_BLOCK, fail_fast=True)
 
 
 class RecognizedPage(ApiModel):
     width: int = Field(gt=0, le=MAX_PAGE_SIDE_PIXELS)
     height: int = Field(gt=0, le=MAX_PAGE_SIDE_PIXELS)
-    blocks: list[RecognizedBlock] = Field(max_length=MAX_BLOCKS_PER_PAGE)
+    # Without `fail_fast` on both lists, a body within the size limit can yield millions of validation errors.
+    blocks: list[RecognizedBlock] = Field(max_length=MAX_BLOCKS_PER_PAGE, fail_fast=True)

@@ -25,6 +25,11 @@ def build_exif(tag, value):
     return exif
 
 
+def build_pixel_bomb():
+    """Return a small JPEG whose header claims 65,000 pixels a side."""
+    return build_image((77, 77)).replace((77).to_bytes(2) * 2, (65_000).to_bytes(2) * 2)
+
+
 async def test_photo_is_served_as_an_uncached_jpeg(client):
     attachment = await create_attachment(client)
 
@@ -46,6 +51,17 @@ async def test_photo_is_turned_upright(client):
     assert Image.open(BytesIO(await upload_and_download(client, content))).size == (20, 40)
 
 
+async def test_photo_with_a_malformed_tag_is_turned_upright(client):
+    exif = build_exif(ExifTags.Base.Orientation, ROTATED_90_DEGREES)
+    exif[ExifTags.Base.Artist] = "Text"
+    # The resolution must be a number.
+    malformed_exif = exif.tobytes().replace(ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2))
+
+    content = await upload_and_download(client, build_image((40, 20), exif=malformed_exif))
+
+    assert Image.open(BytesIO(content)).size == (20, 40)
+
+
 async def test_metadata_is_removed(client):
     content = build_image(exif=build_exif(ExifTags.Base.Artist, "Okafor"), comment="Okafor", xmp=b"Okafor")
 
@@ -65,8 +81,10 @@ async def test_transparent_background_becomes_white(client):
         pytest.param(b"%PDF-1.7", (422, "invalid_image"), id="not_an_image"),
         pytest.param(build_image((400, 400))[:900], (422, "invalid_image"), id="truncated"),
         pytest.param(build_image(image_format="TIFF"), (422, "invalid_image"), id="unsupported_format"),
+        pytest.param(build_image((20_000, 1)), (422, "invalid_image"), id="too_narrow"),
         pytest.param(bytes(10 * 1024 * 1024 + 1), (413, "payload_too_large"), id="too_many_bytes"),
         pytest.param(build_image((6000, 6000), "PNG", "1"), (413, "payload_too_large"), id="too_many_pixels"),
+        pytest.param(build_pixel_bomb(), (413, "payload_too_large"), id="pixel_bomb"),
     ],
 )
 async def test_unusable_file_is_refused(client, content, expected_error):

@@ -1,7 +1,8 @@
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from pasapas.errors import ApiError, ErrorCode
 
@@ -27,7 +28,8 @@ def normalize_photo(content: bytes) -> Photo:
         image = _decode_image(content)
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"image must have at most {MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow raises the last two for truncated metadata.
+    except (OSError, SyntaxError, ValueError, IndexError, struct.error) as error:
         raise ApiError(ErrorCode.INVALID_IMAGE, "file is not a complete JPEG, PNG or WebP image") from error
 
     # A new image has none of the original's metadata, and gives transparent areas the colour of paper.
@@ -43,6 +45,11 @@ def _decode_image(content: bytes) -> Image.Image:
         # Only the header has been read so far.
         if original.width * original.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        image = ImageOps.exif_transpose(original).convert("RGBA")
+        image = original.convert("RGBA")
+        # `exif_transpose` rewrites the metadata and fails on any malformed tag, so it gets the orientation alone.
+        image.info.clear()
+        image.getexif()[ExifTags.Base.Orientation] = original.getexif().get(ExifTags.Base.Orientation)
     image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
-    return image
+    if 0 in image.size:
+        raise ApiError(ErrorCode.INVALID_IMAGE, f"image of size {original.size} is too narrow to be scaled down")
+    return ImageOps.exif_transpose(image)
