@@ -53,6 +53,16 @@ describe("listFormBoxes", () => {
     expect(getWrittenText(formBox)).toBeNull();
   });
 
+  it("ticks the field's default when the dossier has no value", () => {
+    const definition = { ...CATALOG.fields.get("2042.nationality"), defaultValue: "non_eu" };
+    const catalog = { ...CATALOG, fields: new Map([[definition.id, definition]]) };
+    const box = buildBox({ fieldId: definition.id, options: [{ value: "eu" }, { value: "non_eu" }] });
+
+    expect(listFormBoxes([box], [], catalog, buildDossierFrom())).toMatchObject([
+      { tickedOption: { value: "non_eu" }, isFromDossier: false },
+    ]);
+  });
+
   it("writes a choice without tick boxes in French", () => {
     expect(getWrittenText(fillBox(buildBox({ fieldId: "2042.nationality" })))).toBe("Union européenne");
   });

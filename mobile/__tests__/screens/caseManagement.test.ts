@@ -24,6 +24,16 @@ describe("Submission", () => {
     expect(screen.getByText("Submitted on 09/01/2027")).toBeOnTheScreen();
   });
 
+  it("starts from today when a submitted case has a new deadline", async () => {
+    await renderCase("steps", {
+      cases: [buildCase({ status: "submitted", submittedOn: "2026-12-01", deadline: "2027-02-01" })],
+    });
+
+    await pressButton("I have answered the new request");
+
+    expect(screen.getByLabelText("Date sent")).toHaveDisplayValue("09/01/2027");
+  });
+
   it("keeps the input when saving fails", async () => {
     apiMock.onPut("/cases/case-1/submission").networkError();
     await renderCase("submission");

@@ -113,6 +113,13 @@ describe("a message sent offline", () => {
     expect(apiMock.history.post).toHaveLength(1);
   });
 
+  it("goes back into the composer on Edit", async () => {
+    await pressButton("Edit");
+
+    expect(screen.getByLabelText("Your message")).toHaveDisplayValue(QUESTION);
+    expect(screen.queryByText("Retry")).not.toBeOnTheScreen();
+  });
+
   it("is delivered by Retry, under the same id", async () => {
     await pressButton("Retry");
 

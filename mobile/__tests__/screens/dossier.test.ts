@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { apiMock, listRequestBodies, listWriteUrls } from "../support/api";
+import { apiMock, createDeferredReply, listRequestBodies, listWriteUrls } from "../support/api";
 import {
   advanceTime,
   getButton,
@@ -197,6 +197,15 @@ describe("photos", () => {
 
     expect(listRequestBodies("put", POSTCODE_URL)).toMatchObject([{ attachmentId: expect.any(String) }]);
     expect(services.files.deleteFile).toHaveBeenCalledWith("file:///cache/library.jpg");
+  });
+
+  it("disables Save during an upload", async () => {
+    apiMock.onPost("/attachments").reply(createDeferredReply().waitForReply);
+    await renderApp(POSTCODE_EDITOR, { entries: [POSTCODE_ENTRY] });
+
+    await pressButton("Take a photo");
+
+    expect(getButton("Save")).toBeDisabled();
   });
 
   it("keeps a photo whose upload failed, for Retry", async () => {

@@ -104,6 +104,15 @@ describe("Arrival plan", () => {
     expect(screen.getByText("You live in France.")).toBeOnTheScreen();
   });
 
+  it("masks a sensitive choice", async () => {
+    await renderApp("/plan/questions", {
+      entries: [buildEntry("identity.nationality_group", "eu", { sensitive: true })],
+    });
+
+    expect(getButton("Show Nationality")).toBeOnTheScreen();
+    expect(screen.queryAllByRole("radio")).toEqual([]);
+  });
+
   it("warns while questions have no answer", async () => {
     await renderApp("/plan");
 

@@ -130,6 +130,15 @@ describe("Field Guide", () => {
     await dispatchEvent(() => sendReply(200, buildAnswer()));
   });
 
+  it("does not suggest the dossier's value again in a field that was emptied", async () => {
+    const { relaunchApp } = await renderCase("steps/step-1", { entries: ENTRIES });
+    await typeText("Code postal", "");
+
+    await relaunchApp("/cases/case-1/steps/step-1?answerId=answer-postcode");
+
+    expect(screen.getByLabelText("Code postal")).toHaveDisplayValue("");
+  });
+
   it("does not reformat the text under the cursor", async () => {
     await renderCase("steps/step-1");
 
