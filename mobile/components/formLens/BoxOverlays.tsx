@@ -5,6 +5,7 @@ import { MASK } from "@/components/fields/MaskedText";
 import { getPageSize, ScanPhoto } from "@/components/scans/ScanPhoto";
 import type { ScanResponse } from "@/lib/api/generated";
 import { isFilledByUser } from "@/lib/fields/fieldValue";
+import type { Region } from "@/lib/photos/zoomGeometry";
 import { type FormBox, getWrittenText } from "@/lib/scans/formBoxes";
 import { type BoxFrame, getBoxFrame, getCanvasRegion, getPageLayout, type Outline } from "@/lib/scans/pageGeometry";
 import { overlayColors } from "@/lib/theme/colors";
@@ -14,10 +15,19 @@ import { fontFamilies } from "@/lib/theme/typography";
 const TAG_SIZE = 24;
 const MAX_PREVIEW_FONT_SIZE = 20;
 const CHARACTER_WIDTH_RATIO = 0.66;
+// Shares of the page's width.
+const MIN_FOCUS_WIDTH = 0.42;
+const MIN_LABEL_WIDTH = 0.08;
 
 function getFrameStyle({ center, width, height, angle }: BoxFrame): ViewStyle {
   const position = { left: center.x - width / 2, top: center.y - height / 2 };
   return { position: "absolute", ...position, width, height, transform: [{ rotate: `${angle}rad` }] };
+}
+
+/** A box's printed label stands on its left. */
+function includeLabel(region: Region): Region {
+  const extraWidth = Math.min(region.x, Math.max(MIN_FOCUS_WIDTH - region.w, MIN_LABEL_WIDTH));
+  return { ...region, x: region.x - extraWidth, w: region.w + extraWidth };
 }
 
 function ValuePreview({ text, frame }: { text: string; frame: BoxFrame }) {
@@ -58,7 +68,12 @@ export function BoxOverlays({ scan, boxes, currentBox, isMasked, onSelect }: Pro
     currentBox.box.fieldId !== null && isFilledByUser(currentBox.definition) ? getWrittenText(currentBox) : null;
 
   return (
-    <ScanPhoto scan={scan} pageIndex={0} layout={layout} focusRegion={getCanvasRegion(currentFrame, layout)}>
+    <ScanPhoto
+      scan={scan}
+      pageIndex={0}
+      layout={layout}
+      focusRegion={includeLabel(getCanvasRegion(currentFrame, layout))}
+    >
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       {previewText !== null && <ValuePreview text={isMasked ? MASK : previewText} frame={currentFrame} />}
       {currentBox.tickedOption && <ValuePreview text="X" frame={getFrame(currentBox.tickedOption)} />}

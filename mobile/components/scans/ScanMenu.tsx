@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { Menu } from "@/components/ui/Menu";
 import { deleteScan, type ScanResponse } from "@/lib/api/generated";
-import { buildScanQuery, SCAN_LISTS_KEY } from "@/lib/api/queries";
+import { buildScanQuery } from "@/lib/api/queries";
 import { queryClient } from "@/lib/api/queryClient";
 import { goBack } from "@/lib/navigation";
+import { invalidateScanLists } from "@/lib/scans/scanCache";
 import { requestConfirmation } from "@/lib/store/confirmationStore";
 
 export function ScanMenu({ scan: { id, kind, caseId } }: { scan: ScanResponse }) {
@@ -15,7 +16,7 @@ export function ScanMenu({ scan: { id, kind, caseId } }: { scan: ScanResponse })
     async mutationFn() {
       await deleteScan(id);
       goBack();
-      await queryClient.invalidateQueries({ queryKey: SCAN_LISTS_KEY });
+      await invalidateScanLists();
       queryClient.removeQueries(buildScanQuery(id));
     },
   });

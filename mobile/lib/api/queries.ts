@@ -58,6 +58,11 @@ export const arrivalPlanQuery = queryOptions({
   queryFn: () => api.getArrivalPlan(),
 });
 
+export const pendingLettersQuery = queryOptions({
+  queryKey: [...CASE_LISTS_KEY, "pendingLetters"],
+  queryFn: () => fetchAllPages((params) => api.listScans({ ...params, hasPendingDeadline: true })),
+});
+
 export const SCANS_KEY = ["scans"];
 export const SCAN_LISTS_KEY = [...SCANS_KEY, "lists"];
 

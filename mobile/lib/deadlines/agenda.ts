@@ -1,7 +1,8 @@
-import type { ArrivalPlanItem, CaseResponse } from "@/lib/api/generated";
+import type { ArrivalPlanItem, CaseResponse, ScanSummaryResponse } from "@/lib/api/generated";
 import { getPendingDeadline, isAwaitingUser } from "@/lib/cases/caseSelection";
 import type { Catalog } from "@/lib/catalog/catalog";
 import type { Dossier } from "@/lib/dossier/dossier";
+import { getScanTitle } from "@/lib/scans/scanTitle";
 import { parseTypedDate } from "@/lib/validation/validateValue";
 
 export type AgendaItem = {
@@ -28,6 +29,18 @@ function isCoveredByCase({ caseId, caseStatus, deadline }: ArrivalPlanItem, open
   return !isAwaitingUser({ status: caseStatus }) || (caseDeadline !== null && caseDeadline <= deadline);
 }
 
+/** A case has one deadline, so a letter that is due later, or is on no case, is listed by itself. */
+function listLetterItems(letters: ScanSummaryResponse[], openCases: CaseResponse[], catalog: Catalog): UndatedItem[] {
+  return letters
+    .filter((letter) => !openCases.some(({ id, deadline }) => id === letter.caseId && deadline === letter.deadline))
+    .map((letter) => ({
+      kind: "deadline",
+      date: letter.deadline,
+      title: getScanTitle(letter, catalog),
+      path: `/scans/${letter.id}`,
+    }));
+}
+
 function listExpiryItems(catalog: Catalog, dossier: Dossier): UndatedItem[] {
   return [...catalog.dossierKeys.values()]
     .filter(({ isExpiryDate }) => isExpiryDate)
@@ -45,6 +58,7 @@ export function buildAgenda(
   planItems: ArrivalPlanItem[],
   catalog: Catalog,
   dossier: Dossier,
+  letters: ScanSummaryResponse[] = [],
 ): AgendaItem[] {
   const plannedItems = planItems
     .filter((item) => !isCoveredByCase(item, openCases))
@@ -54,7 +68,12 @@ export function buildAgenda(
       title: catalog.procedures.get(procedureCode)?.title ?? reason,
       path: "/plan",
     }));
-  return [...openCases.flatMap(listCaseItems), ...plannedItems, ...listExpiryItems(catalog, dossier)]
+  return [
+    ...openCases.flatMap(listCaseItems),
+    ...listLetterItems(letters, openCases, catalog),
+    ...plannedItems,
+    ...listExpiryItems(catalog, dossier),
+  ]
     .filter((item): item is AgendaItem => item.date !== null)
     .sort((first, second) => first.date.localeCompare(second.date));
 }

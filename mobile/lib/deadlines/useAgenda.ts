@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { openCasesQuery } from "@/lib/api/queries";
+import { openCasesQuery, pendingLettersQuery } from "@/lib/api/queries";
 import { useCatalog } from "@/lib/catalog/catalog";
 import { useDossier } from "@/lib/dossier/dossier";
 import { useArrivalPlan } from "@/lib/plan/useArrivalPlan";
@@ -12,12 +12,13 @@ export function useAgenda() {
   const catalog = useCatalog();
   const dossier = useDossier();
   const query = useQuery(openCasesQuery);
+  const letters = useQuery(pendingLettersQuery).data;
   const planItems = useArrivalPlan().items;
   const agenda = useMemo(
     () =>
       query.data &&
-      buildAgenda(query.data, planItems?.filter(({ isDismissed }) => !isDismissed) ?? [], catalog, dossier),
-    [query.data, planItems, catalog, dossier],
+      buildAgenda(query.data, planItems?.filter(({ isDismissed }) => !isDismissed) ?? [], catalog, dossier, letters),
+    [query.data, planItems, catalog, dossier, letters],
   );
   return { query, agenda };
 }

@@ -12,7 +12,7 @@ const STYLE_SHEET: Markup = {
     h1 { margin: 0 0 6pt; font-size: 16pt; }
     h2 { margin: 16pt 0 6pt; font-size: 11pt; page-break-after: avoid; }
     ul { margin: 0; }
-    table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 10pt; }
+    table { width: 99.5%; border-collapse: collapse; table-layout: fixed; font-size: 10pt; }
     tr { page-break-inside: avoid; }
     td { padding: 4pt 6pt; border: 0.5pt solid #999; vertical-align: top; white-space: pre-line; }
     .box-code { width: 10%; font-weight: bold; }

@@ -22,7 +22,7 @@ function listStaleQueryKeys({ type, caseId }: ServerEvent): QueryKey[] | null {
     case "dossier_changed":
       return [queries.dossierQuery.queryKey, queries.arrivalPlanQuery.queryKey];
     case "scans_changed":
-      return [queries.SCANS_KEY];
+      return [queries.SCANS_KEY, queries.pendingLettersQuery.queryKey];
     case "user_changed":
       return [queries.userQuery.queryKey];
     case "archive_changed":
