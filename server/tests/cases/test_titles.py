@@ -67,3 +67,12 @@ async def test_automatic_title_follows_the_language(client):
 )
 def test_extract_opening_words(text, expected):
     assert extract_opening_words(text) == expected
+
+
+async def test_opening_words_mask_a_sensitive_value(client, assistant_model):
+    assistant_model.set_refusal()
+    case = await create_case(client)
+
+    await post_message(client, case, "My IBAN is FR76 3000 6000 0112 3456 7890 189, is it right?")
+
+    assert (await get_case(client, case))["title"] == "My IBAN is ••••, is it right?"

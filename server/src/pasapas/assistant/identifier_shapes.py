@@ -14,6 +14,9 @@ Span = tuple[int, int]
 TEXT_BOUNDARY = "\x00"
 """Joins separate texts. An IBAN may cross it; a digit run may not, or unrelated numbers would add up to one."""
 
+DIGITS_BY_LOOKALIKE = str.maketrans("oilsb", "01158")
+"""The letters that text recognition confuses with digits."""
+
 _SEPARATOR_CHARACTERS = r"\s._/|\-\u00ad\u00b7\u200b-\u2015\u2060\u2212\ufeff"
 _SEPARATOR = rf"[{_SEPARATOR_CHARACTERS}]*+"
 _IBAN_SEPARATOR = rf"[{_SEPARATOR_CHARACTERS}{TEXT_BOUNDARY}]*+"
@@ -24,10 +27,18 @@ _DATE_OR_AMOUNT = re.compile(
 )
 _IBAN_PREFIX = re.compile(_IBAN_SEPARATOR.join(["([a-z])", "([a-z])", r"\d", r"\d"]))
 _IBAN_CHARACTER_CLASSES = {"n": r"\d", "a": "[a-z]", "c": "[a-z0-9]"}
+_LOOKALIKES_BESIDE_DIGIT = re.compile(r"(?<=\d)[oil]++(?![a-z])|(?<![a-z])[oil]++(?=\d)")
 
 
 def find_identifier_spans(folded_text: str) -> Iterator[Span]:
     """Yield possibly overlapping spans of `folded_text`, which is the output of `fold_text`."""
+    yield from _find_exact_spans(folded_text)
+    repaired_text = _LOOKALIKES_BESIDE_DIGIT.sub(lambda match: match[0].translate(DIGITS_BY_LOOKALIKE), folded_text)
+    if repaired_text != folded_text:
+        yield from _find_exact_spans(repaired_text)
+
+
+def _find_exact_spans(folded_text: str) -> Iterator[Span]:
     # Without this mask, the dates and amounts of a payment schedule would read as one long number.
     masked_text = _DATE_OR_AMOUNT.sub(lambda match: "#" * len(match[0]), folded_text)
     for match in _THIRTEEN_DIGITS_OR_MORE.finditer(masked_text):

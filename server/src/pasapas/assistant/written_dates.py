@@ -28,6 +28,7 @@ _YEAR = r"(?P<year>(?:19|20)\d\d)(?!\d)"
 _COMPLETE_DATE_PATTERNS = (
     re.compile(rf"{_DAY} ?[/. -] ?(?P<month>\d{{1,2}}) ?[/. -] ?{_YEAR}"),
     re.compile(rf"(?<!/){_DAY}/(?P<month>\d\d?)/(?P<year>\d\d)(?![/\d])"),
+    re.compile(rf"(?<!\d[.-]){_DAY}[.-](?P<month>\d\d)[.-](?P<year>\d\d)(?![.-]?\d)"),
     re.compile(rf"(?<!\d){_YEAR}-(?P<month>\d\d)-(?P<day>\d\d)(?!\d)"),
     re.compile(rf"{_DAY}\s+(?:of )?{_MONTH},?\s+{_YEAR}"),
     re.compile(rf"\b{_MONTH}\s+{_DAY},?\s+{_YEAR}"),

@@ -1,3 +1,4 @@
+from pasapas.assistant.redaction import REDACTION_PLACEHOLDER
 from pasapas.cases.models import Case
 from pasapas.catalog.loader import load_catalog
 from pasapas.language import Language
@@ -5,6 +6,7 @@ from pasapas.language import Language
 MAX_TITLE_LENGTH = 80
 MAX_OPENING_WORDS_LENGTH = 50
 
+_VALUE_MASK = "••••"
 _DEFAULT_TITLES = {Language.EN: "New case", Language.FR: "Nouvelle démarche"}
 
 
@@ -17,8 +19,10 @@ def get_case_title(case: Case, language: Language) -> str:
     return case.opening_words or _DEFAULT_TITLES[language]
 
 
-def extract_opening_words(message_text: str) -> str:
-    return shorten_text(" ".join(message_text.split()), MAX_OPENING_WORDS_LENGTH)
+def extract_opening_words(redacted_text: str) -> str:
+    """Take a message after redaction, since the app shows titles unmasked."""
+    masked_text = redacted_text.replace(REDACTION_PLACEHOLDER, _VALUE_MASK)
+    return shorten_text(" ".join(masked_text.split()), MAX_OPENING_WORDS_LENGTH)
 
 
 def shorten_text(text: str, max_length: int) -> str:

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pasapas.assistant.reply import AssistantReply
 from pasapas.cases.models import Case, CaseStatus
-from pasapas.cases.titles import extract_opening_words
 from pasapas.clock import get_paris_day_start
 from pasapas.errors import ApiError, ErrorCode, NotFoundError
 from pasapas.messages.models import Message, MessageRole, MessageStatus
@@ -43,7 +42,6 @@ async def store_user_message(
         reply_due_at=reply_due_at,
     )
     session.add(message)
-    case.opening_words = case.opening_words or extract_opening_words(request.text)
     case.updated_at = now
     return message
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pasapas.assistant.conversation import generate_reply
 from pasapas.assistant.redaction import redact_sensitive_values
 from pasapas.cases.service import get_case
+from pasapas.cases.titles import extract_opening_words
 from pasapas.dependencies import Resources
 from pasapas.events.schemas import EventType, ServerEvent
 from pasapas.messages import exchange
@@ -41,6 +42,7 @@ async def send_message(
         with session.no_autoflush:
             context = await load_conversation_context(session, user, case, request.text, now)
         user_message.redacted_text = redact_sensitive_values(request.text, context.sensitive_values)
+        case.opening_words = case.opening_words or extract_opening_words(user_message.redacted_text)
         await reserve_model_call(session, user, now)
 
     try:
