@@ -1,15 +1,19 @@
-"""Recognises the messages that call for an action card. Each function returns None for any other message."""
+"""Recognises the messages that call for an action card. Each `offer_*` returns None for any other message."""
 
 import re
 
 from rapidfuzz import fuzz, process
 
 from dev.catalog_model_input import ConversationInput, join_paragraphs
+from pasapas.assistant.actions import OpenFormLensAction, StartProcedureAction, WriteLetterAction
+from pasapas.assistant.context import SavedLetter
 from pasapas.assistant.output import (
     ActionProposal,
     AddToDossierProposal,
     ConversationOutput,
     MarkStepDoneProposal,
+    OpenFormLensProposal,
+    StartProcedureProposal,
     WriteLetterProposal,
 )
 from pasapas.assistant.written_dates import list_mentioned_dates, list_relative_dates
@@ -88,3 +92,18 @@ def offer_letter(request: ConversationInput) -> ConversationOutput | None:
         text=request.format_sentence("write_letter"),
         actions=[WriteLetterProposal(type="write_letter", letter_template_code=template.code)],
     )
+
+
+def list_letter_proposals(letter: SavedLetter) -> list[ActionProposal]:
+    """Return the proposals that repeat the action cards of `letter`."""
+    proposals: list[ActionProposal] = []
+    for action in letter.actions:
+        match action:
+            case StartProcedureAction():
+                proposals.append(StartProcedureProposal(type=action.type, procedure_code=action.payload.procedure_code))
+            case WriteLetterAction():
+                template_code = action.payload.letter_template_code
+                proposals.append(WriteLetterProposal(type=action.type, letter_template_code=template_code))
+            case OpenFormLensAction():
+                proposals.append(OpenFormLensProposal(type=action.type, form_code=action.payload.form_code))
+    return proposals

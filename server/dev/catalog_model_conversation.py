@@ -4,6 +4,7 @@ import re
 
 from dev.catalog_model_actions import (
     LETTER_PATTERN,
+    list_letter_proposals,
     offer_deadline,
     offer_dossier_entries,
     offer_letter,
@@ -61,10 +62,14 @@ def _explain_saved_letter(request: ConversationInput) -> ConversationOutput | No
     if not request.user_data.letters or (has_other_subject and not LETTER_PATTERN.search(request.user_data.message)):
         return None
     letter = request.user_data.letters[-1]
-    deadline_text = request.format_sentence("letter_deadline", deadline=letter.deadline) if letter.deadline else None
-    text = join_paragraphs(letter.summary, deadline_text)
+    text = letter.summary or ""
+    if letter.deadline and f"{letter.deadline:%d/%m/%Y}" not in text:
+        text = join_paragraphs(text, request.format_sentence("letter_deadline", deadline=letter.deadline))
+    if not text:
+        return None
     is_new_deadline = letter.deadline not in (None, request.user_data.case_deadline)
-    return ConversationOutput(text=text, deadline=str(letter.deadline) if is_new_deadline else None) if text else None
+    deadline = str(letter.deadline) if is_new_deadline else None
+    return ConversationOutput(text=text, deadline=deadline, actions=list_letter_proposals(letter))
 
 
 def _acknowledge_thanks(request: ConversationInput) -> ConversationOutput | None:

@@ -12,8 +12,8 @@ from pasapas.assistant.conversation import generate_reply
 from pasapas.auth.token_verifier import Identity
 from pasapas.cases.models import Case
 from pasapas.cases.procedures import start_procedure
-from pasapas.cases.schemas import CreateCaseRequest, StartProcedureRequest
-from pasapas.cases.service import create_case
+from pasapas.cases.schemas import CreateCaseRequest, StartProcedureRequest, UpdateCaseRequest
+from pasapas.cases.service import create_case, update_case
 from pasapas.catalog.dossier_values import resolve_dossier_value
 from pasapas.catalog.loader import load_catalog
 from pasapas.clock import get_paris_date, get_system_time
@@ -85,7 +85,8 @@ async def _create_sample_case(session: AsyncSession, user: User, sample: SampleC
     await _add_exchange(session, user, case, sample.first_message, now)
     await start_procedure(session, user, case.id, StartProcedureRequest(procedure_code=sample.procedure_code), now)
     await _complete_steps(session, user, case, sample.done_step_count, now)
-    case.deadline = get_paris_date(now) + timedelta(days=sample.days_until_deadline)
+    deadline = get_paris_date(now) + timedelta(days=sample.days_until_deadline)
+    await update_case(session, user, case.id, UpdateCaseRequest(deadline=deadline), now)
     await _add_exchange(session, user, case, sample.follow_up_message, now)
 
 

@@ -21,6 +21,7 @@ def build_sample_dossier(today: date) -> dict[str, str]:
         "identity.permit_expiry": format_relative_date(300),
         "identity.passport_number": "A50123456",
         "identity.passport_expiry": format_relative_date(1500),
+        "identity.driving_licence": "non_eu",
         "identity.phone": "06 39 98 12 34",
         "identity.email": "maya.okafor@example.org",
         "address.street_number": "12",

@@ -1,7 +1,12 @@
+from datetime import date
+
 import pytest
 
 from dev.prepare_database import prepare_database
+from dev.sample_dossier import build_sample_dossier
 from dev.services import create_dev_services
+from pasapas.catalog.loader import load_catalog
+from pasapas.language import Language
 from tests.support.api_calls import get_json, list_messages, read_error
 from tests.support.servers import LOOPBACK_ADDRESS, find_unused_port
 
@@ -42,3 +47,9 @@ def test_prepare_database_names_the_unreachable_address_in_one_line(settings, na
 
     with pytest.raises(SystemExit, match=rf"\A.*set {name} .*\Z"):
         prepare_database(settings.model_copy(update={name.lower(): unreachable_url}))
+
+
+def test_sample_dossier_answers_every_plan_question():
+    question_keys = {question.dossier_key for question in load_catalog(Language.EN).plan_questions}
+
+    assert question_keys - build_sample_dossier(date(2027, 1, 9)).keys() == set()

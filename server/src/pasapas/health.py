@@ -11,7 +11,7 @@ class HealthResponse(ApiModel):
     status: Literal["ok"] = "ok"
 
 
-# NetInfo checks reachability with HEAD.
+# HEAD serves uptime monitors. The app checks reachability with GET.
 @router.head("/health", include_in_schema=False)
 @router.get("/health")
 async def get_health() -> HealthResponse:

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api_calls import create_started_case, get_json, save_entry
+from tests.support.api_calls import create_started_case, get_json, put_submission, save_entry
 
 NON_EU_STUDENT = {
     "identity.nationality_group": "non_eu",
@@ -100,3 +100,44 @@ async def test_item_links_an_open_case_rather_than_a_newer_closed_one(client, cl
     item = (await get_plan(client, {}))["first_tax_return"]
 
     assert (item["caseId"], item["caseStatus"]) == (open_case["id"], "in_progress")
+
+
+async def get_renewal_status(client, permit_expiry):
+    plan = await get_plan(client, NON_EU_STUDENT | {"identity.permit_expiry": permit_expiry})
+    return plan["residence_permit_renewal"]["caseStatus"]
+
+
+@pytest.mark.parametrize(
+    ("case_deadline", "permit_expiry", "expected"),
+    [
+        pytest.param("2027-09-09", "10/11/2027", "submitted", id="same permit"),
+        pytest.param("2027-09-09", "10/11/2028", None, id="next permit"),
+        pytest.param(None, "09/05/2027", "submitted", id="same permit and no case deadline"),
+        pytest.param(None, "09/05/2028", None, id="next permit and no case deadline"),
+    ],
+)
+async def test_submitted_renewal_covers_only_its_own_permit(client, case_deadline, permit_expiry, expected):
+    case = await create_started_case(client, "residence_permit_renewal")
+    await client.patch(f"/cases/{case['id']}", json={"deadline": case_deadline})
+    await put_submission(client, case)
+
+    assert await get_renewal_status(client, permit_expiry) == expected
+
+
+async def test_closed_renewal_does_not_cover_the_next_permit(client):
+    case = await create_started_case(client, "residence_permit_renewal")
+    await client.post(f"/cases/{case['id']}/closure")
+
+    assert await get_renewal_status(client, "09/05/2028") is None
+
+
+async def test_unfinished_renewal_is_linked_whatever_the_deadline(client):
+    await create_started_case(client, "residence_permit_renewal")
+
+    assert await get_renewal_status(client, "09/05/2028") == "in_progress"
+
+
+async def test_non_recurring_procedure_stays_linked_when_submitted_early(client):
+    await put_submission(client, await create_started_case(client, "driving_licence_exchange"))
+
+    assert (await get_plan(client, NON_EU_EMPLOYEE))["driving_licence_exchange"]["caseStatus"] == "submitted"

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from dev.catalog_model import CatalogModel
+from pasapas.assistant.actions import WriteLetterAction, WriteLetterPayload
 from pasapas.assistant.context import SavedLetter
 from pasapas.assistant.conversation import generate_reply
 from pasapas.catalog.loader import load_catalog
@@ -145,3 +146,20 @@ async def test_explains_the_letter_saved_on_the_case():
     reply = await send_message("What does this letter mean?", letters=[letter])
 
     assert reply.text == "The CAF asks for your lease.\n\nThe deadline in your letter is 01/02/2027."
+
+
+async def test_does_not_repeat_the_deadline_of_a_letter_summary():
+    letter = SavedLetter(text="Avis", summary="Pay by 11/01/2027.", deadline=date(2027, 1, 11))
+
+    assert (await send_message("What should I do about this letter?", letters=[letter])).text == "Pay by 11/01/2027."
+
+
+async def test_offers_the_action_cards_of_the_saved_letter():
+    payload = WriteLetterPayload(letter_template_code="cover_letter")
+    letter = SavedLetter(
+        text="Avis", summary="Send your lease.", actions=[WriteLetterAction(label="", payload=payload)]
+    )
+
+    reply = await send_message("What should I do about this letter?", letters=[letter])
+
+    assert [action.payload for action in reply.actions] == [payload]

@@ -40,12 +40,10 @@ def model_server():
 
 
 @pytest.fixture
-async def model(model_server, monkeypatch):
+def model(model_server, monkeypatch):
     monkeypatch.setenv("no_proxy", "127.0.0.1")
     base_url = f"http://127.0.0.1:{model_server.server_port}/v1"
-    model = ChatCompletionsModel(base_url, "test-model", api_key="test-key", extra_body={"store": False})
-    yield model
-    await model.aclose()
+    return ChatCompletionsModel(base_url, "test-model", api_key="test-key", extra_body={"store": False})
 
 
 async def test_posts_under_the_base_url_with_the_api_key(model, model_server):

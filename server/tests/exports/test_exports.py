@@ -61,6 +61,16 @@ async def test_archive_holds_nothing_of_another_user(client, other_user_client, 
     assert PERSONAL_TEXT not in str(files)
 
 
+async def test_archive_omits_the_photo_of_a_deleted_entry(client, run_job):
+    await save_entry(client, "document.passport", "", attachmentId=(await create_attachment(client))["id"])
+    await delete_entry(client, "document.passport")
+    archive = await create_archive(client)
+
+    await run_job(Job.BUILD_PENDING_ARCHIVES)
+
+    assert list(await download_archive(client, archive["id"])) == ["account.json", "dossier.json"]
+
+
 async def test_pending_archive_has_no_content(client):
     archive = await create_archive(client)
 
@@ -95,6 +105,7 @@ async def test_archive_is_deleted_after_24_hours(client, run_job, clock, setting
 
 async def test_failed_archive_does_not_block_the_next(client, other_user_client, run_job, settings):
     attachment = await create_attachment(client)
+    await save_entry(client, "document.passport", "", attachmentId=attachment["id"])
     (settings.storage_directory / attachment["storagePath"]).write_bytes(b"corrupt")
     corrupt_archive, next_archive = await create_archive(client), await create_archive(other_user_client)
 

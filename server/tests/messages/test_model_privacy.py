@@ -82,3 +82,23 @@ async def test_answer_stays_withheld_after_its_sensitive_entry_is_deleted(client
     await send_message(client, case, "I live in Quimper")
 
     assert "Quimper" not in assistant_model.get_sent_text()
+
+
+@pytest.mark.parametrize(
+    ("sensitive", "expected"), [(False, [{"label": "School", "value": "Jean Moulin"}]), (True, [])]
+)
+async def test_custom_entry_is_sent_by_its_label_unless_sensitive(client, case, assistant_model, sensitive, expected):
+    await save_entry(client, f"custom.{'a' * 32}", "Jean Moulin", label="School", sensitive=sensitive)
+
+    await send_message(client, case)
+
+    user_data = assistant_model.get_last_input()["userData"]
+    assert (user_data["customEntries"], user_data["dossier"]) == (expected, {})
+
+
+async def test_model_receives_only_the_latest_ten_messages(client, case, assistant_model):
+    for index in range(7):
+        await send_message(client, case, f"Question {index}")
+
+    history = assistant_model.get_last_input()["userData"]["history"]
+    assert (len(history), history[0]["text"]) == (10, "Question 1")

@@ -59,3 +59,10 @@ async def test_progress_follows_a_box_that_a_retry_renumbers(client, assistant_m
     assistant_model.set_json_output({"fields": [{"lineNumber": 2, "explanation": "The activity."}]})
 
     assert list_progress(await retry_analysis(client, scan)) == [(None, False), ("75011", True)]
+
+
+@pytest.mark.parametrize(("value", "expected"), [("", ""), ("  ", ""), (None, None)])
+async def test_emptied_box_differs_from_an_unanswered_one(client, scan, value, expected):
+    await save_box(client, scan, 1, value)
+
+    assert (await get_scan(client, scan))["boxes"][0]["value"] == expected

@@ -144,3 +144,57 @@ async def test_correction_and_case_deletion_do_not_deadlock(client, case):
 
     assert correction.status_code in (200, 404)
     assert deletion.status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("own_deadline", "corrected_deadline"),
+    [("2027-03-30", "2027-04-15"), ("2027-03-30", None), ("2027-02-15", "2027-04-15"), ("2027-01-05", None)],
+)
+async def test_correction_restores_the_own_deadline_of_the_case(client, case, own_deadline, corrected_deadline):
+    await set_case_deadline(client, case, own_deadline)
+    scan = await scan_letter(client, caseId=case["id"])
+
+    await update_scan(client, scan, deadline=corrected_deadline)
+
+    assert await get_case_deadline(client, case) == own_deadline
+
+
+async def test_correction_restores_a_met_deadline_as_met(client, case):
+    await set_case_deadline(client, case, "2027-01-20")
+    await put_submission(client, case)
+    scan = await scan_letter(client, caseId=case["id"])
+
+    await update_scan(client, scan, deadline=None)
+
+    case = await get_case(client, case)
+    assert (case["deadline"], case["isDeadlineMet"]) == ("2027-01-20", True)
+
+
+@pytest.mark.parametrize("case_deadline", ["2027-01-20", None])
+async def test_past_letter_does_not_make_a_submitted_case_overdue(client, case, case_deadline):
+    await set_case_deadline(client, case, case_deadline)
+    await put_submission(client, case)
+    scan = await update_scan(client, await scan_letter(client), deadline="2027-01-08")
+
+    await update_scan(client, scan, caseId=case["id"])
+
+    case = await get_case(client, case)
+    assert (case["deadline"], case["isDeadlineMet"]) == (case_deadline, True)
+
+
+async def test_receipt_date_replaces_an_earlier_correction(client, case):
+    scan = await scan_letter(client, DOCUMENT_REQUEST_LETTER, caseId=case["id"])
+    await update_scan(client, scan, deadline="2027-03-01")
+
+    await update_scan(client, scan, receivedOn="2027-01-08")
+
+    assert await get_case_deadline(client, case) == "2027-01-23"
+
+
+async def test_receipt_date_keeps_the_correction_of_a_printed_deadline(client, case):
+    scan = await scan_letter(client, caseId=case["id"])
+    await update_scan(client, scan, deadline="2027-02-05")
+
+    await update_scan(client, scan, receivedOn="2027-01-08")
+
+    assert await get_case_deadline(client, case) == "2027-02-05"

@@ -23,6 +23,8 @@ def scan_with_sentence(client, assistant_model):
         "Payez 1\u202f412,50\u00a0€ avant le 15 févr. 2027.",
         "Payez 1.412,50 euros avant le 15/02/27.",
         "It was written on 4 January 2027 about form 2042.",
+        "You can pay once a month.",
+        "Le guichet ouvre à 10 heures.",
     ],
 )
 async def test_supported_sentence_is_kept(scan_with_sentence, sentence):
@@ -60,8 +62,46 @@ async def test_calculated_deadline_is_supported_without_being_printed(scan_with_
     assert scan["summary"] == f"{OPENING} Reply by 19/01/2027."
 
 
-async def test_removal_order_summary_has_no_calculated_date(scan_with_sentence):
-    scan = await scan_with_sentence("Appeal by 03/02/2027.", REMOVAL_ORDER_LETTER)
+@pytest.mark.parametrize(
+    ("printed_period", "sentence"),
+    [
+        ("dans un délai de 30 jours", "Reply within 30 days."),
+        ("dans un délai de trente (30) jours", "A 30-day limit applies."),
+        ("dans un délai de quarante-cinq jours", "You have forty-five days."),
+        ("dans un délai de deux mois", "Répondez sous 2 mois."),
+        ("dans un délai d'un mois", "Reply within a month."),
+        ("sous quinzaine", "Reply within 15 days."),
+        ("sous 48h", "Reply within 48 hours."),
+    ],
+)
+async def test_printed_period_is_kept(scan_with_sentence, printed_period, sentence):
+    scan = await scan_with_sentence(sentence, [*TAX_LETTER, f"Vous pouvez contester {printed_period}."])
+
+    assert scan["summary"] == f"{OPENING} {sentence}"
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "Reply within 30 days.",
+        "Reply within 10 working days.",
+        "Reply within 15 weeks.",
+        "You have two months to appeal.",
+        "You have a month.",
+        "A 48-hour limit applies.",
+        "Répondez dans un délai de trente jours.",
+        "Répondez sous huitaine.",
+    ],
+)
+async def test_period_that_is_not_printed_is_dropped(scan_with_sentence, sentence):
+    assert (await scan_with_sentence(sentence, DOCUMENT_REQUEST_LETTER))["summary"] == OPENING
+
+
+@pytest.mark.parametrize(
+    "sentence", ["Appeal by 03/02/2027.", "Appeal by 3 February.", "Contestez avant le 8 février."]
+)
+async def test_removal_order_summary_has_no_calculated_date(scan_with_sentence, sentence):
+    scan = await scan_with_sentence(sentence, REMOVAL_ORDER_LETTER)
 
     assert (scan["summary"], scan["deadline"]) == (OPENING, None)
 

@@ -95,5 +95,11 @@ async def test_conversation_receives_only_the_letters_of_its_case(client, assist
     await send_message(client, case, "What does this letter mean?")
 
     assert assistant_model.get_last_input()["userData"]["letters"] == [
-        {"text": "\n".join(TAX_LETTER), "summary": "You owe income tax.", "deadline": "2027-02-15"}
+        {
+            "text": "\n".join(TAX_LETTER),
+            "summary": "You owe income tax.",
+            "deadline": "2027-02-15",
+            "seriousKind": None,
+            "actions": [],
+        }
     ]

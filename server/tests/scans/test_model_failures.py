@@ -51,6 +51,15 @@ async def test_scan_past_300_model_calls_is_stored_without_one(client, assistant
     assert len(assistant_model.requests) == 1
 
 
+async def test_retry_past_300_model_calls_is_refused(client, assistant_model, database_engine):
+    assistant_model.set_refusal()
+    scan = await scan_letter(client)
+    with database_engine.begin() as connection:
+        connection.execute(update(ModelUsage).values(call_count=300))
+
+    assert read_error(await client.post(f"/scans/{scan['id']}/analysis")) == (429, "assistant_limit_reached")
+
+
 async def test_retry_adds_the_summary(client, assistant_model):
     assistant_model.set_refusal()
     scan = await scan_letter(client)

@@ -1,7 +1,7 @@
 from pasapas.jobs.queue import Job
 from tests.scans.api_calls import get_scan, patch_scan, post_scan, scan_letter, update_scan
 from tests.scans.pages import TAX_LETTER, build_text_page
-from tests.support.api_calls import create_attachment
+from tests.support.api_calls import create_attachment, create_case, save_entry
 from tests.support.user_data import list_stored_files
 
 
@@ -41,12 +41,11 @@ async def test_deleted_photo_leaves_the_scan(client):
     assert (await get_scan(client, scan))["attachmentIds"] == []
 
 
-async def test_sweep_deletes_only_the_photos_of_deleted_scans(client, run_job, clock, settings):
+async def test_sweep_deletes_only_the_photos_of_deleted_scans(client, run_job, settings):
     kept_id, swept_id = await create_attachment_ids(client, 2)
     await scan_letter(client, attachmentIds=[kept_id])
     deleted_scan = await scan_letter(client, attachmentIds=[swept_id])
     await client.delete(f"/scans/{deleted_scan['id']}")
-    clock.advance_time(days=7)
 
     await run_job(Job.DELETE_UNLINKED_ATTACHMENTS)
 
@@ -62,3 +61,24 @@ async def test_request_cannot_name_the_photo_of_another_user(client, other_user_
     ]
 
     assert [response.status_code for response in responses] == [404, 404]
+
+
+async def test_photo_of_a_deleted_case_is_not_served(client):
+    case = await create_case(client)
+    [attachment_id] = await create_attachment_ids(client, 1)
+    await scan_letter(client, caseId=case["id"], attachmentIds=[attachment_id])
+
+    await client.delete(f"/cases/{case['id']}")
+
+    assert (await client.get(f"/attachments/{attachment_id}")).status_code == 404
+
+
+async def test_photo_of_a_deleted_scan_stays_while_the_dossier_links_it(client, run_job):
+    [attachment_id] = await create_attachment_ids(client, 1)
+    scan = await scan_letter(client, attachmentIds=[attachment_id])
+    await save_entry(client, "document.passport", "", attachmentId=attachment_id)
+
+    await client.delete(f"/scans/{scan['id']}")
+    await run_job(Job.DELETE_UNLINKED_ATTACHMENTS)
+
+    assert (await client.get(f"/attachments/{attachment_id}")).status_code == 200

@@ -68,9 +68,6 @@ class ChatCompletionsModel:
             raise AssistantUnavailableError(f"model server answered with status {response.status_code}")
         return _read_content(response.content)
 
-    async def aclose(self) -> None:
-        await self._client.aclose()
-
 
 def _read_content(response_body: bytes) -> str:
     try:

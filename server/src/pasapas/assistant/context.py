@@ -5,7 +5,9 @@ from dataclasses import dataclass, field
 from datetime import date
 from uuid import UUID
 
+from pasapas.assistant.actions import Action
 from pasapas.language import Language
+from pasapas.letters.facts import SeriousKind
 
 
 @dataclass(frozen=True)
@@ -48,6 +50,15 @@ class SavedLetter:
     text: str
     summary: str | None = None
     deadline: date | None = None
+    serious_kind: SeriousKind | None = None
+    actions: Sequence[Action] = ()
+    """The letter's action cards that are not done."""
+
+
+@dataclass(frozen=True)
+class CustomEntry:
+    label: str
+    value: str
 
 
 @dataclass(frozen=True)
@@ -59,10 +70,12 @@ class ConversationContext:
     history: Sequence[HistoryMessage] = ()
     """Recent messages, oldest first, without `message`."""
     dossier_values: Mapping[str, str] = field(default_factory=dict)
-    """Entries that are not sensitive, by dossier key."""
+    """Entries that are neither sensitive nor custom, by dossier key."""
+    custom_entries: Sequence[CustomEntry] = ()
+    """Custom entries that are not sensitive. Their keys are random, so they go by their labels."""
     sensitive_values: Collection[str] = field(default=(), repr=False)
     """Sensitive dossier values and answers. They are used only to redact the request."""
     open_case_ids: Mapping[str, UUID] = field(default_factory=dict)
     """The user's started, unfinished cases, by procedure code."""
     letters: Sequence[SavedLetter] = ()
-    """Letters saved on the case, oldest first."""
+    """The most relevant letters saved on the case, oldest first."""

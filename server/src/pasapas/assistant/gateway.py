@@ -10,8 +10,9 @@ from pydantic_core import to_json
 from pasapas.assistant.model import AssistantModel, AssistantUnavailableError, ModelMessage, ModelRequest
 from pasapas.assistant.redaction import redact_texts
 from pasapas.assistant.strict_schema import build_strict_schema
+from pasapas.settings import Settings
 
-DEFAULT_TIMEOUT_SECONDS = 30
+DEFAULT_TIMEOUT_SECONDS: float = Settings.model_fields["assistant_timeout_seconds"].default
 
 
 @dataclass(frozen=True)
@@ -29,10 +30,7 @@ class Prompt:
 
 
 async def call_model(
-    model: AssistantModel,
-    prompt: Prompt,
-    sensitive_values: Collection[str],
-    timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
+    model: AssistantModel, prompt: Prompt, sensitive_values: Collection[str], timeout_seconds: float
 ) -> str:
     """Redact `prompt`, send it and return the raw output. `timeout_seconds` covers the whole call."""
     # Strings are redacted before serialisation, so that property names, ids and JSON syntax stay intact.

@@ -50,7 +50,7 @@ def validate_output(
         deadline=next((action.payload.deadline for action in actions if isinstance(action, SetDeadlineAction)), None),
         procedure_code=procedure.code if procedure else None,
     )
-    reply.referral = build_referral(reply, output.referral, retrieval)
+    reply.referral = build_referral(reply, output.referral, retrieval, context.letters)
     return reply
 
 

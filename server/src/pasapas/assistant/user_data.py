@@ -5,19 +5,25 @@ from datetime import date
 from uuid import UUID
 
 from pasapas.api_model import ApiModel
-from pasapas.assistant.context import AnswerState, ConversationContext, HistoryMessage, SavedLetter, StepState
+from pasapas.assistant.context import (
+    AnswerState,
+    ConversationContext,
+    CustomEntry,
+    HistoryMessage,
+    SavedLetter,
+    StepState,
+)
 from pasapas.assistant.deadlines import calculate_deadline
 from pasapas.assistant.redaction import redact_sensitive_values
 from pasapas.catalog.records.procedure import Procedure
 
-_MAX_HISTORY_COUNT = 10
-_MAX_LETTER_COUNT = 3
 _MAX_LETTER_LENGTH = 8000
 _TRUNCATION_MARGIN = 200
 
 
 class ConversationUserData(ApiModel):
     dossier: dict[str, str]
+    custom_entries: list[CustomEntry]
     open_case_ids: dict[str, UUID]
     calculated_deadlines: dict[str, date]
     case_deadline: date | None
@@ -32,13 +38,14 @@ def build_user_data(context: ConversationContext, procedures: list[Procedure]) -
     deadlines = {procedure.code: calculate_deadline(procedure, context.dossier_values) for procedure in procedures}
     return ConversationUserData(
         dossier=dict(context.dossier_values),
+        custom_entries=list(context.custom_entries),
         open_case_ids=dict(context.open_case_ids),
         calculated_deadlines={code: deadline for code, deadline in deadlines.items() if deadline},
         case_deadline=context.case.deadline,
         steps=list(context.case.steps),
         answers=list(context.case.answers),
-        letters=[_truncate_letter(letter, context) for letter in context.letters[-_MAX_LETTER_COUNT:]],
-        history=list(context.history[-_MAX_HISTORY_COUNT:]),
+        letters=[_truncate_letter(letter, context) for letter in context.letters],
+        history=list(context.history),
         message=context.message,
     )
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pasapas.database.base import Base
@@ -15,7 +15,7 @@ class AttachmentKind(StrEnum):
 
 
 class Attachment(Base):
-    """A photo. Link it with an indexed foreign key: the sweep deletes one that no foreign key refers to."""
+    """A photo. Link it with `mark_attachments_linked` and an indexed foreign key, or the sweep deletes it."""
 
     __tablename__ = "attachments"
 
@@ -26,4 +26,5 @@ class Attachment(Base):
     width: Mapped[int]
     height: Mapped[int]
     byte_count: Mapped[int]
+    was_linked: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]

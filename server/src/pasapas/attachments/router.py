@@ -35,7 +35,7 @@ async def create_attachment(
 async def get_attachment(
     attachment_id: UUID, session: DatabaseSession, user: CurrentUser, resources: AppResources
 ) -> StreamingResponse:
-    attachment = await service.get_attachment_without_lock(session, user, attachment_id)
+    attachment = await service.get_readable_attachment(session, user, attachment_id)
     return StreamingResponse(
         resources.storage.read_chunks(attachment.storage_path),
         media_type="image/jpeg",

@@ -3,9 +3,10 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pasapas.attachments.links import IS_ORPHANED
 from pasapas.attachments.models import Attachment
 from pasapas.attachments.photo import normalize_photo
 from pasapas.attachments.schemas import CreateAttachmentRequest
@@ -15,6 +16,10 @@ from pasapas.users.models import User
 from pasapas.users.service import lock_user
 
 MAX_BYTES_PER_USER = 500 * 1024 * 1024
+
+_READABLE_ATTACHMENT_QUERY = select(Attachment).where(
+    Attachment.id == bindparam("attachment_id"), Attachment.user_id == bindparam("user_id"), ~IS_ORPHANED
+)
 
 
 async def get_attachments(session: AsyncSession, user: User, attachment_ids: Sequence[UUID]) -> list[Attachment]:
@@ -33,9 +38,16 @@ async def get_attachment(session: AsyncSession, user: User, attachment_id: UUID)
     return attachment
 
 
-async def get_attachment_without_lock(session: AsyncSession, user: User, attachment_id: UUID) -> Attachment:
-    attachment = await session.get(Attachment, attachment_id)
-    if attachment is None or attachment.user_id != user.id:
+async def mark_attachments_linked(session: AsyncSession, user: User, attachment_ids: Sequence[UUID]) -> None:
+    """Check that the user owns the attachments. Call it in the transaction that links them to a record."""
+    for attachment in await get_attachments(session, user, attachment_ids):
+        attachment.was_linked = True
+
+
+async def get_readable_attachment(session: AsyncSession, user: User, attachment_id: UUID) -> Attachment:
+    """Return the user's attachment without a lock. An orphaned one is not found, even before the sweep deletes it."""
+    attachment = await session.scalar(_READABLE_ATTACHMENT_QUERY, {"attachment_id": attachment_id, "user_id": user.id})
+    if attachment is None:
         raise NotFoundError("attachment", attachment_id)
     return attachment
 

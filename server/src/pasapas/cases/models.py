@@ -28,6 +28,8 @@ class Case(Base):
     procedure_message_id: Mapped[UUID | None]
     """The reply whose own steps were started, for a procedure outside the catalog."""
     deadline: Mapped[date | None]
+    own_deadline: Mapped[date | None]
+    """The deadline that the user set. `deadline` returns to it when a letter's is withdrawn."""
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pasapas.attachments.service import get_attachment
+from pasapas.attachments.service import mark_attachments_linked
 from pasapas.cases.models import Case, CaseStatus
 from pasapas.cases.progress import get_progress_status
 from pasapas.cases.schemas import CreateCaseRequest, SubmitCaseRequest, UpdateCaseRequest
@@ -59,6 +59,7 @@ async def update_case(
         case.custom_title = request.title
     if "deadline" in request.model_fields_set:
         case.deadline = request.deadline
+        case.own_deadline = request.deadline
     if "follow_up_on" in request.model_fields_set:
         case.follow_up_on = request.follow_up_on
     case.updated_at = now
@@ -69,7 +70,7 @@ async def submit_case(
     session: AsyncSession, user: User, case_id: UUID, request: SubmitCaseRequest, now: datetime
 ) -> Case:
     if request.proof_attachment_id:
-        await get_attachment(session, user, request.proof_attachment_id)
+        await mark_attachments_linked(session, user, [request.proof_attachment_id])
     case = await get_case(session, user, case_id, lock=True)
     if case.status is CaseStatus.CLOSED:
         raise ApiError(ErrorCode.CASE_CLOSED, f"case {case_id} must be reopened before it is submitted")

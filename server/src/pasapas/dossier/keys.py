@@ -7,6 +7,7 @@ from pasapas.catalog.records.dossier_key import DossierKey, ValueType
 from pasapas.errors import ApiError, ErrorCode
 
 KEY_PATTERN = r"^[a-z]{1,20}\.[a-z0-9_]{1,60}(\.[1-9][0-9]?)?$"
+CUSTOM_KEY_PREFIX = "custom."
 
 _CUSTOM_KEY_PATTERN = re.compile(r"custom\.[0-9a-f]{32}")
 

@@ -6,7 +6,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pasapas.attachments.service import get_attachment
+from pasapas.attachments.service import mark_attachments_linked
 from pasapas.catalog.loader import load_catalog
 from pasapas.catalog.records.dossier_key import DossierGroup
 from pasapas.clock import clamp_timestamp
@@ -54,7 +54,7 @@ async def save_entry(
         return entry
 
     if request.attachment_id:
-        await get_attachment(session, user, request.attachment_id)
+        await mark_attachments_linked(session, user, [request.attachment_id])
     entry.value = request.value.strip()
     if definition := find_key_definition(key, catalog):
         entry.value = validate_value(definition.value_type, entry.value, definition.options).value

@@ -6,6 +6,7 @@ from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pasapas.attachments.links import IS_LINKED
 from pasapas.attachments.models import Attachment
 from pasapas.cases.models import Case
 from pasapas.cases.responses import load_case_detail
@@ -36,7 +37,7 @@ async def write_archive(
         for scan in await session.scalars(select(Scan).where(Scan.user_id == user.id)):
             _write_json(zip_file, f"scans/{scan.id}.json", await load_scan_response(session, user, scan, now))
 
-        for attachment in await session.scalars(select(Attachment).where(Attachment.user_id == user.id)):
+        for attachment in await session.scalars(select(Attachment).where(Attachment.user_id == user.id, IS_LINKED)):
             zip_file.writestr(f"photos/{attachment.id}.jpg", b"".join(storage.read_chunks(attachment.storage_path)))
 
 

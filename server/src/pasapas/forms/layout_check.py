@@ -56,10 +56,10 @@ def _is_on_line(token: str, y: float, template: PageTemplate) -> bool:
 
 
 def _count_moved_words(mismatches: Words, alignment: Alignment) -> int:
-    """Count the mismatches whose anchor is vacant. They reveal an edition whose unchanged legal text still matches."""
+    """Count the mismatches whose anchor is unmatched. They reveal an edition whose legal text still matches."""
     pairs = pair_rare_tokens(mismatches, alignment.template)
-    is_anchor_vacant = ~np.isin(pairs[:, 1], alignment.matches[:, 1])
-    return len(np.unique(pairs[is_anchor_vacant, 0]))
+    is_anchor_unmatched = ~np.isin(pairs[:, 1], alignment.matches[:, 1])
+    return len(np.unique(pairs[is_anchor_unmatched, 0]))
 
 
 def _compute_anchor_spread(alignment: Alignment) -> float:

@@ -6,29 +6,41 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pasapas.assistant.context import AnswerState, CaseState, ConversationContext, HistoryMessage, StepState
+from pasapas.assistant.context import (
+    AnswerState,
+    CaseState,
+    ConversationContext,
+    CustomEntry,
+    HistoryMessage,
+    StepState,
+)
 from pasapas.cases.models import Case, CaseStatus
 from pasapas.clock import get_paris_date
-from pasapas.dossier.values import get_non_sensitive_values
+from pasapas.dossier.keys import CUSTOM_KEY_PREFIX
+from pasapas.dossier.values import list_non_sensitive_entries
 from pasapas.messages.models import Message, MessageRole
 from pasapas.scans.case_letters import load_saved_letters
 from pasapas.steps.queries import list_filled_answers, list_steps
 from pasapas.steps.sensitivity import get_sensitive_values, is_answer_sensitive
 from pasapas.users.models import User
 
-HISTORY_MESSAGE_COUNT = 20
+HISTORY_MESSAGE_COUNT = 10
 
 
 async def load_conversation_context(
     session: AsyncSession, user: User, case: Case, message_text: str, now: datetime
 ) -> ConversationContext:
+    entries = await list_non_sensitive_entries(session, user)
     return ConversationContext(
         language=user.language,
         today=get_paris_date(now),
         message=message_text,
         case=await _load_case_state(session, case),
         history=await _load_history(session, case),
-        dossier_values=await get_non_sensitive_values(session, user),
+        dossier_values={key: value for key, _, value in entries if not key.startswith(CUSTOM_KEY_PREFIX)},
+        custom_entries=[
+            CustomEntry(label, value) for key, label, value in entries if key.startswith(CUSTOM_KEY_PREFIX)
+        ],
         sensitive_values=await get_sensitive_values(session, user),
         open_case_ids=await load_open_case_ids(session, user),
         letters=await load_saved_letters(session, case, user.language),

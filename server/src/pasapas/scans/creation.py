@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pasapas.attachments.service import get_attachments
+from pasapas.attachments.service import mark_attachments_linked
 from pasapas.cases.service import get_case
 from pasapas.clock import get_paris_date
 from pasapas.dependencies import Resources
@@ -23,6 +23,8 @@ from pasapas.users.service import lock_user
 async def create_scan(session: AsyncSession, user: User, request: CreateScanRequest, resources: Resources) -> Scan:
     """Analyse and commit a scan. Repeating an id returns the scan that is already stored."""
     now = resources.services.get_current_time()
+    # Returns the connection that authentication took, since the analysis is slow.
+    await session.commit()
     scan = await asyncio.to_thread(_build_scan, user.id, request, now)
     await lock_user(session, user)
     if await session.get(Scan, request.id):
@@ -38,8 +40,8 @@ async def create_scan(session: AsyncSession, user: User, request: CreateScanRequ
 
 
 async def build_attachment_links(session: AsyncSession, user: User, attachment_ids: list[UUID]) -> list[ScanAttachment]:
-    attachments = await get_attachments(session, user, attachment_ids)
-    return [ScanAttachment(page_index=index, attachment_id=photo.id) for index, photo in enumerate(attachments)]
+    await mark_attachments_linked(session, user, attachment_ids)
+    return [ScanAttachment(page_index=index, attachment_id=photo_id) for index, photo_id in enumerate(attachment_ids)]
 
 
 def _build_scan(user_id: UUID, request: CreateScanRequest, now: datetime) -> Scan:

@@ -48,12 +48,16 @@ def apply_letter_corrections(
     letter = letter.model_copy()
     if request.is_marked_genuine is not None:
         letter.is_marked_genuine = request.is_marked_genuine
-    if "deadline" in request.model_fields_set:
-        letter.is_deadline_corrected = True
-        letter.corrected_deadline = request.deadline
     if "received_on" in request.model_fields_set:
         letter.received_on = request.received_on
         letter.facts = extract_letter_facts(pages, scanned_on, request.received_on)
+    # A new receipt date replaces an earlier correction, unless the correction was of a printed date.
+    if request.received_on and letter.facts.deadline and letter.facts.deadline.is_calculated:
+        letter.is_deadline_corrected = False
+        letter.corrected_deadline = None
+    if "deadline" in request.model_fields_set:
+        letter.is_deadline_corrected = True
+        letter.corrected_deadline = request.deadline
     if letter.summary:
         letter.summary = remove_unsupported_sentences(letter.summary, letter, pages, scanned_on) or None
     return letter

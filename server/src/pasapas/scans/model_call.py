@@ -29,14 +29,17 @@ from pasapas.users.models import User
 logger = logging.getLogger(__name__)
 
 
-async def complete_analysis(session: AsyncSession, user: User, scan_id: UUID, resources: Resources) -> Scan:
+async def complete_analysis(
+    session: AsyncSession, user: User, scan_id: UUID, resources: Resources, *, is_retry: bool = False
+) -> Scan:
     """Commit the session, call the model if the scan needs it, and return the scan.
 
     An unavailable model or a spent quota is no error: the scan keeps what code found, and still needs a model call.
+    With `is_retry`, a spent quota raises `assistant_limit_reached`, since retrying again that day cannot succeed.
     """
     now = resources.services.get_current_time()
     scan = await get_scan(session, user, scan_id, lock=True)
-    if not scan.is_model_output_missing(now) or not await _try_reserve_model_call(session, user, now):
+    if not scan.is_model_output_missing(now) or not await _try_reserve_model_call(session, user, now, is_retry):
         await session.commit()
         return scan
 
@@ -64,10 +67,12 @@ async def complete_analysis(session: AsyncSession, user: User, scan_id: UUID, re
     return await get_scan(session, user, scan_id)
 
 
-async def _try_reserve_model_call(session: AsyncSession, user: User, now: datetime) -> bool:
+async def _try_reserve_model_call(session: AsyncSession, user: User, now: datetime, is_retry: bool) -> bool:
     try:
         await reserve_model_call(session, user, now)
     except ApiError as error:
+        if is_retry:
+            raise
         logger.info("model call skipped for user %s: %s", user.id, error)
         return False
     return True

@@ -29,7 +29,8 @@ async def save_box(
         scan.box_answers.append(answer)
     elif updated_at < answer.updated_at:
         return scan
-    answer.value = (request.value or "").strip() or None
+    # "" is a box that the user emptied, whereas None lets the app suggest the dossier's value.
+    answer.value = None if request.value is None else request.value.strip()
     answer.done = request.done
     answer.updated_at = updated_at
     return scan

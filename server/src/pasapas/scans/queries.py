@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import Select, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer, raiseload
+from sqlalchemy.orm import defer, joinedload, raiseload
 
 from pasapas.cases.models import Case, CaseStatus
 from pasapas.cases.service import get_case
@@ -21,7 +21,10 @@ _SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 async def get_scan(session: AsyncSession, user: User, scan_id: UUID, *, lock: bool = False) -> Scan:
     """Return the user's scan, read afresh. Every write to a scan locks it, after any case that it also writes."""
     query = select(Scan).where(Scan.id == scan_id, Scan.user_id == user.id).execution_options(populate_existing=True)
-    scan = await session.scalar(query.with_for_update() if lock else query)
+    # A locking read joins nothing: after waiting for the lock, it would return the joined rows as they were before.
+    # `box_answers` is never joined, since the scan's encrypted columns would be decrypted once for each answer.
+    query = query.with_for_update() if lock else query.options(joinedload(Scan.attachments))
+    scan = (await session.scalars(query)).unique().one_or_none()
     if scan is None:
         raise NotFoundError("scan", scan_id)
     return scan

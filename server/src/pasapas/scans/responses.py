@@ -3,12 +3,11 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pasapas.assistant.reply import Referral, ReferralReason
+from pasapas.assistant.referrals import build_letter_referral
 from pasapas.catalog.dossier_values import resolve_dossier_value
 from pasapas.catalog.loader import load_catalog
 from pasapas.dossier.values import get_non_sensitive_values
 from pasapas.language import Language
-from pasapas.letters.facts import SeriousKind
 from pasapas.scans.letter_wording import get_amount_label, get_letter_summary
 from pasapas.scans.models import Scan
 from pasapas.scans.results import FormResult, LetterResult
@@ -24,11 +23,6 @@ from pasapas.users.models import User
 
 _EMPTY_FORM = FormResult()
 _EMPTY_LETTER = LetterResult()
-_HELP_SERVICES_BY_SERIOUS_KIND = {
-    SeriousKind.REMOVAL_ORDER: ["lawyer", "point_justice", "legal_aid"],
-    SeriousKind.BAILIFF: ["point_justice", "legal_aid"],
-    SeriousKind.COURT: ["point_justice", "legal_aid", "lawyer"],
-}
 
 
 def build_scan_summary(scan: Scan) -> ScanSummaryResponse:
@@ -76,17 +70,13 @@ async def load_scan_response(session: AsyncSession, user: User, scan: Scan, now:
         ],
         reference=facts.reference,
         serious_kind=facts.serious_kind,
-        referral=_build_referral(facts.serious_kind) if facts.serious_kind else None,
+        referral=build_letter_referral([facts.serious_kind]) if facts.serious_kind else None,
         cautions=facts.cautions,
         term_refs=letter.term_refs,
         requested_document_codes=facts.requested_document_codes,
         scam_warning=ScamWarning(reasons=facts.scam_reasons) if facts.scam_reasons else None,
         is_marked_genuine=letter.is_marked_genuine,
     )
-
-
-def _build_referral(serious_kind: SeriousKind) -> Referral:
-    return Referral(reason=ReferralReason.URGENT, help_service_codes=_HELP_SERVICES_BY_SERIOUS_KIND[serious_kind])
 
 
 def _build_boxes(

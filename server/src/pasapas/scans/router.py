@@ -107,7 +107,7 @@ async def retry_scan_analysis(
     resources: AppResources,
 ) -> ScanResponse:
     """Calls the model again if `isAssistantUnavailable`, and otherwise returns the scan as it is."""
-    scan = await complete_analysis(session, user, scan_id, resources)
+    scan = await complete_analysis(session, user, scan_id, resources, is_retry=True)
     publish_event(EventType.SCANS_CHANGED, scan.case_id)
     return await load_scan_response(session, user, scan, now)
 

@@ -1,15 +1,18 @@
-"""Keeps only the sentences of a model's summary whose dates and amounts the letter supports."""
+"""Keeps only the sentences of a model's summary whose dates, periods and amounts the letter supports."""
 
 import re
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
+from dateutil.relativedelta import relativedelta
+
 from pasapas.assistant.written_dates import find_complete_dates, list_mentioned_dates
 from pasapas.letters.facts import SeriousKind
 from pasapas.recognized_text import RecognizedPage
 from pasapas.scans.page_text import list_lines, truncate_lines
 from pasapas.scans.results import LetterResult
+from pasapas.scans.written_periods import find_periods
 from pasapas.text_folding import fold_text
 
 # A sentence starts with a capital, so that the full stop of "15 janv. 2027" ends none.
@@ -29,10 +32,16 @@ class _Figures:
     dates: set[date]
     month_days: set[tuple[int, int]]
     """Every date without its year, since a summary may write "15 March"."""
+    periods: set[relativedelta]
     amounts: set[Decimal]
 
     def is_subset(self, other: "_Figures") -> bool:
-        return self.dates <= other.dates and self.month_days <= other.month_days and self.amounts <= other.amounts
+        return (
+            self.dates <= other.dates
+            and self.month_days <= other.month_days
+            and self.periods <= other.periods
+            and self.amounts <= other.amounts
+        )
 
 
 def remove_unsupported_sentences(summary: str, letter: LetterResult, pages: list[RecognizedPage], today: date) -> str:
@@ -48,6 +57,7 @@ def _collect_supported_figures(letter: LetterResult, pages: list[RecognizedPage]
     return _Figures(
         dates=(printed.dates | fact_dates) - replaced_dates,
         month_days=(printed.month_days | _remove_years(fact_dates)) - _remove_years(replaced_dates),
+        periods=printed.periods,
         amounts=printed.amounts | {amount.eur for amount in letter.facts.amounts},
     )
 
@@ -73,6 +83,7 @@ def _find_figures(text: str, today: date) -> _Figures:
     return _Figures(
         dates={match.value for match in find_complete_dates(folded_text)},
         month_days=_remove_years(set(list_mentioned_dates(folded_text, today))),
+        periods=find_periods(folded_text),
         amounts={_parse_amount(match) for pattern in _AMOUNT_PATTERNS for match in pattern.finditer(folded_text)},
     )
 
