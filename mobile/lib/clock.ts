@@ -24,7 +24,7 @@ export function recordServerTime(dateHeader: string): void {
 }
 
 /** The phone's time in milliseconds, corrected by the last known server offset. */
-export function getCorrectedTime(): number {
+function getCorrectedTime(): number {
   return Date.now() + usePreferencesStore.getState().clockOffsetMs;
 }
 

@@ -29,11 +29,21 @@ describe("urgency", () => {
 });
 
 describe("buildAgenda", () => {
-  function listAgendaDates({ cases = [], planItems = [], entries = [] }) {
-    return buildAgenda(cases, planItems, CATALOG, buildDossierFrom(...entries)).map(
+  function listAgendaDates({ cases = [], planItems = [], entries = [], letters = [] }) {
+    return buildAgenda(cases, planItems, CATALOG, buildDossierFrom(...entries), letters).map(
       ({ kind, date }) => `${date} ${kind}`,
     );
   }
+
+  it.each([
+    ["2027-02-15", ["2027-02-01 deadline", "2027-02-15 deadline"]],
+    ["2027-02-01", ["2027-02-01 deadline"]],
+  ])("lists a letter due %s only when its case has another deadline", (deadline, expected) => {
+    const summary = buildCase({ deadline: "2027-02-01" });
+    const letter = { id: "scan-1", kind: "letter", senderType: "caf", caseId: summary.id, deadline };
+
+    expect(listAgendaDates({ cases: [summary], letters: [letter] })).toEqual(expected);
+  });
 
   it("sorts the dates of cases, the plan and the dossier", () => {
     const dates = listAgendaDates({

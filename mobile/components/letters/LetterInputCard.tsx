@@ -5,7 +5,8 @@ import { ValueInput } from "@/components/fields/ValueInput";
 import { Card } from "@/components/ui/Card";
 import { FormField } from "@/components/ui/FormField";
 import { RadioGroup } from "@/components/ui/RadioGroup";
-import { joinDetails } from "@/lib/formatting";
+import { Text } from "@/components/ui/Text";
+import { capitalizeText, joinDetails } from "@/lib/formatting";
 import { useLanguage } from "@/lib/hooks/useLanguage";
 import type { FilledInput } from "@/lib/letters/letterInputs";
 
@@ -15,13 +16,18 @@ export function LetterInputCard({ input, onChange }: { input: FilledInput; onCha
   const { label, value, valueType, dossierKey } = input;
   const suggestions = input.suggestions.map(({ french, english }) => ({
     value: french,
-    label: language === "fr" ? french : english,
+    label: capitalizeText(language === "fr" ? french : english),
   }));
   return (
     <Card>
       <FormField label={label} hint={joinDetails(!input.required && t("letters.optional"), input.hint)}>
         {suggestions.length > 0 && (
           <RadioGroup label={t("letters.suggestions")} options={suggestions} value={value} onChange={onChange} />
+        )}
+        {suggestions.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t("letters.ownWording")}
+          </Text>
         )}
         <ValueInput
           label={label}

@@ -55,6 +55,7 @@ export function ProcedureGuide({ caseDetail }: { caseDetail: CaseDetailResponse 
         <ProgressCard summary={caseDetail} />
         {steps.some(({ code }) => code === null) && <Notice tone="warning" text={t("steps.unverified")} />}
         {status === "ready" && <Notice tone="success" title={t("steps.allDone")} text={t("review.completeHint")} />}
+        {status === "ready" && <ChecklistRow caseDetail={caseDetail} />}
         <DossierQuestion title={t("steps.variantQuestion")} dossierKey={undecidedKey} />
         {steps.map((step) =>
           status === "in_progress" && step.index === caseDetail.nextStepIndex ? (
@@ -68,7 +69,7 @@ export function ProcedureGuide({ caseDetail }: { caseDetail: CaseDetailResponse 
             <StepRow key={step.id} step={step} />
           ),
         )}
-        <ChecklistRow caseDetail={caseDetail} />
+        {status !== "ready" && <ChecklistRow caseDetail={caseDetail} />}
         <ScanList caseId={id} />
         {status !== "closed" && <CaseTools caseDetail={caseDetail} />}
       </Content>

@@ -58,7 +58,7 @@ export function buildAgenda(
   planItems: ArrivalPlanItem[],
   catalog: Catalog,
   dossier: Dossier,
-  letters: ScanSummaryResponse[] = [],
+  letters: ScanSummaryResponse[],
 ): AgendaItem[] {
   const plannedItems = planItems
     .filter((item) => !isCoveredByCase(item, openCases))

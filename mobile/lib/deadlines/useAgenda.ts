@@ -17,7 +17,13 @@ export function useAgenda() {
   const agenda = useMemo(
     () =>
       query.data &&
-      buildAgenda(query.data, planItems?.filter(({ isDismissed }) => !isDismissed) ?? [], catalog, dossier, letters),
+      buildAgenda(
+        query.data,
+        planItems?.filter(({ isDismissed }) => !isDismissed) ?? [],
+        catalog,
+        dossier,
+        letters ?? [],
+      ),
     [query.data, planItems, catalog, dossier, letters],
   );
   return { query, agenda };
