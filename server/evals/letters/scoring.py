@@ -44,7 +44,7 @@ class Result:
 
 
 def load_letters(paths: list[Path]) -> list[LabelledLetter]:
-    return [LabelledLetter(**item) for path in paths for item in yaml.safe_load(path.read_text(encoding="utf-8"))]
+    return [LabelledLetter(**item) for path in paths for item in yaml.load(path.read_bytes(), yaml.CSafeLoader)]
 
 
 def evaluate_letter(letter: LabelledLetter) -> Result:

@@ -59,3 +59,45 @@ def test_fine_rate_goes_with_deadline():
 
 def test_fine_warns_that_payment_ends_appeal():
     assert extract_from_body(FINE, letterhead="AVIS DE CONTRAVENTION").cautions == ["payment_ends_appeal"]
+
+
+@pytest.mark.parametrize(
+    "aside",
+    [
+        "Tout badge manquant est facturé 25 €.",
+        "Si vous êtes absente, un second passage vous sera facturé 45 €.",
+        "Joignez le bail mentionnant votre loyer de 690 €.",
+        "Nous vérifions votre aide de 281 €.",
+        "Le coût de 3 150 € est financé par la Région.",
+        "Vous avez acquitté la taxe de 200 €.",
+    ],
+)
+def test_request_that_mentions_money_in_passing_has_no_amount(aside):
+    assert extract_from_body(f"Merci de répondre avant le 20 mars 2027. {aside}").amounts == []
+
+
+@pytest.mark.parametrize(
+    ("title", "body"),
+    [
+        ("Récapitulatif annuel de frais", "Carte 200 €\nVirements 100 €\nTotal facturé 300 €"),
+        ("Attestation fiscale", "Le montant imposable de vos allocations est de 300 €."),
+        ("Quittance de loyer", "J'ai reçu 300 €.\nLoyer : 250 €\nCharges : 50 €"),
+        ("Avis de situation déclarative", "Revenu fiscal de référence : 300 €"),
+    ],
+)
+def test_figure_of_statement_is_information(title, body):
+    amount = extract_from_body(body, letterhead=title).amounts[0]
+
+    assert (amount.eur, amount.payment_direction) == (300, "info")
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Restent à votre charge :\nParticipations 200 €\nFranchises 100 €\nTotal 300 €\nÀ régler avant le 20/03/2027",
+        "Apportez un timbre fiscal de 300 € :\ntaxe 250 €\ndroit de timbre 50 €",
+        "Vous devez 300 €.\nRéglez 150 € avant le 12 mars 2027.\nRéglez 150 € avant le 12 avril 2027.",
+    ],
+)
+def test_total_precedes_its_parts(body):
+    assert extract_from_body(body).amounts[0].eur == 300

@@ -68,3 +68,9 @@ def test_unexplained_date_without_other_limit_is_unresolved():
     facts = extract_from_body("Dépôt des pièces le 15 mars 2027.")
 
     assert (facts.deadline, facts.unresolved_period.quote) == (None, "Dépôt des pièces le 15 mars 2027.")
+
+
+def test_withheld_deadline_is_not_among_key_dates():
+    facts = extract_from_body(f"Dépôt des pièces le 15 mars 2027. {LATER_REQUEST} Votre carte expire le 9 août 2027.")
+
+    assert [(key_date.date, key_date.role) for key_date in facts.key_dates] == [(date(2027, 8, 9), "validity")]

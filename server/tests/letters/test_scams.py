@@ -57,3 +57,20 @@ def test_suspected_scam_keeps_deadline_and_amount():
     facts = extract_from_body("Réglez 19 € de frais de dossier avant le 10 mars 2027.")
 
     assert (facts.deadline.date, facts.amounts[0].eur) == (date(2027, 3, 10), 19)
+
+
+@pytest.mark.parametrize(
+    "address", ["www.service-public.fr", "timbres.impots.gouv.fr", "www.info.gouv.fr", "autoentrepreneur.urssaf.fr"]
+)
+@pytest.mark.parametrize("line_break", ["\n", "-\n"])
+def test_official_address_split_across_lines_has_no_scam_reason(address, line_break):
+    splits = [address[:index] + line_break + address[index:] for index in range(1, len(address))]
+
+    assert [split for split in splits if extract_from_body(f"Payez 300 € sur {split}.").scam_reasons] == []
+
+
+@pytest.mark.parametrize("addresses", ["ameli-dossier.com\nimpots.gouv.fr", "ameli.fr\nameli-dossier.com"])
+def test_adjacent_official_address_does_not_hide_lookalike(addresses):
+    findings = extract_from_body(f"Connectez-vous sur {addresses}.").scam_reasons
+
+    assert [finding.reason for finding in findings] == ["lookalike_address"]

@@ -1,20 +1,20 @@
 """Orders amounts so that the main one comes first: the total, or the rate of a fine that goes with the deadline."""
 
 from decimal import Decimal
+from itertools import accumulate
 
+from pasapas.letters.amount_relevance import is_conditional
 from pasapas.letters.amounts import ClassifiedAmount
 from pasapas.letters.cues import load_cues
 from pasapas.letters.deadlines import PAYMENT_ROLES, DateCandidate
 from pasapas.letters.facts import AmountKind, DateRole, PaymentDirection
-from pasapas.letters.letter_text import Span
 from pasapas.letters.topics import LetterTopics
 
 MAX_AMOUNT_COUNT = 8
 MAX_LABEL_WORD_COUNT = 16
 
 _CUES = load_cues("amount_ranking")
-_SANCTION_KINDS = {AmountKind.FINE, AmountKind.PENALTY, AmountKind.FEE}
-_LABEL_CUE_NAMES = ("balance", "total", "sum", "current", "component", "former")
+_LABEL_CUE_NAMES = ("balance", "sum", "current", "component", "former")
 _SCORES = {
     "announced_payout": 7,
     "balance": 4,
@@ -28,22 +28,24 @@ _SCORES = {
     "restated": 1,
     "monthly_income": -1,
     "component": -3,
+    "addend": -4,
     "breakdown": -6,
     "for_information": -4,
     "instalment": -4,
     "former": -5,
     "refund_beside_debt": -5,
-    "threat": -7,
+    "conditional": -7,
 }
 
 
 def rank_amounts(
     amounts: list[ClassifiedAmount], dates: list[DateCandidate], deadline: DateCandidate | None, topics: LetterTopics
 ) -> list[ClassifiedAmount]:
-    """Return the distinct amounts, by decreasing importance. A threatened sanction alone is no amount."""
-    if all(_is_threat(amount.mention.span) and amount.kind in _SANCTION_KINDS for amount in amounts):
-        return []
+    """Return the distinct amounts, by decreasing importance."""
     values = [amount.mention.eur for amount in amounts]
+    # A statement deducts nothing, so its total may also precede its addends.
+    addends = _list_addends(amounts) + (_list_addends(amounts[::-1]) if topics.is_statement else [])
+    addend_starts = {addend.mention.span.start for addend in addends}
     main_dates = (
         [deadline] if deadline else [other for other in dates if other.role in (DateRole.DEBIT, DateRole.PAYOUT)]
     )
@@ -57,6 +59,8 @@ def rank_amounts(
         score = _score_wording(amount) + _score_arithmetic(values, index)
         if amount.mention.span.sentence == main_sentence:
             score += _SCORES["beside_main_date"]
+        if amount.mention.span.start in addend_starts:
+            score += _SCORES["addend"]
         if amount.direction == PaymentDirection.REFUND:
             score += _score_refund(deadline, topics)
         return score
@@ -82,20 +86,16 @@ def _score_wording(amount: ClassifiedAmount) -> int:
     label = " ".join(amount.mention.label.split(" ")[-MAX_LABEL_WORD_COUNT:])
     features = {
         **{name: _CUES[name].occurs_in(label) for name in _LABEL_CUE_NAMES},
+        "total": _CUES["total"].occurs_in(label) or _CUES["total_suffix"].is_prefix_of(span.after),
         "remainder": _CUES["remainder_suffix"].is_prefix_of(span.after),
         "for_information": amount.direction == PaymentDirection.INFO,
         "own_direction": amount.direction != PaymentDirection.INFO and amount.has_own_direction,
         "breakdown": _CUES["breakdown"].occurs_in(span.before),
         "instalment": is_rate and amount.direction == PaymentDirection.DUE,
         "monthly_income": is_rate and amount.direction != PaymentDirection.DUE,
-        "threat": _is_threat(span),
+        "conditional": is_conditional(span),
     }
     return sum(_SCORES[name] for name, applies in features.items() if applies)
-
-
-def _is_threat(span: Span) -> bool:
-    is_conditional = _CUES["threat"].occurs_in(span.before) and not _CUES["unpaid_sum"].is_suffix_of(span.before)
-    return is_conditional or _CUES["threat_suffix"].is_prefix_of(span.after)
 
 
 def _score_arithmetic(values: list[Decimal], index: int) -> int:
@@ -107,7 +107,19 @@ def _score_arithmetic(values: list[Decimal], index: int) -> int:
     is_difference = any(value + operand in operands and operand != value for operand in operands)
     is_instalment = any(other > value and other % value == 0 for other in values)
     is_restated = values.count(value) > 1 and not is_instalment
-    return (_SCORES["result"] if is_sum or is_difference else 0) + (_SCORES["restated"] if is_restated else 0)
+    is_repeated_part = values.count(value) > 1 and value * values.count(value) in values
+    features = {"result": is_sum or is_difference, "restated": is_restated, "instalment": is_repeated_part}
+    return sum(_SCORES[name] for name, applies in features.items() if applies)
+
+
+def _list_addends(amounts: list[ClassifiedAmount]) -> list[ClassifiedAmount]:
+    """Return the consecutive amounts that add up to the next amount in the list."""
+    addends = []
+    for index, total in enumerate(amounts):
+        running_sums = list(accumulate(amount.mention.eur for amount in reversed(amounts[:index])))
+        if total.mention.eur in running_sums[1:] and not is_conditional(total.mention.span):
+            addends += amounts[index - running_sums.index(total.mention.eur) - 1 : index]
+    return addends
 
 
 def _is_sum_of_instalments(values: list[Decimal], total: Decimal) -> bool:

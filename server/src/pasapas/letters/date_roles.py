@@ -34,7 +34,11 @@ def classify_period(span: Span) -> DateRole | None:
         return None
     if _CUES["late_prefix"].is_suffix_of(span.before):
         return _classify_late_consequence(span)
+    if _CUES["holding_prefix"].is_suffix_of(span.before) and not _is_about_appeal(span):
+        return _classify_back_reference(span)
     role = _classify_time_limit(span)
+    if role is None and find_action(span.before, span.after).agent is None:
+        return _classify_back_reference(span)
     return None if role in ANNOUNCEMENTS else role
 
 
@@ -151,14 +155,14 @@ def _is_day_of_request(span: Span) -> bool:
 
 
 def _classify_back_reference(span: Span) -> DateRole | None:
-    """Classify a date that a later request refers to, as in "Il expire le 6 mai. Renouvelez-le avant cette date"."""
+    """Classify a date or period that a later request refers to, as in "Renouvelez-le avant cette date"."""
     following = span.after + span.follow_up
     reference = _CUES["back_reference"].pattern.search(following)
     if not reference or _CUES["year"].occurs_in(following[: reference.start()]):
         return None
     before, after = following[: reference.start()].rpartition(". ")[2], following[reference.end() :].partition(". ")[0]
     request = replace(span, before=before, after=after, sentence=before + after)
-    if is_irrelevant(request):
+    if is_irrelevant(request) or is_general_rule(request):
         return None
     if _CUES["late_reference"].is_prefix_of(reference[0]):
         return _classify_late_consequence(request)

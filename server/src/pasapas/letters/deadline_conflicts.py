@@ -4,7 +4,7 @@ from datetime import date
 
 from pasapas.letters.cues import load_cues
 from pasapas.letters.date_mentions import DateMention
-from pasapas.letters.date_roles import classify_date, is_unexplained
+from pasapas.letters.date_roles import classify_date, classify_period, is_unexplained
 from pasapas.letters.deadlines import DEADLINE_ROLES, MAX_STATED_DATE_DISTANCE, DateCandidate, is_option
 from pasapas.letters.facts import DateRole
 from pasapas.letters.letter_text import LetterText, Span
@@ -54,7 +54,17 @@ def find_undated_limit(
 ) -> Span | None:
     """Return words that may set a time limit in a letter for which no deadline was found."""
     undated_spans = (candidate.span for candidate in candidates if candidate.role in DEADLINE_ROLES)
-    return next(undated_spans, None) or _find_unexplained_date(letter, candidates, mentions, letter_date)
+    return (
+        next(undated_spans, None)
+        or _find_unexplained_date(letter, candidates, mentions, letter_date)
+        or _find_unstated_period(letter)
+    )
+
+
+def _find_unstated_period(letter: LetterText) -> Span | None:
+    """Return a request that refers to a period without stating it, such as "Répondez dans ce délai"."""
+    spans = letter.find_spans(_CUES["period_reference"].pattern)
+    return next((span for span in spans if classify_period(span) in DEADLINE_ROLES - {DateRole.APPEAL}), None)
 
 
 def _find_unexplained_date(

@@ -2,13 +2,13 @@
 
 from datetime import date
 
-from pasapas.letters.amount_mentions import AmountMention, find_amount_mentions
+from pasapas.letters.amount_mentions import find_amount_mentions
 from pasapas.letters.amount_ranking import rank_amounts
 from pasapas.letters.amounts import ClassifiedAmount, classify_amounts
 from pasapas.letters.date_mentions import find_date_mentions
 from pasapas.letters.deadline_conflicts import find_conflict, find_undated_limit, list_unreadable_dates
 from pasapas.letters.deadlines import (
-    PAYMENT_ROLES,
+    DEADLINE_ROLES,
     DateCandidate,
     filter_applicable,
     list_calculated_dates,
@@ -59,10 +59,11 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
     else:
         unresolved_span = find_undated_limit(letter, candidates, dates, letter_date)
     deadline = None if unresolved_span else first_limit
+    # Without a safe deadline, any time limit among the key dates would be read as one.
+    announcements = [candidate for candidate in candidates if candidate.role not in DEADLINE_ROLES]
 
     amount_mentions = find_amount_mentions(letter)
-    expects_payment = topics.is_paid_by_debit or _has_payment_deadline(candidates, amount_mentions)
-    amounts = classify_amounts(letter, amount_mentions, sender_type, topics, expects_payment)
+    amounts = classify_amounts(letter, amount_mentions, sender_type, topics, candidates)
     amounts = rank_amounts(amounts, candidates, first_limit, topics)
     document_codes = find_requested_document_codes(letter)
 
@@ -72,7 +73,7 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
         reference=find_file_reference(letter),
         deadline=_build_key_dates(letter, [deadline])[0] if deadline else None,
         unresolved_period=build_evidence(letter, unresolved_span) if unresolved_span else None,
-        key_dates=_build_key_dates(letter, [deadline, *candidates] if deadline else candidates),
+        key_dates=_build_key_dates(letter, [deadline, *candidates] if deadline else announcements),
         amounts=[_build_amount(letter, amount) for amount in amounts],
         scam_reasons=find_scam_reasons(letter, sender_type, has_amount=bool(amount_mentions)),
         serious_kind=SeriousKind.REMOVAL_ORDER
@@ -82,15 +83,6 @@ def extract_letter_facts(pages: list[RecognizedPage], today: date, received_on: 
         cautions=[Caution.PAYMENT_ENDS_APPEAL] if topics.is_fine and not is_parking_charge(letter) else [],
         request_kind=_select_request_kind(topics, candidates, amounts, document_codes),
         requested_document_codes=document_codes,
-    )
-
-
-def _has_payment_deadline(candidates: list[DateCandidate], amount_mentions: list[AmountMention]) -> bool:
-    priced_sentences = {mention.span.sentence for mention in amount_mentions}
-    return any(
-        candidate.role in PAYMENT_ROLES
-        or (candidate.role == DateRole.REPLY and candidate.span.sentence in priced_sentences)
-        for candidate in candidates
     )
 
 

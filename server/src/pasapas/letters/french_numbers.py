@@ -11,8 +11,11 @@ _VALUES_BY_WORD = {
 }
 _WORD = "|".join(_VALUES_BY_WORD)
 _WORD_PATTERN = compile_pattern(_WORD)
+_ORDINAL_SUFFIX_PATTERN = compile_pattern(r" ?(?:ieme|eme|e)$")
 
 NUMBER_IN_WORDS = rf"(?:{_WORD})(?:[ -]?(?:et[ -])?(?:{_WORD})){{0,3}}[es]?"
+_ORDINAL_STEM = "|".join([*(word.removesuffix("e") for word in _VALUES_BY_WORD), "cinqu", "neuv"])
+ORDINAL = rf"(?:(?:{_WORD})[ -](?:et[ -])?){{0,2}}(?:{_ORDINAL_STEM})ieme|(?:\d{{1,3}}|s) ?(?:e|eme|ieme)"
 
 
 def parse_number(text: str) -> int:
@@ -25,3 +28,9 @@ def parse_number(text: str) -> int:
         is_quatre_vingt = value == 20 and total % 100 == 4
         total += 76 if is_quatre_vingt else value
     return total
+
+
+def parse_ordinal(text: str) -> int:
+    """Parse a match of `ORDINAL`."""
+    stem = _ORDINAL_SUFFIX_PATTERN.sub("", text).replace("neuv", "neuf")
+    return parse_number(f"{stem}e" if _WORD_PATTERN.search(f"{stem}e") else stem)

@@ -60,7 +60,8 @@ def _score_mention(letter: LetterText, mention: DateMention) -> Confidence:
     is_in_narrative = suffix.startswith(")") or (has_time and "," not in prefix)
     if is_dateline and not is_other_event and not is_in_narrative:
         return Confidence.AMBIGUOUS_LABEL if has_time else Confidence.DATELINE
-    if _CUES["issue_label"].is_suffix_of(span.before) and not _CUES["earlier_document"].occurs_in(span.before):
+    is_recalled = _CUES["earlier_document"].occurs_in(span.before) or _CUES["predicate"].is_prefix_of(span.after)
+    if _CUES["issue_label"].is_suffix_of(span.before) and not is_recalled:
         return Confidence.DATED_DOCUMENT
     if is_other_event or has_time:
         return Confidence.EXCLUDED

@@ -10,6 +10,7 @@ _PUNCTUATION = str.maketrans("–—‑−`´", "----''")
 
 _NUMBER_PATTERN = re.compile(r"(?<![a-z\d])[\doilsb]{1,12}(?:[/.,h-][\doilsb]{1,12}){0,4}(?![a-z\d'])")
 _DIGIT_IN_WORD_PATTERN = re.compile(r"(?<=[a-z])(?:[015](?!\d)|11(?=[a-z]))|(?<!\d)[015](?=[a-z'])")
+_DOTTED_ACRONYM_PATTERN = re.compile(r"\b[a-z](?:\.[a-z]){2,6}\b")
 _JOINED_DATE_PATTERN = re.compile(r"^(le|du|au)(?=\d\d)")
 _GROUP_NAME_PATTERN = re.compile(r"(\(\?P<\w+>)")
 
@@ -22,6 +23,7 @@ def merge_lookalike_letters(text: str) -> str:
 def normalize_word(printed_word: str) -> str:
     word = fold_text(printed_word.translate(_PUNCTUATION))
     if not word.isalpha():
+        word = _DOTTED_ACRONYM_PATTERN.sub(lambda match: match[0].replace(".", ""), word)
         word = _NUMBER_PATTERN.sub(_repair_number, _JOINED_DATE_PATTERN.sub(r"\1 ", word))
         word = _DIGIT_IN_WORD_PATTERN.sub(lambda match: match[0].translate(_LETTERS_BY_LOOKALIKE), word)
     return merge_lookalike_letters(word)

@@ -10,17 +10,19 @@ from dateutil.relativedelta import relativedelta
 
 from pasapas.letters.cues import load_cues
 from pasapas.letters.date_mentions import DateMention
-from pasapas.letters.french_numbers import NUMBER_IN_WORDS, parse_number
+from pasapas.letters.french_numbers import NUMBER_IN_WORDS, ORDINAL, parse_number, parse_ordinal
 from pasapas.letters.letter_text import MAX_MENTION_COUNT, LetterText, Span
 from pasapas.letters.normalization import compile_pattern
 
 MAX_ORIGIN_LENGTH = 75
 
 _CUES = load_cues("periods")
+_ROLE_CUES = load_cues("date_roles")
 _TIME_OF_DAY = load_cues("appointments")["time_of_day"]
 _PERIOD_PATTERN = compile_pattern(
-    rf"\b(?:(?P<count>\d{{1,3}}|lo|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?"
+    rf"\b(?:(?P<count>\d{{1,3}}|l[os]|l(?= (?:mois|an|semaine))|{NUMBER_IN_WORDS}) ?(?:\([\w -]{{1,25}}\) )?"
     r"(?:prochaine?s )?(?P<unit>jours?|j|semaines?|mois|heures|h|ans?)"
+    rf"|(?P<ordinal>{ORDINAL}) jour"
     r"|(?P<idiom>huitaine|dizaine(?! d)|quinzaine|(?<=dans la )semaine(?! du)"
     r"|(?<=dans le )mois(?! d[e'] ?(?! ?(?:la|sa|cet|vot)))))\b"
     r"(?: (?:calendaires?|francs?|ouvres|ouvrables|maximum|au plus(?: tard)?)\b)?"
@@ -64,7 +66,11 @@ def find_period_mentions(letter: LetterText, dates: list[DateMention]) -> list[P
 
 
 def _is_time_limit(span: Span) -> bool:
-    if _CUES["excluded_suffix"].is_prefix_of(span.after) or _CUES["excluded_prefix"].is_suffix_of(span.before):
+    if _CUES["excluded_suffix"].is_prefix_of(span.after):
+        return False
+    if any(_ROLE_CUES[name].is_suffix_of(span.before) for name in ("late_prefix", "holding_prefix")):
+        return True
+    if _CUES["excluded_prefix"].is_suffix_of(span.before):
         return False
     return _CUES["limit_prefix"].is_suffix_of(span.before) or _CUES["limit_suffix"].is_prefix_of(span.after)
 
@@ -72,6 +78,8 @@ def _is_time_limit(span: Span) -> bool:
 def _parse_duration(match: re.Match[str]) -> relativedelta:
     if match["idiom"]:
         return _DURATIONS_BY_IDIOM[match["idiom"]]
+    if match["ordinal"]:
+        return relativedelta(days=parse_ordinal(match["ordinal"]))
     count = parse_number(match["count"])
     durations_by_initial = {
         "h": relativedelta(days=count // 24),

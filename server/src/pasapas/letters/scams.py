@@ -1,5 +1,7 @@
 """Finds the signs of a scam. A false warning hides a real deadline, so a weak sign counts only beside a strong one."""
 
+import re
+
 from rapidfuzz.distance import Levenshtein
 
 from pasapas.letters.cues import load_cues
@@ -19,6 +21,7 @@ _DOMAIN_PATTERN = compile_pattern(
     r"(?:fr|com|net|org|info|eu|co|io|biz|me|app|xyz|top|site|online|pro|help|link|live|click|shop|services?|support)"
     r"(?![\w@-]|\.\w)"
 )
+_DOMAIN_END_PATTERN = compile_pattern(r"(?: -?[a-z]{1,20}|[. -]{2,3}gouv)\.fr\b")
 _PRIVATE_SENDERS = {SenderType.BANK, SenderType.LANDLORD, SenderType.OTHER}
 _STATE_SENDERS = {
     SenderType.TAX_OFFICE,
@@ -72,7 +75,8 @@ def _find_lookalike_address(letter: LetterText, is_state_sender: bool) -> Span |
     """Return an unofficial address that imitates an office's name, or through which an office would take money."""
     for span in letter.find_spans(_DOMAIN_PATTERN):
         domain = letter.text[span.start : span.end]
-        if _is_official_domain(domain) or _is_warning(span) or _ADDRESS_CUES["readers_address"].occurs_in(span.before):
+        is_official = any(map(_is_official_domain, _list_rejoined_domains(domain, span)))
+        if is_official or _is_warning(span) or _ADDRESS_CUES["readers_address"].occurs_in(span.before):
             continue
         is_webmail = _ADDRESS_CUES["webmail_domain"].occurs_in(domain)
         name = span.before.rpartition(" ")[2] if is_webmail else domain
@@ -83,6 +87,14 @@ def _find_lookalike_address(letter: LetterText, is_state_sender: bool) -> Span |
         if _ADDRESS_CUES["imitated_name"].occurs_in(name) or (takes_money and not is_parking_charge(letter)):
             return span
     return None
+
+
+def _list_rejoined_domains(domain: str, span: Span) -> list[str]:
+    """Return `domain`, and what it would be if a line break or a space had cut off its start or its end."""
+    previous_word = (span.lead_in + span.before).rstrip(" .-").rpartition(" ")[2]
+    continuation = _DOMAIN_END_PATTERN.match(span.after + span.follow_up)
+    domain_end = re.sub("-? ", "", continuation[0]) if continuation else ""
+    return [domain, previous_word + domain, domain + domain_end]
 
 
 def _is_official_domain(domain: str) -> bool:

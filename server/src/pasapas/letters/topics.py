@@ -20,6 +20,7 @@ class LetterTopics:
     is_adverse_decision: bool
     is_paid_by_debit: bool
     announces_payout: bool
+    is_statement: bool
     has_nothing_to_pay: bool
     requires_no_action: bool
 
@@ -42,6 +43,7 @@ def find_topics(letter: LetterText, sender_type: SenderType) -> LetterTopics:
         is_paid_by_debit=_is_stated(letter, _CUES["automatic_debit"])
         and not _is_stated(letter, _CUES["manual_payment"]),
         announces_payout=_is_stated(letter, _CUES["payout"]),
+        is_statement=_is_statement(letter),
         has_nothing_to_pay=_is_stated(letter, _CUES["nothing_to_pay"]),
         requires_no_action=_is_stated(letter, _CUES["no_action"]) and not _is_stated(letter, _CUES["demand"]),
     )
@@ -49,6 +51,17 @@ def find_topics(letter: LetterText, sender_type: SenderType) -> LetterTopics:
 
 def is_parking_charge(letter: LetterText) -> bool:
     return _CUES["parking_charge"].occurs_in(letter.text)
+
+
+def _is_statement(letter: LetterText) -> bool:
+    """Return whether the letter is a statement itself, as opposed to asking for one or referring to one."""
+    titles = letter.find_spans(_CUES["statement_title"].pattern)
+    has_title = any(span.start < letter.body_start or _is_title(letter, span) for span in titles)
+    return has_title or _is_stated(letter, _CUES["certification"])
+
+
+def _is_title(letter: LetterText, span: Span) -> bool:
+    return not span.before and span.start < letter.body_end and ":" not in span.lead_in[-80:]
 
 
 def _is_stated(letter: LetterText, cue: Cue) -> bool:

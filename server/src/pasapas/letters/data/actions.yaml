@@ -162,11 +162,13 @@ appointment:
   - (se|me|nous) (presenter|rendr)(a|ai|ons|ont)
   - (interviendra|passera|viendra|se deplacera) (dans votre|a votre|chez)
   - passage d(u|e notre|'un)
-  - (sera|est) (appelee|evoquee|plaidee|renvoyee)
+  - (sera|est) (appelee|evoquee|plaidee|renvoyee|jugee)
+  - affaire ... examinee
+  - prise d(e vos|') ?empreintes
   - votre presence<not_before en france|sur le territoire>
   - (passerai|passerons|viendrai) (a votre|chez)
   - inscrite au role
-  - (debut des|premier) cours
+  - (debut des|premier|vos) cours
   - (votre|la) consultation<not_before de votre|du dossier|des|en ligne>
   - (second|nouveau|dernier) passage
   - hospitalisation

@@ -44,6 +44,7 @@ reader:
   - nous devons (les? |la |l')?(recevoir|avoir recu|disposer|etre en possession)
   - compt(e|ons) sur
   - besoin (de|du|des|d')
+  - en (avons|ai) besoin
   - nous (faut|faudrait|manque)
   - souhait(ons|erions|e|erais) (recevoir|obtenir|connaitre)
   - (pourriez|pouvez)-vous
@@ -55,7 +56,7 @@ reader:
   - vous est (<word> )?(possible|loisible)
   - date (limite|butoir)
   # An imperative.
-  - <not_after vous|vous ne|vous n'|vous le|vous nous|vous en|vous l'><imperative>
+  - <not_after vous|vous ne|vous n'|vous le|vous la|vous les|vous l'|vous nous|vous en|vous y><imperative>
   - dites
   - faites
   # A failure to act.

@@ -2,20 +2,17 @@
 
 # The reader owes the amount.
 due:
-  - payer
-  - payez
-  - payable
-  - regler
-  - reglez
+  - (pay|regl)(er|ez|ant|able)
   - reglement
-  - acquitt*
+  - acquitt(er|ez|erez|ant|ement)
+  - etre acquittee?s?
   - <not_after nous>vous (nous )?devez
   - redevable
   - dette
   - creance
   - impayee?s?
   - arrieres?
-  - debiteur
+  - (debiteur|debitrice|negatif)
   - reclam(ee?s?|ons)
   - (montant|somme|total|solde|reste|restant|restent|cotisation|loyer)s? due?s?(?! \w{3})
   - a votre charge
@@ -35,29 +32,25 @@ due:
   - preleverons
   - prelevement<not_before a la source>
   - debitee?s?
-  - factur(e|ee|es|ees|erons)
+  - factur(ee|ees|ons|erons)
+  - (est|sont|sera|seront) factures?
+  - participation (mensuelle |annuelle )?de
+  - (paierez|reglerez|verserez)
   - retenues? de
   - retiendrons
-  - amende
   - minoree?
   - majoree?
-  - majoration
-  - penalites?
   - timbres?
-  - taxe
   - post-stationnement
   - condamn*
   - supplementaires?
   - rappel d'impot
   - en notre faveur
-  - reglant
-  - payant
   - versant
   - virer
   - condamner au paiement
   - (nous|devez|a) (reverser|restituer la somme)
   - retard de
-  - debitrice
   - nous (adresser|envoyer|faire parvenir)
   - pas (encore )?recu (votre|le) (paiement|reglement|versement|loyer)
   - n'avez pas (paye|regle|verse|acquitte)
@@ -75,16 +68,8 @@ due:
 # The reader receives the amount.
 refund:
   - (<will_be>|vous est|vous sont|vous a ete) (<long_word> )?<paid_out>
-  - vous verserons
-  - vous versons
-  - vous rembourserons
-  - vous remboursons
-  - vous restituerons
-  - vous restitue
-  - vous restituons
-  - vous verser
-  - vous rembourser
-  - vous restituer
+  - vous (avons |ai )?(vers|revers|vir|rembours|restitu|retroced|recredit)(e|er|ons|erons|erai)
+  - vous (avons |ai |a )?(attribu|allou|octroy)(e|er|ons)
   - vous devons
   - vous dois
   - serez remboursee?
@@ -109,24 +94,17 @@ refund:
   - ci-joint (un|notre|mon) (cheque|virement)
   - lettre-cheque
   - vous (adress|envo[iy]|f)* un (cheque|virement)
-  - vous octroyer
-  - vous attribuer
-  - vous allouer
-  - vous attribuons
-  - vous attribue
   - secours
   - indemnisee?
-  - vous (retroced|recredit|revers)(ons|erons)
   - geste commercial
   - prise? en charge
   - credit(ons|erons)
   - vous (est|sont|reste) due?s?
-  - (la|cette) (prime|allocation|aide)<not_before d'assurance|annuelle>
+  - vous (revenant|revien(t|nent))
+  - notre (participation|indemnisation|prise en charge)
   - nous vers(ons|erons)
   - a votre profit
   - nous (vous )?avons (vire|credite)
-  - (votre|vos|une|l'|d') ?(allocation|aide|indemnite|pension|bourse|droit)s?
-  - (votre|une|l'|d') ?(prime d'activite|apl|rsa)
   - vous accord(e|er|ons)<not_before (un |des |cet |ce |l')(echeancier|delai|plan|etalement)>
   - (compte|solde) (est )?crediteur<not_before au|de votre compte>
   - (re)?credit(ons|erons) votre compte
@@ -143,14 +121,14 @@ repayment:
 info:
   - deja (verse|paye|regle|preleve|rembourse|retenu)e?s?
   - (acompte|provision|versement|paiement|reglement)s? (<word> ){0,2}(verse|recu|effectue|paye|appele)e?s?
-  - avez (paye|regle|verse|declare|acquitte)
+  - (avez|aviez) (bien |deja )?(paye|regle|verse|declare|acquitte)( (la|votre|une) (taxe|facture|amende))?
   - (bien )?recu (votre|de|la somme)( paiement| reglement| versement)?
   - reception de votre (paiement|reglement)
   - a titre (indicatif|d'information)
   - pour information
   - nouveau loyer
-  - loyer ... (revise|passe*|porte)
-  - passer(a|ont)
+  - loyer( <clause_token>){0,8} (revise|passe*|porte)
+  - <not_after aide|allocation|apl|rsa|logement|activite|droits>passer(a|ont)
   - quotient familial
   - retenue a la source
   - quittance
@@ -159,3 +137,16 @@ info:
   - avez percu(?! ... <wrongly>)
   - solde( crediteur)? (au|de votre compte)
   - nouveau solde( crediteur)?
+  - (total|montant|somme|loyer) (acquitte|encaisse)e?
+
+# A noun for money that the reader receives. Unlike a verb, it may name the amount only in passing.
+benefit:
+  - (la|cette) (prime|allocation|aide)<not_before d'assurance|annuelle>
+  - (votre|vos|une|l'|d') ?(allocation|aide|indemnite|pension|bourse|droit|prestation)s?
+  - (votre|une|l'|d') ?(prime d'activite|apl|rsa)
+
+# A noun for money that the reader owes. Unlike a verb, it may name the amount only in passing.
+charge:
+  - factures?
+  - (amende|majoration|penalites?)
+  - taxe

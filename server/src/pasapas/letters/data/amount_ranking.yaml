@@ -20,6 +20,7 @@ balance:
   - due? est (egal a|de)
   - restez (devoir|redevable)
   - net (paye|verse)
+  - (montant|total|somme) remboursee?
 
 # In the label: the sum of other amounts.
 total:
@@ -101,29 +102,6 @@ rate_suffix:
   - mensuels?
   - chacune?
 
-# Before the amount: it is due only if the reader fails to act.
-threat:
-  - a defaut
-  - faute de
-  - en cas (de|d')
-  - passe ce
-  - passee cette
-  - sous peine
-  - sinon
-  - pourr(a|ait|ont|aient)
-  - expos(e|ez|eriez)
-  - au-dela
-  - apres (cette date|ce delai)
-  - sans (reglement|paiement|reponse|regularisation)
-  - tout retard
-  - encour*
-  - tardi(f|ve)
-  - a peine de
-  - peut (infliger|atteindre|entrainer|s'ajouter)
-  - serions
-  - toute? (deplacement|absence|relance|rejet|impaye)
-  - sera facturee? ... absence
-
 # In the label: an amount in a fine notice that is not a rate on offer.
 not_a_fine_rate:
   - initiale?
@@ -158,26 +136,19 @@ reduction:
   - reduite?
   - ramenee?
 
-# Before the amount: it is the debt itself, although its sentence is a threat.
-unpaid_sum:
-  - (reglement|paiement|versement|regularisation)( integral)? (de|des)( (la|cette) somme de)?
-
 # Before the amount: an earlier amount is being itemised.
 breakdown:
   - <currency>,? ?(dont|correspondant|comprenant|composee?|se decompos*)
   - <currency>,? ?ainsi (reparti|detaill|compos)*
   # A bracket that is still open.
   - <currency>,? ?\((?![^)]{0,200}\))\w{0,20}
-
-# After the amount: it is due only if the reader fails to act.
-threat_suffix:
-  - (<non_amount> ){0,4}s'appliquer?a? (par|a tout|en cas)
-  - (<non_amount> ){0,4}est encourue
-  - (<non_amount> ){0,4}pourr(a|ait|ont) (vous )?etre (appliqu|factur|reclam|prononc)*
-  - (<non_amount> ){0,4}en cas d(e retard|e non|'absence|'oubli)
-  - (<non_amount> ){0,4}serai(t|ent)
+  - <currency> ?:(?!.{0,300}(solde|reste|total))\W?\w{0,20}
 
 # After the amount: it is what remains to be paid.
 remainder_suffix:
   - restante?s?
   - (reste|restent) (due?s?|a votre charge|a payer|a regler)
+
+# After the amount: it is the sum of other amounts.
+total_suffix:
+  - (au total|en tout)

@@ -1,102 +1,4 @@
-# Which amounts concern the reader, and the words after an amount that give its direction.
-
-# In the sentence: advertising, legal notices, scam warnings and examples.
-unrelated_notice:
-  - capital( social)? (de|:)
-  - profitez
-  - parrain*
-  - offerte?s?
-  - offre (valable|speciale|de bienvenue)
-  - gagne(z|r)
-  - decouvrez
-  - le saviez-vous
-  - par exemple
-  - emprisonnement
-  - fausses? declarations?
-  - punie?s?
-  - passible
-  - escro*
-  - frauduleu*
-  - arnaques?
-  - millions?
-  - milliards?
-  - garantie? (financiere|des depots)
-  - depots sont garantis
-  - sanctionnee? par
-  - sous peine d'(une )?amende
-  - expos(e|ez|eriez) a une (amende|penalite)
-  - (des|ces|certaine?s) societes
-  - (des|ces|certaine?s) sites
-  - (des|ces|certaine?s) officines
-  - (des|ces|certaine?s) intermediaires
-  - (des|ces|certaine?s) courriers
-  - (des|ces|certaine?s) sms
-  - ils (vous )?(invitent|demandent|reclament)
-  - (un|des|ces) (sms|courriels?|messages?) vous
-  - bon a savoir
-  - astuce
-  - info<colon>
-  - cout (de l'|d'un )appel
-  - en cas de (perte|vol)
-  - photomaton
-  - (demarche|service|procedure)s? (est|sont) (<long_word> )?gratuite?s?
-  - ne payez pas de
-  - mefiez*
-  - pour continuer a
-
-# Before the amount: thresholds, ceilings and the figures that a calculation starts from.
-excluded_prefix:
-  - au-dela de
-  - au-dessus de
-  - en dessous de
-  - a partir de
-  - moins de
-  - plus de
-  - dans la limite de
-  - maximum de
-  - minimum de
-  - jusqu'a
-  - des que
-  - (exced|depass|atteind)*( pas)?
-  - (plafond|seuil)s?( <token>){0,8}
-  - capital( social)?
-  - (<income>|base)( <clause_token>){0,2} (reference|imposables?|declaree?s?|retenue?s?)( <token>){0,3}
-  - (solde bancaire )?insaisissable( <token>){0,4}
-  - caractere alimentaire( <token>){0,6}
-  - (vos|de|des|un|les|votre) <income>( <not_before est|s'el|soit|vous|nous><label_token>){0,6} ?\(
-  - (un|d'un|votre) revenu( <word>){0,2} de
-  - votre (pret|emprunt) (personnel |immobilier )?(d'un montant )?de
-  - decouvert autorise de
-  - autorisation( de decouvert)? de
-  - facilite de caisse de
-  - franchise de
-  - <income>( <label_token>){0,4}<colon>
-  - chiffre d'affaires de
-  - chiffre d'affaires( <non_amount>){0,5} (ramene|porte|corrige|s'eleve|s'etablit) a
-  - (superieure?|inferieure?|ou egale?|limitee?|plafonnee?)s? a
-  - pour memoire ... declare
-  - (<income>|base)( <name_token>){0,2} (brute?s?|global|nets?)( <token>){0,3}
-  - (mairie|commune|ville|etat|departement|region) (finance|investit|prend en charge)( <token>){0,4}
-
-# After the amount: unit prices and ceilings.
-excluded_suffix:
-  - de capital
-  - maximum
-  - d'amende
-  - par (boite|acte|consultation|transport|operation)
-  - pour (une personne|un couple)
-  - (ttc ?)?(/ ?|par |la |l')(min|mn|minute|appel|sms)
-  - (ttc ?)?(/ ?|par |le )(km|kwh|m2|m3|jour de retard)
-  - (vous )?(est|a ete|sera|reste) laissee?
-  - a caractere alimentaire
-  - (depass|exced)(e|ent|ant) (le|ce) (plafond|seuil)
-
-# In the label: an amount that counts even below the signature.
-payment_slip:
-  - a (payer|regler)
-  - total
-  - (montant|somme|solde|reste|restant) due?
-  - <start>montant
+# The context that gives an amount its direction, beside the cues of amount_directions.yaml.
 
 # In the sentence: the amount concerns the reader, whatever its direction.
 generic_label:
@@ -119,6 +21,7 @@ refund_suffix:
   - (<non_amount> ){0,8}(<will_be>|vous (a ete|est|sont)) (<long_word> )?<paid_out>\b<not_before <wrongly>|alors>
   - (<non_amount> ){0,8}vous (est|sont|sera|seront) (<long_word> )?(du|rendu)e?s?
   - (<non_amount> ){0,8}en votre faveur
+  - (<non_amount> ){0,6}(deduite?s?|en deduction|imputee?s?) (<word> ){1,3}(loyer|facture|quittance|echeance|cotisation)s?
 
 # Another amount in the same sentence.
 currency:
@@ -154,3 +57,17 @@ amount_label:
   - s'elev(e|ent)
   - (cout|tarif|prix)
   - (loyer|cotisation|mensualite|prime)s?
+
+# Before the amount: it qualifies a noun, as in "votre aide de 80 €", so the sentence is about something else.
+attribute:
+  - <not_after est|sera|sont|seront|desormais>de
+  - <word> ?\((<word> ?){0,2}
+
+# In the sentence: the amount is the reader's own.
+reader:
+  - (vous|votre|vos)
+
+# After the amount: it is settled or cancelled.
+info_suffix:
+  - (<non_amount> ){0,4}(est|a (bien |deja )?ete) (donc |bien )?(acquitte|encaisse|annule|efface|solde)e?
+  - (<non_amount> ){0,4}(a bien ete (recue?|<paid>|enregistree?)|nous est bien parvenue?)

@@ -26,6 +26,7 @@ attendance:
   - muni(e|r|ssez)?
   - apport(er|ez)
   - (salle|guichet|bureau|cabinet) (<number_sign> ?)?\w?<number>
+  - (laiss|permett|facilit)* (l'|le libre )acces
 
 # At the start of the next sentence: the reader must be there.
 attendance_required:

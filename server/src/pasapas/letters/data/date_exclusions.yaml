@@ -29,7 +29,7 @@ excluded_prefix:
   - ne (tenez|tenir) (pas|plus) compte ... (le|du)
   - entre le
   - date limite (de reponse de l'administration|d'instruction|de traitement)
-  - ouverture( le)?
+  - (ouverture( (de la|des|du) <word>)?|debut des (inscriptions|depots))( le)?
   - naissance prevue le
 
 # After the date: it is cancelled or has moved.
@@ -125,42 +125,15 @@ unrelated_notice:
   - (guichet|accueil|agence|bureaux?) ... transferee?s?
   - (contactez|ecrivez|appelez)-nous,? reponse
   - pouvez (obtenir de l'aide|vous faire aider)
+  - si (l'on|on|quelqu'un) vous
 
 # In the sentence: a period that applies only if something else happens.
 general_rule:
-  - (toute?|un|chaque|en cas de) modification
-  - (toute?|un|chaque|en cas de) demenagement
-  - (toute?|un|chaque|en cas de) perte
-  - (toute?|un|chaque|en cas de) vol
-  - (toute?|un|chaque|en cas de) sinistre
-  - (toute?|un|chaque|en cas de) arret de travail
-  - (toute?|un|chaque|en cas de) empechement
-  - (toute?|un|chaque|en cas de) grossesse
-  - (toute?|un|chaque|en cas de) naissance
-  - (toute?|un|chaque|en cas de) reprise
-  - (toute?|un|chaque|en cas de) deces
-  - (toute?|un|chaque|en cas de) depart
-  - (toute?|un|chaque|en cas de) vente
-  - (toute?|un|chaque|en cas de) cession
-  - en cas d'empechement
-  - en cas d'impossibilite
-  - en cas d'absence
-  - en cas d'arret
-  - en cas d'indisponibilite
-  - en cas d'accident
-  - en cas d'hospitalisation
-  - si vous ne pouvez
-  - si vous demenagez
-  - si vous changez
-  - si vous reprenez
-  - si vous retrouvez
-  - si vous tombez
-  - si vous quittez
-  - si vous partez
-  - si vous vendez
-  - si vous cessez
-  - si vous constatez
-  - si vous etes malade
+  - (toute?|un|chaque|en cas de) (modification|demenagement|depart|vente|cession|perte|vol|sinistre)
+  - (toute?|un|chaque|en cas de) (arret de travail|reprise|empechement|grossesse|naissance|deces)
+  - en cas d'(empechement|impossibilite|absence|arret|indisponibilite|accident|hospitalisation)
+  - si vous (ne pouvez|etes malade|tombez|constatez)
+  - si vous (demenagez|changez|reprenez|retrouvez|quittez|partez|vendez|cessez)
   - si votre situation (change|evolue)
   - chaque (annee|changement|arret)
   - retractation
@@ -191,10 +164,11 @@ general_rule:
 # Before the date: the request is quoted, or is someone else's.
 reported_request:
   - "[«\"“][^»\"”]{0,200}$"
-  - (ils|elles|il|elle|on|qui) (vous |y )?(exig|demand|reclam|invit|menac|press|annonc|promet|pretend)(e|ent|tent)?
-  - vous (demand|invit|reclam|enjoign|menac|incit|somm)ant
+  - (ils|elles|il|elle|on|qui) (vous |y )?<report_verb>
+  - vous <stem>ant
   - (exigeant|reclamant)
-  - (sms|courriels?|e?-mails?|messages?|appels?|courriers|lettres|escrocs|fraudeurs) ... (exig|demand|reclam|invit|menac)(e|ent)
+  - (sms|courriels?|e?-mails?|messages?|appels?|courriers|lettres) ... <report_verb>
+  - (frauduleu(x|ses?)|faux|fausses|escrocs|fraudeurs)
   - (des|ces|certaine?s) (societes|sites|officines|entreprises|organismes|individus|personnes)
 
 # Around the date: the passage warns about scams.

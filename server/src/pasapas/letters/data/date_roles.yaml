@@ -21,6 +21,7 @@ limit_prefix:
   - (a retourner|a fournir|a transmettre) (le|pour le)
   - (ultime|dernier|nouveau) delai (au|jusqu'au)
   - (cotisations?|loyer|facture|impot) ... (arriv*|vien*) a echeance le
+  - date de majoration
 
 # After the date: it is a time limit, whoever must act.
 limit_suffix:
@@ -35,7 +36,7 @@ end_prefix:
   - jusqu'au
   - entre le ... et( le)?
   - du( <not_before est |a ete ><token>){1,4} au
-  - <not_after fixe|fixee|prevu|prevue|vous|convoque|convoquee>pour le
+  - <not_after fixe|fixee|prevu|prevue|vous|convoque|convoquee>pour( le)?
   - si ... (pas|aucune?|rien)( ... | )(le|au|a la date du)
   - (a defaut|faute|sans|en l'absence) ... <not_after des|entre>(au|le|a la date du)
 
@@ -96,6 +97,7 @@ back_reference:
   - d'ici la
   - (passee?|apres|au-dela de) cette date
   - a cette date
+  - (dans|pendant|durant|passe|apres|au-dela de|avant la fin de|avant l'expiration de) ce (meme )?delai
 
 # A year, which shows that another date stands in between.
 year:
@@ -138,6 +140,7 @@ last_day_prefix:
   - (peut|pourra) etre (retiree?|recuperee?)( ... | )jusqu'au
   - (dossiers|demandes|pieces|documents|inscriptions) ... (recu|accepte|depose|remis)e?s( ... | )jusqu'au
   - inscriptions ... (lieu|deroul*|ouvertes|font|feront) ... au
+  - (est|reste) (<word> )?reservee? jusqu'au
 
 # Before the date: a document or a right expires.
 validity_prefix:
@@ -167,6 +170,7 @@ payout_schedule:
 late_prefix:
   - (apres|au-dela|posterieurement) (le|du|au)
   - (passe|a l'expiration d'|au-dela d') ?(le|un) delai (de|d')
+  - (<start>|(<word>,|<done>|reponse|paiement|reglement|votre part) )(au-dela d(e|es)?|apres|passee?s?( les)?)
 
 # What a reader who acts late incurs.
 loss:
@@ -186,6 +190,11 @@ loss:
   - (pas|plus) (etre )?(pris|accepte|examine|traite|recevable)*
   - trop tard
   - aucune? ... ne sera (accepte|examine|pris|recu)e?
+  - suspend*
+  - radie*
+  - clos(e|es)?
+  - contentieux
+  - (retourne|renvoye|reattribue)e?s?
 
 # Before the date: a marker that is rarely used for anything but a request.
 strict_prefix:
@@ -259,3 +268,8 @@ side_clause:
   - qui (<word> ){1,2}le
   - <not_before avant><stem>ant le
   - (noter|notez|sachez) que ... le
+
+# Before a period: something waits for the reader, which sets a time limit only if a request refers back to it.
+holding_prefix:
+  - ((conserv|gard|reserv|maint[ei])*|ouverte?s?|valables?|disponibles?|disposition|attente)( ... (pendant|durant))?
+  - (conserv|gard|reserv)* ... (duree|periode) (de|d)

@@ -98,3 +98,8 @@ own_title:
 date_marker:
   - (avant le|au plus tard le|d'ici le)(?= <date_like>)
   - date limite( de <word>)?( ?:)?(?= <date_like>)
+
+# Refers to a period that is stated elsewhere, or not at all.
+period_reference:
+  - dans ce (meme )?delai
+  - dans les? delais? (imparti|indique|prevu|prescrit|fixe|requis|legal|legaux|reglementaire)s?

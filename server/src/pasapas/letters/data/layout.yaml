@@ -122,7 +122,7 @@ table_date:
 # The heading of a column of dates.
 date_heading:
   - date limite( de <word>)?
-  - date (de l'|de la |d'|de |du )(mise en recouvrement|<word>)
+  - date (de la |de l'|de |du |d')(mise en recouvrement|<word>)
   - date
   - mise? en recouvrement
   - ouverture

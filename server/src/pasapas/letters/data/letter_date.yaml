@@ -34,10 +34,8 @@ issue_label:
 
 # Makes the dated document an earlier one.
 earlier_document:
-  - votre
-  - vos
-  - notre
-  - nos
+  - (votre|vos|notre|nos|mon|ma|mes|son|sa)
+  - (premiere?|derniere?) (lettre|courrier)
   - vous
   - nous
   - suite
@@ -127,3 +125,7 @@ time_of_day:
 past_event:
   - (votre|notre|mon|ma|par) (courrier|lettre|demande|courriel|relance|reclamation) (en date )?du
   - (avez|avons|ai) (bien )?(recu|depose|envoye|adresse|ecrit|signe),? le
+
+# After the date: a sentence goes on about the dated document, so it is an earlier one.
+predicate:
+  - (est|a ete|etait|etant|n'a|n'ayant|restee?|demeuree?)

@@ -4,21 +4,13 @@
 limit_prefix:
   - sous
   - dans (les?|la)
-  - d'ici
-  - au plus tard
-  - avant
+  - (d'ici|au plus tard|avant)( le)?
+  - jusqu'au
   - dans
   - delais? ... (est de|est d|fixe a)
-  - disposez( <word>)?( de| d)?
-  - avez( <word>)?( de| d)?
-  - beneficiez( <word>)?( de| d)?
-  - reste( <word>)?( de| d)?
-  - accordons( <word>)?( de| d)?
-  - laissons( <word>)?( de| d)?
-  - laisse( <word>)?( de| d)?
-  - accorde( <word>)?( de| d)?
+  - (disposez|avez|beneficiez|reste|(accord|laiss)(e|ons))( <word>)?( de| d)?
   - (payables?|paiement|reglement) a
-  - (paiement|reglement|reponse|contestation|recours|minoree?)<colon>
+  - (paiement|reglement|reponse|contestation|recours|minoree?)( (souhaite|attendu)e?)?<colon>
   - (contest*|recours|reclamations?) ... pendant
   - delai( <elided_word>){0,4}( est)?( fixe a| de| d)?
   - (minoree?|forfaitaire) ... <amount>
@@ -26,21 +18,9 @@ limit_prefix:
 
 # After the duration: it is a time limit.
 limit_suffix:
-  - pour payer
-  - pour regler
-  - pour contester
-  - pour repondre
-  - pour regulariser
-  - pour nous
-  - pour faire
-  - pour former
-  - pour saisir
+  - pour (payer|regler|contester|repondre|regulariser|nous|faire|former|saisir)
   - (a compter|a partir|a dater) (de|du)
-  - (apres|suivant) la date
-  - (apres|suivant) la reception
-  - (apres|suivant) reception
-  - (apres|suivant) l'envoi
-  - (apres|suivant) la notification
+  - (apres|suivant) (la date|(la )?reception|l'envoi|la notification)
   - vous (est|sont) (laisse|accorde|imparti|donne)s?
   - vous (est|sont) ouverts?
 
@@ -53,22 +33,8 @@ excluded_prefix:
   - toutes les
   - apres
   - passe ce delai (de|d)
-  - preavis( <word>)? (de|d)
-  - duree( <word>)? (de|d)
-  - periode( <word>)? (de|d)
-  - carence( <word>)? (de|d)
-  - attente( <word>)? (de|d)
-  - validite( <word>)? (de|d)
-  - prescription( <word>)? (de|d)
-  - conservation( <word>)? (de|d)
-  - delai moyen( ... (de|d))?
-  - delai habituel( ... (de|d))?
-  - delai actuel( ... (de|d))?
-  - delai de traitement( ... (de|d))?
-  - delai d'instruction( ... (de|d))?
-  - delai de fabrication( ... (de|d))?
-  - delai de carence( ... (de|d))?
-  - delai de livraison( ... (de|d))?
+  - (preavis|duree|periode|carence|attente|validite|prescription|conservation)( <word>)? (de|d)
+  - delai (moyen|habituel|actuel|d'instruction|de (traitement|fabrication|carence|livraison))( ... (de|d))?
   - (prolonge|augmente|majore|allonge|proroge)s? (de|d)
   - portes? a
   - "reponse de (nos services|notre part|l'administration)( ?: sous)?"
@@ -97,7 +63,8 @@ origin_introduction:
   - qui sui(t|vent)
   - des
   - de(?= (la|sa|leur|cette|votre) )
-  - du(?= present)
+  - du(?= present| (<word> )?mois| trimestre)
+  - de(?= chaque)
 
 # Later in the sentence: introduces its start.
 distant_origin:

@@ -88,3 +88,9 @@ town:
 date_like:
   - \S{1,3}[/.]\S{1,3}[/.]\S{2,5}
   - \S{1,3} \S{3,10} 20\d\d
+
+# The negation "ne" up to the next word. Without its apostrophe it needs a common verb, or "net" would match.
+ne:
+  - "ne "
+  - n[' ]{1,2}
+  - n(?=(a|avez|avons|ont|est|etes) )

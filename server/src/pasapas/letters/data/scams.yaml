@@ -2,26 +2,9 @@
 
 # A fee that no state office charges for its own services.
 handling_fee:
-  - frais (de |d')dossier
-  - frais (de |d')traitement
-  - frais (de |d')activation
-  - frais (de |d')reactivation
-  - frais (de |d')renouvellement
-  - frais (de |d')fabrication
-  - frais (de |d')edition
-  - frais (de |d')expedition
-  - frais (de |d')envoi
-  - frais (de |d')livraison
-  - frais (de |d')mise a jour
-  - frais (de |d')validation
-  - frais (de |d')ouverture
-  - frais (de |d')emission
-  - frais (de |d')service
-  - frais (de |d')port
-  - frais (de |d')regularisation
-  - frais (de |d')verification
-  - frais (de |d')remplacement
-  - frais (de |d')reservation
+  - frais (de |d')(dossier|traitement|service|ouverture|reservation|regularisation)
+  - frais (de |d')((re)?activation|renouvellement|remplacement|mise a jour|validation|verification)
+  - frais (de |d')(fabrication|edition|emission|expedition|envoi|livraison|port)
   - participation (forfaitaire )?aux frais (de |d')(envoi|expedition|fabrication|dossier)
 
 # A service that is free, so a fee for it is suspect.

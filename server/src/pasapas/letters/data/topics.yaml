@@ -17,12 +17,7 @@ overpayment:
   - trop-(percus?|verses?)
   - indus?
   - indument
-  - percue?s?( ... | )(a tort|en trop|deux fois)
-  - versee?s?( ... | )(a tort|en trop|deux fois)
-  - recue?s?( ... | )(a tort|en trop|deux fois)
-  - payee?s?( ... | )(a tort|en trop|deux fois)
-  - remboursee?s?( ... | )(a tort|en trop|deux fois)
-  - reglee?s?( ... | )(a tort|en trop|deux fois)
+  - (percu|verse|recu|paye|rembourse|regle)e?s?( ... | )(a tort|en trop|deux fois)
   - (recu|percu) ... (alors que|au lieu de)
   - n'aviez (pas|plus) droit
   - droits? ... vous nous devez
@@ -39,8 +34,8 @@ refusal:
   - rejet(te|er|ons)
   - defavorable
   - irrecevable
-  - (ne|n') ?(<word> ){1,6}(suite favorable|favorablement|faire droit|beneficier|pretendre)
-  - (ne|n') ?(<word> ){1,6}(accorder|attribuer|accordee?|attribuee?|acceptee?|retenue|satisfaite|indemnisee?)
+  - <ne>(<word> ){1,6}(suite favorable|favorablement|faire droit|beneficier|pretendre)
+  - <ne>(<word> ){1,6}(accorder|attribuer|accordee?|attribuee?|acceptee?|retenue|satisfaite|indemnisee?)
   - ne remplissez (pas|plus)
   - n'avez (pas|plus) droit
   - classee? sans suite
@@ -99,10 +94,11 @@ withdrawal:
   - (recours|reclamation|contestation) ... (est|a ete) (acceptee?|admise?|accueillie?)
   - class(er|e|ement) ... sans suite ... (amende|contravention)
   - aucun point ne (vous )?sera retire
+  - (deduite?|imputee?) (<word> ){1,3}(loyer|facture|quittance)
 
 # The sender will take the money.
 automatic_debit:
-  - (sera|seront|serez) (donc |alors )?(automatiquement |directement )?(prelevee?|debitee?)s?
+  - <not_after ne>(sera|seront|serez) (donc |alors )?(automatiquement |directement )?(prelevee?|debitee?)s?
   - preleverons
   - (prelevee?|debitee?)s? automatiquement
   - avez (choisi|opte pour) (le )?prelevement
@@ -142,7 +138,7 @@ parking_charge:
 
 # A negative statement makes a decision adverse, unless the letter also has good or neutral news.
 negative_statement:
-  - (ne|n') ?(vous |nous |le |la |les |l')?<not_before <neutral_verb>><word> (donc |toutefois )?(pas|plus|pu)
+  - <ne>(vous |nous |le |la |les |l')?<not_before <neutral_verb>><word> (donc |toutefois )?(pas|plus|pu)
   - ne (peu(t|x|vent)|puis|pouvons|pouvez)
   - regret*
   - malheureusement
@@ -223,11 +219,7 @@ demand:
 
 # The sender will pay the reader.
 payout:
-  - vous (sera|seront) (<long_word> )?versee?s?
-  - vous (sera|seront) (<long_word> )?viree?s?
-  - vous (sera|seront) (<long_word> )?remboursee?s?
-  - vous (sera|seront) (<long_word> )?restituee?s?
-  - vous (sera|seront) (<long_word> )?creditee?s?
+  - vous (sera|seront) (<long_word> )?<paid_out>
   - (creditee?|viree?|versee?)s? sur votre compte
   - virement sur votre compte
   - en votre faveur
@@ -243,7 +235,7 @@ nothing_to_pay:
   - ne (nous )?devez (plus )?rien
   - (releve|recapitulatif) ... pas une facture
   - pas une demande de paiement
-  - aucun (paiement|reglement) (n'est|ne vous)
+  - aucune? (paiement|reglement|somme) (n'est|ne vous est) (due?|(demande|attendu|reclame)e?|requis|necessaire|a)
   - (dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
 
 # Anywhere in the letter: the reader has something to pay, so a schedule lists the reader's payments.
@@ -267,3 +259,21 @@ debt:
   - (reglerez|paierez|verserez|reglement)
   - rembours(er|ez|erez)
   - (facture|cotisations?|frais)
+
+# The title of a letter that certifies, recaps or estimates a figure, so nothing is owed or paid.
+statement_title:
+  - quittance de loyer
+  - attestation (fiscale|annuelle|de (revenus|ressources|chiffre d'affaires|solde|quotient))
+  - (recapitulatif|releve) (annuel|de compte)
+  - recapitulatif des? frais
+  - (estimation|simulation) (de|indicative)
+  - recu (fiscal|de paiement)
+  - avis de situation declarative
+  - revision (annuelle )?(du|de votre) loyer
+
+# The same, in the body.
+certification:
+  - donn(e|ons) quittance
+  - (certifi|attest)(e|ons) (que|avoir)
+  - (cette|simple) (estimation|simulation)
+  - (montant|somme|total) (net )?a declarer

@@ -109,7 +109,7 @@ imperative:
 
 # A clause such as "les pièces ne sont pas reçues".
 failure_clause:
-  - (<elided_word> ){0,8}(ne|n') ?(<elided_word> ){1,3}(pas|aucune?|rien) (<word> ){0,2}<done>
+  - (<elided_word> ){0,8}<ne>(<elided_word> ){1,3}(pas|aucune?|rien) (<word> ){0,2}<done>
 
 # Future verbs that state the reader's duty or interest, not the sender's plan.
 obligation_future:
@@ -200,3 +200,9 @@ scheduled:
   - (fixe|programme|prevu|planifie)e?
   - (reserve|attribue|pris)e?
   - (inscrit|convoque)e?
+
+# Verbs that report what another message says.
+report_verb:
+  - (exig|demand|reclam|invit|menac|press|annonc|propos)(e|ent)
+  - promet(tent)?
+  - pretend(ent)?

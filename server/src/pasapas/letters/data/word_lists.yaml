@@ -81,6 +81,7 @@ document_type:
   - quittance
   - rappel
   - message
+  - avis des sommes a payer
 
 # Bodies from which a private company's small print distances itself.
 official_body:
