@@ -20,6 +20,7 @@ from tests.fakes.clock import FakeClock
 from tests.fakes.mailer import FakeMailer
 from tests.fakes.model_gate import ModelGate
 from tests.fakes.token_verifier import FakeTokenVerifier
+from tests.support.operations import create_path_parameters
 from tests.support.servers import create_client
 from tests.support.user_data import create_user_data
 
@@ -151,3 +152,9 @@ async def other_user_client(sign_in):
 @pytest.fixture
 async def record_ids(client, assistant_model):
     return await create_user_data(client, assistant_model)
+
+
+@pytest.fixture
+async def path_parameters(client, assistant_model, operation):
+    """For a test that is parametrized by `operation`."""
+    return await create_path_parameters(client, assistant_model, operation)

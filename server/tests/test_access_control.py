@@ -32,8 +32,8 @@ async def test_route_refuses_anonymous_caller(anonymous_client, operation):
 
 
 @pytest.mark.parametrize("operation", RECORD_OPERATIONS)
-async def test_route_hides_record_from_other_user(client, other_user_client, record_ids, operation):
-    method, url = build_method_and_url(operation, record_ids)
+async def test_route_hides_record_from_other_user(client, other_user_client, path_parameters, operation):
+    method, url = build_method_and_url(operation, path_parameters)
     body = build_json_body(operation)
 
     other_user_response = await other_user_client.request(method, url, json=body)

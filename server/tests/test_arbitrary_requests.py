@@ -11,13 +11,7 @@ from schemathesis import GenerationMode
 
 from tests.scans.api_calls import post_scan
 from tests.scans.pages import build_block, build_block_page
-from tests.support.operations import (
-    OPENAPI_DOCUMENT,
-    ROUTES,
-    build_json_body,
-    build_method_and_url,
-    get_path_parameters,
-)
+from tests.support.operations import OPENAPI_DOCUMENT, ROUTES, build_json_body, build_method_and_url
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
 # 8 by default, and 166 with `--hypothesis-profile thorough`.
@@ -56,12 +50,12 @@ def replace_each_leaf(node, value):
 @pytest.mark.parametrize("operation", ROUTES)
 @settings(max_examples=EXAMPLES_PER_OPERATION)
 @given(data=st.data())
-async def test_generated_request_gets_no_server_error(client, record_ids, operation, data):
+async def test_generated_request_gets_no_server_error(client, path_parameters, operation, data):
     api_operation = SCHEMA.find_operation_by_id(operation)
     case = data.draw(api_operation.as_strategy() | api_operation.as_strategy(GenerationMode.NEGATIVE))
     # A generated id names no record, so it gets no further than a 404.
     if not data.draw(st.booleans(), label="keeps_generated_ids"):
-        case.path_parameters = get_path_parameters(operation, record_ids)
+        case.path_parameters = path_parameters
     request = requests.Request(**case.as_transport_kwargs(str(client.base_url))).prepare()
     headers = {"Content-Type": request.headers.get("Content-Type", "")}
 
@@ -71,8 +65,8 @@ async def test_generated_request_gets_no_server_error(client, record_ids, operat
 
 
 @pytest.mark.parametrize("operation", JSON_OPERATIONS)
-async def test_extreme_value_in_any_field_gets_no_server_error(client, record_ids, operation):
-    method, url = build_method_and_url(operation, record_ids)
+async def test_extreme_value_in_any_field_gets_no_server_error(client, path_parameters, operation):
+    method, url = build_method_and_url(operation, path_parameters)
     client.headers["Content-Type"] = "application/json"
     assert build_json_body(operation), f"build_json_body has no body for {operation}"
 

@@ -23,14 +23,14 @@ DELIVERIES = EDITS.flatmap(lambda edits: st.permutations(edits * 2))
 @pytest.mark.parametrize(("operation", "flag_name"), FLAG_NAMES.items())
 @settings(max_examples=10)
 @given(deliveries=DELIVERIES)
-async def test_latest_edit_wins(client, record_ids, clock, operation, flag_name, deliveries):
+async def test_latest_edit_wins(client, path_parameters, clock, operation, flag_name, deliveries):
     # The examples share one record, so each starts later than the last one's edits.
     start_time = clock.get_current_time()
     clock.advance_time(hours=1)
 
     async def send_edit(minute, flag):
         fields = {flag_name: flag, "updatedAt": (start_time + timedelta(minutes=minute)).isoformat()}
-        method, url = build_method_and_url(operation, record_ids)
+        method, url = build_method_and_url(operation, path_parameters)
         record = read_body(await client.request(method, url, json=build_json_body(operation) | fields))
         return record["boxes"][0] if operation == "save_scan_box" else record
 

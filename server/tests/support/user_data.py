@@ -37,7 +37,6 @@ async def create_user_data(client, assistant_model):
         "step_id": case["steps"][0]["id"],
         "answer_id": (await save_answer(client, find_answer(case, "2042.birth_surname"), PERSONAL_TEXT))["id"],
         "message_id": (await send_message(client, case, f"I am {PERSONAL_TEXT}"))["id"],
-        "action_index": 0,
         "key": entry["key"],
         "attachment_id": attachment["id"],
         "scan_id": letter_scan["id"],
