@@ -66,6 +66,8 @@ export default defineConfig({
       args: [
         "--disable-background-networking",
         "--disable-gpu",
+        // Stops the animations of the browser window. Playwright sets the pages' own preference.
+        "--force-prefers-reduced-motion",
         `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`,
         "--use-fake-device-for-media-stream",
       ],

@@ -1,7 +1,7 @@
 import { getDateFromToday } from "../support/dates";
 import { expect, test } from "../support/fixtures";
 import { buildTaxLetter } from "../support/letters";
-import { getButton } from "../support/locators";
+import { getButton, getText } from "../support/locators";
 import { signIn } from "../support/session";
 import { StandInCalls } from "../support/standIns";
 import { selectCaseOption } from "../support/userActions";
@@ -15,11 +15,10 @@ function listReminders(standIns: StandInCalls): Reminder[] | undefined {
 }
 
 test.beforeEach(async ({ page, email, api, standIns }) => {
-  await api.createScan("letter", buildTaxLetter(20));
   await signIn(page, email);
-  await getButton(page, "Letter from the tax office").click();
+  await expect(getText(page, "No cases yet")).toBeVisible();
   expect(standIns.listArguments("requestReminderPermission")).toEqual([]);
-  await getButton(page, "Save as new case").click();
+  await api.createScan("letter", buildTaxLetter(20));
   await expect.poll(() => listReminders(standIns)).toBeDefined();
 });
 
@@ -32,7 +31,9 @@ test("a first deadline schedules three reminders without personal details", ({ s
   ]);
 });
 
-test("closing the case cancels its reminders", async ({ page, standIns }) => {
+test("closing the letter's case cancels its reminders", async ({ page, standIns }) => {
+  await getButton(page, "Letter from the tax office").click();
+  await getButton(page, "Save as new case").click();
   await getButton(page, "Open the case").click();
 
   await selectCaseOption(page, "Close case");
