@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/lib/theme/metrics";
 import { useColors } from "@/lib/theme/useColors";
 
 import { AssistantRow } from "./AssistantRow";
@@ -13,7 +12,7 @@ export function TypingIndicator() {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View aria-live="polite">
       <AssistantRow>
         <Card>
           <Row gap="md">
@@ -25,7 +24,3 @@ export function TypingIndicator() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { marginTop: spacing.md },
-});

@@ -18,6 +18,7 @@ export function ContentList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListR
       contentContainerStyle={{ padding: spacing.lg, paddingBottom: spacing.lg + insets.bottom }}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
     />
@@ -26,5 +27,6 @@ export function ContentList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListR
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
   separator: { height: spacing.md },
 });

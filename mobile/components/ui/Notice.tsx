@@ -23,7 +23,7 @@ export function Notice({ tone, title, text, children }: Props) {
     <Card accent={tone} variant={tone === "error" ? "error" : "plain"}>
       <Row gap="md" align="flex-start">
         <Icon name={TONE_ICONS[tone]} color={foreground} />
-        <Column fill gap="xs">
+        <Column fill gap={title ? "xs" : "sm"}>
           {!!title && (
             <Text variant="bodyStrong" color={tone === "error" ? "error" : "text"}>
               {title}

@@ -27,7 +27,6 @@ export default function HomeScreen() {
     <>
       <HomeActions />
       <PlanOffer skippable />
-      <ScanList caseId={null} />
     </>
   );
 
@@ -40,6 +39,7 @@ export default function HomeScreen() {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <CaseCard summary={item} />}
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+          ListFooterComponent={<ScanList caseId={null} />}
           ListHeaderComponent={
             <Column gap="md">
               <Greeting />
@@ -52,7 +52,14 @@ export default function HomeScreen() {
       ) : (
         <Content refreshable>
           <Greeting />
-          {cases ? <FirstCasePrompt>{entryPoints}</FirstCasePrompt> : <QueryFallback query={query} />}
+          {cases ? (
+            <FirstCasePrompt>
+              {entryPoints}
+              <ScanList caseId={null} />
+            </FirstCasePrompt>
+          ) : (
+            <QueryFallback query={query} />
+          )}
         </Content>
       )}
     </Screen>
