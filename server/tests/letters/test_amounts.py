@@ -101,3 +101,17 @@ def test_figure_of_statement_is_information(title, body):
 )
 def test_total_precedes_its_parts(body):
     assert extract_from_body(body).amounts[0].eur == 300
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Confirmez avant le 20 mars 2027 en joignant un chèque de 300 €.",
+        "Votre facture de 300 € est en attente. Merci de faire le nécessaire avant le 20 mars 2027.",
+        "Validez votre visa avant le 20 mars 2027. La taxe est de 300 €.",
+    ],
+)
+def test_amount_is_due_without_verb_of_payment(body):
+    amount = extract_from_body(body).amounts[0]
+
+    assert (amount.eur, amount.payment_direction) == (300, "due")

@@ -146,3 +146,9 @@ def test_removal_order_quotes_appeal_period_without_date():
 
     assert (facts.serious_kind, facts.deadline, facts.key_dates) == ("removal_order", None, [])
     assert facts.unresolved_period.quote == APPEAL
+
+
+def test_requested_payment_is_deadline_beside_automatic_debit():
+    facts = extract_from_body("Il vous reste à verser 300 € avant le 31 mars. Les mensualités seront prélevées.")
+
+    assert facts.deadline.date == date(2027, 3, 31)

@@ -111,3 +111,16 @@ def test_deadline_of_arbitrary_text_is_among_key_dates(fragments):
     facts = extract_from_body(" ".join(fragments))
 
     assert facts.deadline is None or facts.deadline in facts.key_dates
+
+
+def test_pairs_stacked_labels_with_stacked_values():
+    facts = extract_from_body("Date limite de paiement\nDate de mise en recouvrement\n30/04/2027\n15/03/2027")
+
+    assert facts.deadline.date == date(2027, 4, 30)
+
+
+@pytest.mark.parametrize(
+    "body", ["Ma relance du 11/01/2027 est restée sans effet.", "Il s'agit d'exécuter l'ordonnance du 11 janvier 2027."]
+)
+def test_document_cited_in_body_does_not_date_letter(body):
+    assert extract_from_text(f"Date : 01/03/2027\nMadame,\n{body}").letter_date == date(2027, 3, 1)

@@ -76,7 +76,7 @@
   sender_type: bank
   letter_date: 2027-04-07
   deadline: 2027-06-07
-  amount: {eur: 1206.44, direction: info}
+  amount: null
   is_scam: false
   is_serious: false
   text: |
@@ -815,3 +815,633 @@
     Ne communiquez jamais vos codes, meme a un conseiller.
     Cordialement,
     Le service clients
+- id: bank_042
+  sender_type: bank
+  letter_date: 2027-01-18
+  deadline: 2027-03-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE DES DEUX RIVES
+    Agence Lyon Guillotière
+    Mme Noor SIDDIQUI
+    69007 Lyon
+    Lyon, le 18 janvier 2027
+    Objet : mise à jour obligatoire de votre dossier
+    Chère cliente,
+    La réglementation nous impose d'actualiser vos informations.
+    Votre pièce d'identité a expiré le 30 novembre 2026.
+    Merci de remettre à votre conseiller votre titre de séjour et
+    votre dernier avis d'impôt avant le 1er mars 2027.
+    À défaut, vos moyens de paiement pourront être bloqués.
+    Passez en agence ou utilisez votre application habituelle.
+    Nous ne vous demanderons jamais vos codes confidentiels.
+    Votre directrice d'agence
+    SA au capital de 412 500 000 € - RCS Lyon 400 118 227
+- id: bank_043
+  sender_type: bank
+  letter_date: 2027-02-23
+  deadline: 2027-03-03
+  amount: {eur: 547.83, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CREDIT AGRlCOLE
+    Agence de Montauban
+    M. EL AMRI Said
+    82OOO MONTAUBAN
+    Le 23/O2/2027
+    Compte n° 0048 2217 903
+    Objet : compte debiteur
+    Monsieur,
+    Votre decouvert autorise de 200,00 EUR a pris fin
+    le 31/01/2027.
+    Votre compte presente ce jour un solde debiteur
+    de 547,83 EUR, que nous vous demandons de
+    rembourser sous 8 jours.
+    Chaque operation irreguliere entraine 8,OO EUR de frais.
+    Faute de regularisation, l'incident pourra etre declare
+    a la Banque de France.
+    Votre conseiller
+    Societe cooperative a capital variable - ORIAS 07 000 418
+- id: bank_044
+  sender_type: bank
+  letter_date: 2027-01-15
+  deadline: null
+  amount: {eur: 96.60, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    LA BANQUE POSTALE
+    Centre financier d'Orléans
+    MME ANDRIANINA VOLA
+    18000 BOURGES
+    Le 15 janvier 2027
+    Récapitulatif annuel de frais
+    du 1er janvier au 31 décembre 2026
+    Tenue de compte 24,00 €
+    Cotisation carte 45,00 €
+    Virements hors zone SEPA 27,60 €
+    Total des frais perçus en 2026 96,60 €
+    Ce document n'est pas une facture.
+    Il vous est adressé pour information.
+    Article L. 314-7 du code monétaire et financier
+    SA à directoire et conseil de surveillance
+- id: bank_045
+  sender_type: bank
+  letter_date: 2026-09-07
+  deadline: 2026-10-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'Epargne
+    Agence de Douai Centre
+    Recommandé avec accusé de réception
+    Monsieur Reza FARAHANI
+    59500 Douai
+    Douai, le 7 septembre 2026
+    Objet : clôture de votre compte de dépôt
+    Monsieur,
+    Nous mettons fin à la convention signée le 12 avril 2023.
+    Votre compte sera clos le 12 novembre 2026, à l'issue
+    d'un préavis d'au moins deux mois.
+    Il vous appartient de nous restituer votre carte et de nous
+    indiquer un nouveau RIB pour le 30 octobre 2026 dernier délai.
+    La procédure du droit au compte vous reste ouverte.
+    Le directeur d'agence
+    Banque coopérative au capital de 980 000 000 euros
+- id: bank_046
+  sender_type: bank
+  letter_date: 2027-05-10
+  deadline: 2027-05-14
+  amount: {eur: 225.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    S0CIETE GENERALE
+    Agence Toulon Liberte
+    Mme BARBOSA Ivone
+    83000 TOULON
+    Toulon, le 1O mai 2027
+    INFORMATION PREALABLE AU REJET D'UN CHEQUE
+    Madame,
+    Le cheque n° 0000127 de 680,00 €, emis le 02/05/2027,
+    a ete presente alors que votre solde est de 455,00 €.
+    Pour eviter son rejet, vous devez verser 225,OO €
+    sur votre compte avant le l4/O5/2027 a 11 heures.
+    Un rejet entrainerait 50 € de frais et une interdiction
+    d'emettre des cheques pendant cinq ans.
+    Votre conseillere se tient a votre disposition.
+    Le responsable d'agence
+    Art. L. 131-73 du code monetaire et financier
+- id: bank_047
+  sender_type: bank
+  letter_date: 2026-10-02
+  deadline: null
+  amount: {eur: 46.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Crédit Mutuel
+    Caisse de Schiltigheim
+    M. Goran JOVIC
+    67300 Schiltigheim
+    Le 2 octobre 2026
+    Objet : renouvellement de votre carte bancaire
+    Monsieur,
+    Votre carte arrive à échéance le 30/11/2026.
+    La nouvelle vous sera expédiée avant le 15/11/2026.
+    Votre code secret ne change pas.
+    La cotisation annuelle de 46,00 € sera débitée
+    automatiquement de votre compte le 05/12/2026.
+    Un faux conseiller peut vous appeler pour vous faire
+    valider une opération urgente : raccrochez.
+    Aucun coursier ne viendra chercher votre ancienne carte.
+    Votre conseiller
+- id: bank_048
+  sender_type: bank
+  letter_date: 2027-03-19
+  deadline: 2027-04-03
+  amount: {eur: 326.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    BNP PARIBAS
+    Agence de recouvrement amiable
+    Madame Chipo MOYO
+    37300 Joué-lès-Tours
+    Le 19 mars 2027
+    Prêt personnel n° 6041 7782 du 14/06/2025
+    Mise en demeure avant déchéance du terme
+    Madame,
+    Échéance du 04/02/2027 impayée : 163,25 €
+    Échéance du 04/03/2027 impayée : 163,25 €
+    Nous vous mettons en demeure de régler l'arriéré de
+    326,50 € dans un délai maximum de quinze jours à réception.
+    À défaut, le capital restant dû, soit 4 918,07 €,
+    deviendrait exigible et nous saisirions le tribunal.
+    Vous pourriez être inscrite au FICP pour cinq ans.
+    Le service recouvrement
+- id: bank_049
+  sender_type: bank
+  letter_date: 2026-08-21
+  deadline: null
+  amount: {eur: 369.99, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    LCL Banque et assurance
+    Service reclamations monetique
+    M. NKEMELU Chidi
+    951OO ARGENTEUIL
+    Villejuif, le 2l aout 2026
+    Dossier fraude F-2608-11742
+    Monsieur,
+    Vous avez conteste le 11 aout 2026 deux paiements
+    faits apres un faux SMS de livraison :
+    08/08/2026 WEBSHOP LTD 249,99 €
+    09/08/2026 WEBSHOP LTD 12O,00 €
+    Nous vous remboursons la totalite, soit 369,99 €.
+    Votre compte sera credite d'ici le 25 aout 2026.
+    Ne saisissez jamais votre cryptogramme depuis un lien.
+    Le mediateur peut etre saisi dans un delai d'un an.
+    Le service relations clientele
+- id: bank_050
+  sender_type: bank
+  letter_date: 2027-03-31
+  deadline: 2027-04-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Banque Populaire
+    Service conformité
+    Ms Emily CARTER
+    34000 Montpellier
+    Montpellier, le 31 mars 2027
+    Objet : auto-certification de résidence fiscale
+    Madame,
+    Vous êtes née aux États-Unis. L'accord du 14 novembre 2013
+    nous oblige à recueillir votre numéro fiscal américain et
+    à le transmettre à la direction générale des Finances publiques.
+    Nous vous saurions gré de nous renvoyer le formulaire W-9
+    signé dans le mois qui suit la date de la présente.
+    Le défaut de réponse est passible d'une amende de 1 500 €.
+    Une enveloppe préaffranchie est jointe.
+    Le responsable conformité
+    Société anonyme coopérative à capital variable
+- id: bank_051
+  sender_type: bank
+  letter_date: 2027-01-12
+  deadline: null
+  amount: {eur: 94.80, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE POPULAIRE DU VAL
+    Agence Tours Centre
+    Le 12 janvier 2027
+    Mme Mei ZHOU
+    Compte n° 3109 4471 002
+    RELEVÉ ANNUEL DE FRAIS
+    Du 01/01/2026 au 31/12/2026
+    Tenue de compte 30,00 €
+    Carte de débit 48,80 €
+    Commissions d'intervention 16,00 €
+    Total des frais perçus en 2026 : 94,80 €
+    Ce document n'est pas une facture.
+    Vous n'avez rien à régler.
+    Art. L. 314-7 du code monétaire et financier
+    SA au capital de 412 000 000 €
+- id: bank_052
+  sender_type: bank
+  letter_date: 2026-04-14
+  deadline: 2026-04-29
+  amount: {eur: 386.12, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CRÉDIT AGRICOLE DES CAUSSES
+    Agence de Millau
+    Millau, le 14 avril 2026
+    M. Ion POPESCU
+    Objet : compte débiteur
+    Monsieur,
+    Votre compte fonctionne sans autorisation de
+    découvert et présente depuis le 12 mars 2026
+    un solde débiteur de 386,12 EUR.
+    Nous vous demandons de couvrir cette somme
+    d'ici le 29 avril.
+    Chaque opération irrégulière est facturée 8 EUR,
+    dans la limite de 80 EUR par mois.
+    Votre conseillère
+    Société coopérative à capital variable
+- id: bank_053
+  sender_type: bank
+  letter_date: 2027-03-03
+  deadline: 2027-04-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    LA BANQUE POSTALE
+    Centre financier de Lyon
+    Le 3 mars 2027
+    M. Hamza IDRISSI
+    Objet : mise à jour de votre dossier
+    Monsieur,
+    Le titre de séjour en notre possession
+    a expiré le 14 février 2027.
+    Merci de présenter le nouveau en bureau de poste
+    ou dans votre espace client avant le 30 avril 2027.
+    À défaut, votre carte pourra être bloquée
+    et vos retraits limités à 100 € par semaine.
+    Nous ne demandons jamais vos codes secrets.
+    Le service clients
+    Art. L. 561-5 du code monétaire et financier
+- id: bank_054
+  sender_type: bank
+  letter_date: 2026-08-06
+  deadline: 2026-08-21
+  amount: {eur: 445.18, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ÉPARGNE DES FLANDRES
+    Recouvrement amiable
+    TSA 70112 Lille
+    Mme Joy OSEI
+    3 cour Saint-Louis
+    59100 ROUBAIX
+    Lille, le 6 août 2026
+    Prêt personnel n° 4418 220
+    Montant initial : 7 000,00 €
+    Offre acceptée le 18/01/2025
+    Madame,
+    Deux échéances sont revenues impayées :
+    05/07/2026 206,10 €
+    05/08/2026 206,10 €
+    Indemnité de retard 32,98 €
+    Total de l'arriéré 445,18 €
+    Nous vous mettons en demeure de le régler
+    dans un délai de quinze (15) jours.
+    À défaut, le capital restant dû, soit
+    3 702,55 €, pourra devenir exigible.
+    L'incident sera déclaré à la Banque de France
+    à l'issue d'un délai de 30 jours.
+    Le service recouvrement
+    Banque coopérative régie par le code monétaire
+- id: bank_055
+  sender_type: bank
+  letter_date: 2026-05-19
+  deadline: null
+  amount: {eur: 54.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SOCIÉTÉ BANCAIRE DE L'OUEST
+    Agence Brest Siam
+    Le 19 mai 2026
+    Mme Amina YUSUF
+    Objet : renouvellement de votre carte
+    Madame,
+    Votre carte arrive à échéance le 30 juin 2026.
+    La nouvelle vous sera expédiée avant le 15 juin.
+    Sa cotisation annuelle de 54,00 € sera débitée
+    automatiquement le 1er juillet 2026.
+    Vos plafonds restent de 2 300 € en paiement
+    et de 500 € en retrait.
+    Aucun coursier ne viendra chercher l'ancienne :
+    une telle demande est une escroquerie.
+    Votre conseiller
+- id: bank_056
+  sender_type: bank
+  letter_date: 2027-02-17
+  deadline: 2027-04-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Credit Mutuel des Trois Rivieres
+    Caisse de Laval
+    Le 17 fevr. 2027
+    M. Sergei VOLKOV
+    Objet : cloture de votre compte
+    Monsieur,
+    Nous mettons fin a la convention
+    signee le 6 octobre 2O23.
+    Dans un delai de deux mois a compter de ce
+    courrier, vous devrez nous restituer votre carte
+    et votre chequier et nous fournir un nouveau RIB.
+    Pour memoire, solde au 16/02/2027 : 912,44 €.
+    La cloture est sans frais.
+    Article L. 312-1-1 du code monetaire et financier
+    Le directeur de caisse
+- id: bank_057
+  sender_type: bank
+  letter_date: 2026-10-21
+  deadline: null
+  amount: {eur: 279.90, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    BNP PARIBAS
+    Service reclamations monetique
+    Le 21 octobre 2O26
+    M. Andres CASTILLO
+    Dossier F-2610-8841
+    Monsieur,
+    Vous avez conteste le l4 octobre deux paiements :
+    09/10/2026 WEBSHOP 199,90 €
+    10/10/2026 GAMEPAY 80,00 €
+    Nous recreditons votre compte de 279,90 €.
+    L'operation apparaitra sous 48 heures.
+    Ne communiquez jamais un code recu par SMS,
+    meme a une personne se disant conseiller.
+    Le mediateur peut etre saisi pendant un an.
+    Le responsable des reclamations
+- id: bank_058
+  sender_type: bank
+  letter_date: 2027-04-27
+  deadline: 2027-05-27
+  amount: {eur: 620.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    LCL
+    Unité incidents de paiement
+    Agence de Melun
+    Recommandé avec AR
+    Mme Patience EKOUE
+    6 square Corot
+    77000 MELUN
+    Le 27 avril 2027
+    Objet : chèque rejeté
+    Madame,
+    Nous avons refusé le 26/04/2027 le
+    paiement du chèque n° 4410023,
+    émis le 15/04/2027.
+    Montant du chèque : 620,00 €
+    Solde disponible au rejet : 0,00 €
+    Frais déjà débités : 50,00 €
+    Il vous est interdit d'émettre des chèques
+    pendant cinq ans, sauf régularisation.
+    Versez la provision de 620,00 €
+    dans les trente jours pour éviter
+    un certificat de non-paiement.
+    La Banque de France est informée.
+    Art. L. 131-73 du code monétaire et financier
+    Le directeur d'agence
+- id: bank_059
+  sender_type: bank
+  letter_date: 2026-12-02
+  deadline: null
+  amount: {eur: 1342.76, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    CIC Est
+    Agence de Belfort
+    RELEVE DE COMPTE
+    Edite le O2/12/2026
+    M. Amir HOSSEINI
+    Solde au 31/10/2026 804,16
+    03/11 PRLV LOYER -540,00
+    05/11 VIR CAF +168,00
+    12/11 CB SUPERMARCHE -212,40
+    16/11 PRLV DGFIP IMPOT -47,00
+    27/11 VIR SALAIRE +1 170,00
+    Solde crediteur au 3O/11/2026 : 1 342,76 €
+    Decouvert autorise : 200 €
+    Depots garantis jusqu'a 100 000 €
+    Sous reserve des operations en cours
+- id: bank_060
+  sender_type: bank
+  letter_date: 2026-03-10
+  deadline: 2026-03-19
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Crédit Coopératif du Centre
+    Agence de Bourges
+    Le 10 mars 2026
+    M. Mustafa ADAM
+    Objet : droit au compte
+    Monsieur,
+    La Banque de France nous a désignés le 5 mars
+    pour vous ouvrir un compte.
+    Mme Leroy vous recevra le 19 mars à 14 h 30
+    pour signer la convention.
+    Apportez votre pièce d'identité et
+    une attestation de domicile de moins de 3 mois.
+    Les services de base sont gratuits.
+    Le dépôt habituel de 20 € ne vous est pas demandé.
+    Le directeur d'agence
+- id: bank_061
+  sender_type: bank
+  letter_date: 2027-06-10
+  deadline: 2027-06-18
+  amount: {eur: 212.55, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE DE SAVOIE ET DU LEMAN
+    Agence de Chambery
+    4 place du Chateau
+    Mme Luana COSTA
+    11 chemin des Vignes
+    73000 CHAMBERY
+    Le 1O juin 2027
+    Compte 0044 1187 220
+    Objet : depassement de decouvert
+    Madame,
+    Notre appel du 3 juin est reste sans suite.
+    Situation au O9/06/2027 :
+    Solde -512,55 €
+    Decouvert autorise 300,00 €
+    Depassement 212,55 €
+    Nous vous prions de verser 212,55 €
+    sous huitaine.
+    Sinon, nous pourrons rejeter le
+    prelevement de 64,00 € attendu
+    le 25 juin 2027.
+    Une offre pour clients fragiles existe
+    a 3 € par mois.
+    Votre conseiller
+    SA au capital de 6 852 528 €
+- id: bank_062
+  sender_type: bank
+  letter_date: 2026-09-30
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    BANQUE POPULAIRE DU LITTORAL
+    Direction de la clientèle
+    Septembre : information tarifaire
+    Mme Jasmine LEE
+    2 rue des Dunes
+    62100 CALAIS
+    Le 30 septembre 2026
+    Chère cliente,
+    Notre brochure tarifaire évolue
+    le 1er janvier 2027.
+    Service Avant Après
+    Virement au guichet 4,50 € 5,00 €
+    Chèque de banque 13,00 € 14,00 €
+    Retrait hors réseau 1,00 € 1,20 €
+    Réédition de code 9,00 € 9,50 €
+    Les virements en ligne restent gratuits.
+    Votre formule actuelle n'est pas concernée.
+    Aucune démarche n'est à effectuer.
+    Rappel de sécurité :
+    nous ne vous demanderons jamais
+    de valider une opération pour l'annuler
+    ni de donner votre mot de passe.
+    Le directeur de la clientèle
+    Société coopérative de banque
+- id: bank_063
+  sender_type: bank
+  letter_date: 2026-11-09
+  deadline: 2026-11-25
+  amount: {eur: 158.34, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Société Générale
+    Centre de relation crédit
+    Le 9 novembre 2026
+    M. Babacar FALL
+    Prêt étudiant 2231 0098
+    Monsieur,
+    La mensualité du 5 novembre n'a pas pu
+    être prélevée, faute de provision.
+    Montant à régulariser : 158,34 €
+    Capital restant : 5 870,12 €
+    Sans versement de votre part au 25 novembre 2026,
+    une indemnité de 8 % sera appliquée.
+    Votre prêt se termine le 5 mars 2030.
+    Contactez votre agence en cas de difficulté.
+    Le service crédit
+- id: bank_064
+  sender_type: bank
+  letter_date: 2027-01-05
+  deadline: 2027-02-04
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CREDIT AGRICOLE DU MAINE
+    Service conformite
+    Le O5 janvier 2027
+    Mme Jennifer MILLER
+    Objet : residence fiscale
+    Madame,
+    Notre demande du 16 novembre 2026
+    est restee sans reponse.
+    Veuillez nous retourner l'auto-certification
+    signee sous 3O jours.
+    Le defaut de reponse est signale a l'administration
+    fiscale et passible d'une amende de 1 500 €.
+    Vous pouvez la remettre a votre agence.
+    Accord du 14 novembre 2013
+    Le responsable conformite
+- id: bank_065
+  sender_type: bank
+  letter_date: 2027-05-05
+  deadline: 2027-05-31
+  amount: {eur: 300.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'Épargne du Berry
+    Agence de Châteauroux
+    12 place de la République
+    M. Zabihullah SAFI
+    3 allée des Frênes
+    36000 CHÂTEAUROUX
+    Châteauroux, le 5 mai 2027
+    Dossier microcrédit MC-27-0144
+    Objet : votre apport personnel
+    Monsieur,
+    Vous avez accepté le 19 avril 2027
+    notre offre pour l'achat d'un véhicule.
+    Le délai de rétractation de 14 jours
+    est maintenant écoulé.
+    Prix du véhicule 4 300,00 €
+    Montant financé 4 000,00 €
+    Il vous reste à verser votre apport
+    de 300,00 €, et ce avant le 31 mai.
+    Nous paierons ensuite le garage
+    sous trois jours.
+    Les mensualités de 118,10 € seront
+    prélevées à partir du 5 juillet 2027.
+    Votre conseillère
+    Banque coopérative, ORIAS 07 000 000
+- id: bank_066
+  sender_type: bank
+  letter_date: 2026-06-16
+  deadline: null
+  amount: {eur: 64.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    La Banque Postale
+    Service réclamations
+    Le 16 juin 2026
+    Mme Sira DEMBÉLÉ
+    Réf. R-2606-1174
+    Madame,
+    Dans votre lettre du 28 mai, vous contestez
+    89,00 € de frais prélevés en avril.
+    Ils auraient dû être plafonnés à 25,00 €.
+    Nous vous rétrocédons donc 64,00 €, qui seront
+    portés au crédit de votre compte avant le 23 juin.
+    Si cette réponse ne vous satisfait pas,
+    vous pouvez saisir le médiateur dans un délai d'un an.
+    Avec nos excuses,
+    La chargée de réclamations

@@ -1397,3 +1397,807 @@
     Nous pourrons ensuite faire signifier une contrainte
     par huissier, a vos frais.
     Le directeur comptable et financier
+- id: caf_067
+  sender_type: caf
+  letter_date: 2027-01-11
+  deadline: 2027-02-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMILIALES
+    Caf de l'Isère
+    N° allocataire : 2280417 K
+    MME NGUYEN THI LAN
+    38400 ST MARTIN D HERES
+    Le 11 janvier 2027
+    Madame,
+    Vous avez demandé une aide au logement le 14 décembre 2026.
+    Pour étudier vos droits, il nous manque :
+    - l'attestation de loyer remplie par votre bailleur,
+    - la copie recto verso de votre titre de séjour.
+    Merci de nous transmettre ces pièces d'ici le 5 février 2027
+    sur caf.fr, rubrique Mon Compte.
+    Votre caisse d'Allocations familiales
+    3230 service gratuit + prix appel
+    La loi du 6 janvier 1978 vous garantit un droit d'accès.
+- id: caf_068
+  sender_type: caf
+  letter_date: 2027-02-23
+  deadline: 2027-03-15
+  amount: {eur: 484.20, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Bas-Rhin
+    VOS PRESTATI0NS CAF
+    M. AHMADZAI Farid
+    672OO STRASBOURG
+    Le 23 fevrier 2O27
+    Notification de dette
+    Monsieur,
+    Vos ressources ont change. Nous avons recalcule vos droits
+    du O1/O8/2026 au 31/01/2027.
+    Vous avez recu 1 386,00 € de prime d'activite alors que
+    vous aviez droit a 901,80 €.
+    Vous nous devez 484,2O €.
+    Vous devez rembourser cette somme dans un delai de 2O jours.
+    En cas de desaccord, vous disposez de deux mois pour
+    saisir la commission de recours amiable.
+    Le directeur comptable et financier
+- id: caf_069
+  sender_type: caf
+  letter_date: 2026-10-06
+  deadline: null
+  amount: {eur: 588.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'allocations familiales de la Gironde
+    Dossier 7714020
+    Madame Awa CISSOKO
+    33150 Cenon
+    Bordeaux, le 6 octobre 2026
+    Madame,
+    Nous avons étudié vos droits à partir du 1er juillet 2026.
+    Allocation de logement
+    juillet 2026 196,00 €
+    août 2026 196,00 €
+    septembre 2026 196,00 €
+    Nous vous devons 588,00 €.
+    Ce rappel sera sur votre compte d'ici le 13 octobre 2026.
+    Votre Caf
+    En cas de désaccord, vous pouvez contester cette décision
+    dans un délai de deux mois à compter de sa réception.
+- id: caf_070
+  sender_type: caf
+  letter_date: 2027-05-03
+  deadline: 2027-05-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DU VAL-D'OISE
+    Service contrôle
+    M. et Mme PERERA
+    95200 SARCELLES
+    Cergy, le 03/05/2027
+    AVIS DE PASSAGE
+    Madame, Monsieur,
+    Je n'ai pas pu vous rencontrer le 27 avril dernier.
+    Un nouveau rendez-vous est fixé à votre domicile le
+    mardi 18 mai entre 9 h et 12 h.
+    Votre présence est indispensable. Préparez vos passeports,
+    votre bail, votre avis d'impôt et vos relevés bancaires
+    depuis le 01/01/2026.
+    En cas d'absence, vos prestations seront suspendues.
+    Le contrôleur assermenté
+    Art. L. 114-10 du code de la sécurité sociale
+- id: caf_071
+  sender_type: caf
+  letter_date: 2026-12-08
+  deadline: null
+  amount: {eur: 455.36, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    caf.fr
+    ATTESTATION DE PAIEMENT
+    N° allocataire 0551862
+    MME MBEMBA GRACE
+    72100 LE MANS
+    Le 08/12/2026
+    Le directeur de la Caf de la Sarthe certifie que
+    GRACE MBEMBA, née le 19/04/1991, a perçu les
+    prestations suivantes pour le mois de novembre 2026 :
+    Aide personnalisée au logement 281,00 €
+    Prime d'activité 174,36 €
+    Soit au total 455,36 €
+    Enfant pris en compte : Noé, né le 02/10/2019
+    Quotient familial : 642 €
+    Attestation délivrée compte tenu des informations
+    connues à ce jour, pour faire valoir ce que de droit.
+- id: caf_072
+  sender_type: caf
+  letter_date: 2027-03-15
+  deadline: 2027-04-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATlONS FAMILIALES
+    Caf de l'Herault
+    M. BOUZID Walid
+    34080 MONTPELLIER
+    Le l5 mars 2027
+    Revenu de solidarite active
+    Monsieur,
+    Votre declaration trimestrielle etait attendue
+    le 5 mars 2027. Nous ne l'avons pas recue.
+    Sans validation de votre part avant le ler
+    avril 2O27, le versement sera interrompu.
+    Verifiez le montant net social prerempli et ajoutez
+    les allocations versees par France Travail.
+    La demarche est gratuite sur caf.fr.
+    Votre caisse d'Allocations familiales
+    IDX B 1104201 V 341
+- id: caf_073
+  sender_type: caf
+  letter_date: 2026-06-17
+  deadline: 2026-08-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de Loire-Atlantique
+    44937 Nantes Cedex 9
+    Madame Mariam YUSUF
+    44800 Saint-Herblain
+    Nantes, le 17 juin 2026
+    Objet : votre demande de prime d'activité
+    Madame,
+    Nous avons examiné votre demande du 2 juin 2026.
+    Nous ne pouvons pas y donner une suite favorable :
+    votre premier titre de séjour date du 12 janvier 2024 et
+    la condition d'ancienneté de séjour n'est pas remplie.
+    Vous avez deux mois à compter de la réception de ce
+    courrier pour contester ce refus, par lettre adressée à la
+    commission de recours amiable.
+    La directrice
+    Article L. 842-2 du code de la sécurité sociale
+- id: caf_074
+  sender_type: caf
+  letter_date: 2026-09-14
+  deadline: null
+  amount: {eur: 392.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de la Somme
+    Service recouvrement
+    Créance IN5 002
+    M. POPESCU Ionut
+    80000 Amiens
+    Le 14/09/2026
+    Monsieur,
+    Nous vous avons informé le 02/07/2026 d'un trop-perçu
+    d'aide au logement.
+    Le solde de votre dette est de 392,00 €.
+    Nous retiendrons 56,00 € chaque mois sur vos allocations
+    à partir du 05/10/2026 et jusqu'au 05/04/2027.
+    Ces retenues sont automatiques : ne nous envoyez
+    aucun paiement.
+    Suivez vos remboursements dans Mon Compte.
+    L'agent comptable
+- id: caf_075
+  sender_type: caf
+  letter_date: 2027-01-21
+  deadline: 2027-02-10
+  amount: {eur: 750.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ALLOCATIONS FAMILIALES DU VAR
+    Mme TRABELSI Ines
+    83200 TOULON
+    Toulon, le 2l/O1/2O27
+    Objet : accord de remboursement echelonne
+    Madame,
+    Comme convenu par telephone le 19/01/2027, vous reglerez
+    votre dette de 75O,00 € en 10 mensualites de 75,00 €.
+    Premier versement : l0/02/2027
+    Dernier versement : 10/11/2027
+    Payez chaque mois par carte bancaire sur caf.fr,
+    espace Mon Compte, rubrique Mes dettes.
+    Si une echeance n'est pas respectee, la totalite
+    deviendra exigible.
+    Le service recouvrement
+    Ref. 831 IM3 / 0098812
+- id: caf_076
+  sender_type: caf
+  letter_date: 2027-04-09
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de Paris
+    75656 Paris Cedex 13
+    Monsieur Tenzin NORBU
+    75019 Paris
+    Le 9 avril 2027
+    Objet : changement de coordonnées bancaires
+    Monsieur,
+    Votre nouveau RIB a été enregistré le 7 avril 2027.
+    Il sera utilisé dès le paiement du 5 mai 2027.
+    Si vous êtes à l'origine de ce changement, vous n'avez
+    aucune démarche à effectuer.
+    ATTENTION AUX FAUX SMS
+    Des sites comme caf-dossier-allocataire.com réclament des
+    frais de dossier ou votre numéro de carte bancaire.
+    La Caf ne vous les demandera jamais. Un seul site : caf.fr
+    Votre Caf
+- id: caf_077
+  sender_type: caf
+  letter_date: 2026-08-04
+  deadline: 2026-09-04
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MME OKAFOR BLESSING
+    8 RUE DU PUITS VERT
+    42000 ST ETIENNE
+    Caf de la Loire
+    N° 1439907 B
+    Le 4 août 2026
+    Madame,
+    Le titre de séjour figurant à votre dossier est valable
+    jusqu'au 31 octobre 2026.
+    Pour éviter une interruption de vos prestations
+    (actuellement 512,44 € par mois), adressez-nous sous
+    un mois la preuve du dépôt de votre demande de
+    renouvellement auprès de la préfecture.
+    Une photo lisible envoyée depuis l'application suffit.
+    Nous la traiterons dans les 15 jours.
+    Votre gestionnaire conseil
+- id: caf_078
+  sender_type: caf
+  letter_date: 2026-11-27
+  deadline: null
+  amount: {eur: 98.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Puy-de-Dome
+    Secretariat de la commission de recours amiable
+    M. HOXHA Arben
+    631OO CLERMONT-FERRAND
+    Le 27 novembre 2O26
+    Objet : remise de dette
+    Monsieur,
+    La commission reunie le l9 novembre 2026 a examine
+    votre demande du 30 septembre 2026.
+    Elle vous accorde une remise totale de votre dette
+    de 618,40 €. Vous ne nous devez plus rien.
+    Les retenues deja effectuees, soit 98,OO €, vous seront
+    reversees au plus tard le 7 decembre 2026.
+    Cette decision peut etre contestee dans les deux mois
+    devant le tribunal administratif.
+    La secretaire de la commission
+- id: caf_079
+  sender_type: caf
+  letter_date: 2027-05-25
+  deadline: 2027-06-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf d'Ille-et-Vilaine
+    Pôle étudiants
+    Mlle PARK Jiwoo
+    Résidence Les Ormes, studio 214
+    35700 Rennes
+    Rennes, le 25 mai 2027
+    Gardez-vous votre logement cet été ?
+    Madame,
+    Vous bénéficiez d'une aide au logement depuis le
+    1er octobre 2026.
+    Pour continuer à la recevoir, vous devez confirmer votre
+    situation en ligne entre le 7 et le 30 juin 2027.
+    Sans confirmation, l'aide cessera à compter du
+    1er juillet 2027.
+    Cordialement,
+    Votre caisse d'Allocations familiales
+- id: caf_080
+  sender_type: caf
+  letter_date: 2026-12-02
+  deadline: 2027-01-04
+  amount: {eur: 1130.75, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DU N0RD
+    Recommande avec avis de reception
+    M. KAMARA Ibrahim
+    59100 ROUBAIX
+    Lille, le 02.12.2026
+    DERNIER RAPPEL - MISE EN DEMEURE
+    Monsieur,
+    Notre courrier du 08.09.2026 vous demandait de payer
+    avant le 08.10.2026 un indu de 1.430,75 €.
+    Apres votre versement de 300,00 €, vous restez
+    redevable de 1.130,75 €.
+    Votre reglement devra nous parvenir au plus
+    tard le O4.O1.2027.
+    Passe cette date, une contrainte pourra vous etre
+    signifiee par commissaire de justice, a vos frais.
+    Le directeur
+- id: caf_081
+  sender_type: caf
+  letter_date: 2027-02-08
+  deadline: 2027-02-23
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de la Somme
+    N° allocataire 4471902
+    Mme Awa CISSÉ
+    80000 AMIENS
+    Le 8 février 2027
+    Madame,
+    Vous nous avez signalé votre déménagement
+    du 16 janvier 2027.
+    Pour étudier votre aide au logement, il manque :
+    - l'attestation de loyer signée du bailleur
+    - votre titre de séjour recto verso
+    Merci de nous les adresser sous quinzaine.
+    Loyer déclaré : 485 € hors charges.
+    Votre caisse d'Allocations familiales
+    Loi du 6 janvier 1978 : droit d'accès sur caf.fr
+- id: caf_082
+  sender_type: caf
+  letter_date: 2026-06-17
+  deadline: 2026-07-07
+  amount: {eur: 738.45, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMILIALES
+    Caf de l'Hérault
+    Service recouvrement
+    N° allocataire : 1829004
+    M. Samir OUALI
+    5 rue des Lauriers
+    34500 BÉZIERS
+    Le 17 juin 2026
+    Notification de dette
+    Monsieur,
+    Nous avons recalculé vos droits
+    à partir du 1er janvier 2026.
+    Pour la prime d'activité,
+    vous avez reçu 1 204,20 €
+    alors que vous aviez droit à 465,75 €.
+    Vous nous devez donc 738,45 €.
+    Remboursez cette somme dans les 20 jours
+    sur caf.fr, rubrique Mon Compte.
+    En cas de difficultés, contactez-nous.
+    En cas de désaccord, vous avez deux mois
+    pour saisir la commission de recours amiable.
+    Art. L. 553-2 du code de la sécurité sociale
+    Le directeur comptable
+    Tél. 3230
+- id: caf_083
+  sender_type: caf
+  letter_date: 2027-04-21
+  deadline: null
+  amount: {eur: 636.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Calvados
+    Caen, le 21 avril 2027
+    Mme Irina MELNIK
+    Dossier 0932217
+    Vos prestations
+    Madame,
+    Nous avons étudié vos droits depuis janvier 2027.
+    Votre allocation de logement est de 212 € par mois.
+    Pour janvier à mars, nous vous devons 636,00 €.
+    Ce rappel sera versé d'ici le 28 avril 2027.
+    Vous pouvez contester cette décision dans
+    un délai de deux mois.
+    Attention aux faux SMS : la Caf ne demande
+    jamais votre numéro de carte bancaire.
+    Votre Caf
+- id: caf_084
+  sender_type: caf
+  letter_date: 2026-09-03
+  deadline: 2026-09-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ALLOCATIONS FAMILIALES DU VAR
+    Service controle
+    Toulon, le O3/09/2026
+    Mme Zahra BENNANI
+    Allocataire 2210458
+    Avis de passage
+    Madame,
+    Je me suis presente chez vous le ler septembre
+    sans pouvoir vous rencontrer.
+    Je repasserai le jeudi l7 septembre 2026
+    entre 9h et 12h. Votre presence est indispensable.
+    Preparez vos releves bancaires depuis mars.
+    En cas d'absence, vos prestations (584,20 €
+    par mois) pourront etre suspendues.
+    Le controleur assermente
+- id: caf_085
+  sender_type: caf
+  letter_date: 2026-11-10
+  deadline: 2026-11-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Puy-de-Dôme
+    Clermont-Ferrand, le 10 novembre 2026
+    M. Ali REZAI
+    N° 0771834
+    Votre déclaration trimestrielle RSA
+    Monsieur,
+    Nous n'avons pas vos ressources pour la période
+    du 1er août au 31 octobre 2026.
+    Vous avez jusqu'au 30 novembre pour
+    les déclarer sur caf.fr.
+    Sans cela, le paiement du 5 décembre
+    ne pourra pas être effectué.
+    Dernier montant net social connu : 310 €.
+    Cette démarche est gratuite.
+    Votre caisse d'Allocations familiales
+- id: caf_086
+  sender_type: caf
+  letter_date: 2027-03-19
+  deadline: 2027-05-19
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse d'allocations familiales de la Loire
+    Le l9 mars 2027
+    M. Gor PETROSYAN
+    Allocataire 1550923
+    Objet : votre demande de RSA
+    Monsieur,
+    Nous ne pouvons pas donner une suite favorable
+    a votre demande du 22 fevrier 2O27.
+    Vous ne detenez pas depuis cinq ans un titre
+    de sejour autorisant a travailler.
+    Ressources trimestrielles declarees : 930 €.
+    Pour contester, adressez un recours au president
+    du conseil departemental dans un delai de 2 mois
+    a reception de cette lettre.
+    Votre Caf
+- id: caf_087
+  sender_type: caf
+  letter_date: 2026-08-24
+  deadline: null
+  amount: {eur: 480.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE MEURTHE-ET-MOSELLE
+    21 rue de Saint-Lambert
+    Nancy
+    Mme Hodan WARSAME
+    7 rue des Acacias
+    54500 VANDOEUVRE
+    Dossier 0884412
+    Le 24 août 2026
+    Votre plan de remboursement
+    Madame,
+    Comme convenu lors de votre appel
+    du 18 août 2026, votre dette
+    d'aide au logement de 480,00 €
+    sera récupérée automatiquement.
+    Nous retiendrons 60,00 € par mois
+    sur vos prestations.
+    Première retenue : 05/09/2026
+    Dernière retenue : 05/04/2027
+    Prestations avant retenue 512,30 €
+    Prestations après retenue 452,30 €
+    Vous n'avez aucun règlement à nous envoyer.
+    Votre caisse d'Allocations familiales
+    caf.fr - 3230
+    Loi Informatique et libertés du 6 janvier 1978
+- id: caf_088
+  sender_type: caf
+  letter_date: 2027-01-15
+  deadline: null
+  amount: {eur: 684.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de la Vienne
+    ATTESTATION DE QUOTIENT FAMILIAL
+    Éditée le 15/01/2027
+    Mme Nasrin AKTER
+    N° allocataire 0641187
+    Le directeur certifie que, pour le mois
+    de décembre 2026, votre quotient
+    familial est de 684 €.
+    Enfants pris en compte :
+    Rafi, né le 11/04/2018
+    Mina, née le 27/09/2021
+    Attestation délivrée compte tenu des
+    informations connues à ce jour.
+    Pour faire valoir ce que de droit.
+    Le directeur
+- id: caf_089
+  sender_type: caf
+  letter_date: 2026-05-12
+  deadline: 2026-06-12
+  amount: {eur: 152.45, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMlLIALES
+    Caf de l'Oise
+    Beauvais, le 12/O5/2026
+    M. Jean-Baptiste PIERRE
+    MISE EN DEMEURE
+    Monsieur,
+    Par lettre du 9 fevrier 2026, nous vous demandions
+    de rembourser avant le 9 avril la prime
+    de fin d'annee percue a tort.
+    Vous restez redevable de l52,45 €.
+    Votre paiement doit nous parvenir
+    le 12 juin 2026 au plus tard.
+    Ensuite, une contrainte pourra etre delivree.
+    Creance ING 001
+    La directrice comptable
+- id: caf_090
+  sender_type: caf
+  letter_date: 2026-08-05
+  deadline: null
+  amount: {eur: 846.96, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf des Bouches-du-Rhône
+    Marseille, le 5 août 2026
+    Mme Echata MADI
+    Allocataire 3390127
+    Allocation de rentrée scolaire
+    Madame,
+    Vos ressources de 2024 (16 240 €)
+    sont inférieures au plafond.
+    Naïm, né le 02/03/2017 : 423,48 €
+    Inaya, née le 19/06/2019 : 423,48 €
+    Vous recevrez 846,96 € le 18 août 2026.
+    Aucun justificatif n'est nécessaire.
+    Voies de recours : commission de recours amiable,
+    deux mois à compter de la réception.
+    Votre Caf
+- id: caf_091
+  sender_type: caf
+  letter_date: 2027-05-27
+  deadline: 2027-06-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Haut-Rhin
+    Service prestations
+    68084 MULHOUSE CEDEX
+    Mme Anahit GRIGORYAN
+    2 rue des Cigognes
+    68000 COLMAR
+    N° 1187740
+    Le 27 mai 2O27
+    Votre titre de sejour
+    Madame,
+    Le titre figurant a votre dossier
+    expire le l4 juin 2027.
+    Vous percevez actuellement :
+    Allocations familiales 151,05 €
+    Aide au logement 274,00 €
+    Pour eviter une interruption,
+    transmettez-nous le nouveau titre ou
+    l'attestation de la prefecture avant le
+    3O juin 2027.
+    Une photo lisible suffit, depuis
+    l'application Caf - Mon Compte.
+    Si c'est deja fait, ne tenez pas
+    compte de ce courrier.
+    Votre caisse d'Allocations familiales
+- id: caf_092
+  sender_type: caf
+  letter_date: 2026-10-26
+  deadline: 2026-11-20
+  amount: {eur: 310.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CAISSE D'ALLOCATIONS FAMILIALES
+    DE LA HAUTE-SAVOIE
+    Secrétariat de la commission
+    M. Nuno PEREIRA
+    18 route des Alpes
+    74100 ANNEMASSE
+    Allocataire 0920471
+    Annecy, le 26 octobre 2026
+    Votre demande de remise de dette
+    Monsieur,
+    Le 2 septembre 2026, vous avez demandé
+    l'annulation de votre dette.
+    La commission du 20 octobre 2026
+    vous accorde une remise partielle.
+    Dette initiale 1 240,00 €
+    Remise accordée 930,00 €
+    Reste à rembourser 310,00 €
+    Comme vous ne recevez plus de prestations,
+    merci de régler ce solde
+    pour le 20 novembre 2026.
+    Cette décision peut être contestée
+    au tribunal administratif
+    dans les deux mois.
+    La secrétaire de la commission
+- id: caf_093
+  sender_type: caf
+  letter_date: 2027-02-03
+  deadline: 2027-02-16
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de Loir-et-Cher
+    Pôle accompagnement social
+    Blois, le 3 février 2027
+    Mme Ruth KABEYA
+    Madame,
+    Vous avez déclaré une séparation
+    survenue le 10 janvier 2027.
+    Pour faire le point sur vos droits,
+    je vous donne rendez-vous
+    mardi 16/02 à 9 h 30 à l'accueil de Blois.
+    Apportez votre bail et tout document sur la
+    pension de 120 € évoquée au téléphone.
+    Vous pouvez venir avec vos enfants.
+    Cordialement,
+    La travailleuse sociale de la Caf
+- id: caf_094
+  sender_type: caf
+  letter_date: 2027-01-22
+  deadline: 2027-02-15
+  amount: {eur: 1146.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de la Seine-Maritime
+    Service recouvrement
+    76017 ROUEN CEDEX
+    Mme Blessing OKORO
+    13 rue des Falaises
+    76200 DIEPPE
+    N° allocataire 2047719
+    Rouen, le 22 janvier 2027
+    Accord d'échelonnement
+    Madame,
+    Un indu d'allocation de logement vous a
+    été notifié le 4 décembre 2026,
+    pour les mois de juin à novembre.
+    Montant total de la dette : 1 146,00 €
+    Nombre de versements : 12
+    Montant de chaque versement : 95,50 €
+    Vous effectuerez le premier le 15 février
+    2027, puis un chaque mois
+    jusqu'au 15 janvier 2028.
+    Le paiement se fait par carte sur caf.fr.
+    Il n'y a pas de prélèvement automatique.
+    En cas d'oubli, le solde sera
+    exigible en une fois.
+    Le directeur comptable et financier
+- id: caf_095
+  sender_type: caf
+  letter_date: 2026-12-11
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CAF DE L'AIN
+    Bourg-en-Bresse, le ll decembre 2026
+    M. Yusuf DOGAN
+    Objet : transfert de votre dossier
+    Monsieur,
+    Suite a votre demenagement du ler novembre,
+    la Caf du Jura nous a transmis votre dossier.
+    Votre nouveau numero est le 1420876.
+    Ressources annuelles enregistrees : 17 9OO €
+    Loyer enregistre : 560 €
+    Nous etudierons vos droits
+    d'ici le 8 janvier 2027.
+    Il est inutile de refaire une demande.
+    Bienvenue dans l'Ain.
+    Votre caisse d'Allocations familiales
+- id: caf_096
+  sender_type: caf
+  letter_date: 2026-04-09
+  deadline: 2026-05-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    ALLOCATIONS FAMILIALES
+    Caf du Gard
+    Service vérifications
+    M. Mohamed EL IDRISSI
+    3 impasse des Cigales
+    30100 ALÈS
+    N° 1766203
+    Nîmes, le 9 avril 2026
+    Contrôle de vos ressources
+    Monsieur,
+    Nous comparons chaque année vos
+    déclarations avec celles des impôts.
+    Pour l'année 2024 :
+    Déclaré à la Caf 11 200 €
+    Connu des impôts 14 650 €
+    Pour expliquer cet écart, envoyez-nous
+    vos bulletins de salaire de janvier
+    à décembre 2024.
+    Votre réponse est attendue
+    dans un délai d'un mois.
+    Aucune somme ne vous est réclamée à ce stade.
+    Vous avez droit à l'erreur
+    (loi du 10 août 2018).
+    Le technicien conseil
+- id: caf_097
+  sender_type: caf
+  letter_date: 2027-06-04
+  deadline: null
+  amount: {eur: 1084.43, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf de la Drôme
+    Valence, le 4 juin 2027
+    Mme Shirin YOUSEFI
+    Dossier 0618842
+    Prime à la naissance
+    Madame,
+    Vous attendez un enfant pour le 20 août 2027.
+    Vos ressources de 22 150 € respectent le plafond.
+    Vous avez droit à une prime de 1 084,43 €.
+    Elle arrivera sur votre compte
+    au plus tard le 7 juillet 2027.
+    Votre dossier est complet.
+    Vous disposez de deux mois pour contester
+    cette décision si vous le souhaitez.
+    Votre Caf
+- id: caf_098
+  sender_type: caf
+  letter_date: 2026-03-20
+  deadline: 2026-04-20
+  amount: {eur: 265.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caf du Val-d'Oise
+    Direction
+    Cergy, le 2O mars 2026
+    M. Junior MAKIESE
+    Notification de penalite
+    Monsieur,
+    Vous n'avez pas declare votre sejour a l'etranger
+    du 2 mai au 30 septembre 2025.
+    Apres vos observations du l2 fevrier 2026,
+    je prononce une penalite de 265 €.
+    L'indu de 1 325 € est deja rembourse.
+    La penalite est a payer dans le delai d'un mois.
+    Recours : tribunal judiciaire, sous deux mois.
+    Art. L. 114-17 du code de la securite sociale
+    La directrice

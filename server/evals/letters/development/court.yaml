@@ -582,3 +582,595 @@
     Signalez tout changement d'adresse.
     Le greffier en chef,
     ou par délégation le greffier
+- id: court_031
+  sender_type: court
+  letter_date: 2026-12-14
+  deadline: 2027-03-04
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    COUR D'APPEL DE DOUAI
+    TRIBUNAL JUDICIAIRE DE LILLE
+    Pôle social
+    N° RG 26/02214
+    Mme Salma IDRISSOU
+    59200 Tourcoing
+    Lille, le 14 décembre 2026
+    CONVOCATION
+    Affaire : IDRISSOU contre Caf du Nord
+    Votre recours, enregistré le 2 septembre 2026 contre
+    la décision du 7 juillet 2026, sera appelé à l'audience du
+    Jeudi 04 Mars 2027 à 09 H 00, salle E.
+    Vous devez comparaître ou vous faire représenter.
+    À défaut, un jugement pourra être rendu sur les seuls
+    éléments fournis par votre adversaire.
+    Le greffier
+- id: court_032
+  sender_type: court
+  letter_date: 2027-02-02
+  deadline: 2027-02-17
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMlNISTRATIF DE NANTES
+    Nantes, le O2/O2/2027
+    Dossier n° 2701488
+    Monsieur Abdoulaye CAMARA c/ PREFECTURE DE LA SARTHE
+    DEMANDE DE REGULARISATION
+    Monsieur,
+    Votre requete a ete enregistree le 27/01/2027.
+    En application de l'article R. 412-1 du code de justice
+    administrative, elle doit etre accompagnee de la
+    decision attaquee.
+    Je vous invite a la produire dans le delai de l5 jours
+    suivant la reception de cette lettre.
+    A defaut, la requete pourra etre rejetee pour
+    irrecevabilite manifeste.
+    Le greffier en chef,
+    ou par delegation le greffier
+- id: court_033
+  sender_type: court
+  letter_date: 2026-10-13
+  deadline: 2026-12-13
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Tribunal administratif de Toulouse
+    Madame Roya HEIDARI
+    81000 Albi
+    Toulouse, le 13 octobre 2026
+    NOTIFICATION DE JUGEMENT
+    Madame,
+    Je vous adresse l'expédition du jugement du 8 octobre 2026,
+    rendu après l'audience du 24 septembre 2026, qui rejette
+    votre requête contre le refus de regroupement familial
+    opposé par le préfet du Tarn.
+    La présente notification fait courir le délai d'appel,
+    qui est de 2 mois.
+    L'appel doit être présenté par un avocat devant la cour
+    administrative d'appel de Toulouse.
+    La greffière
+- id: court_034
+  sender_type: court
+  letter_date: 2027-01-26
+  deadline: 2027-03-26
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    CONSEIL DE PRUD'HOMMES DE BOBIGNY
+    Section commerce
+    RG F 26/03871
+    M. Shahin MIAH contre SARL Le Comptoir Doré
+    Bobigny, le 26 janvier 2027
+    Calendrier de mise en état
+    Destinataire : M. MIAH, demandeur
+    Aucun accord n'a été trouvé à la séance du 21 janvier 2027.
+    L'affaire est renvoyée devant le bureau de jugement
+    du 16 septembre 2027 à 13 h 30.
+    Vous devrez communiquer vos pièces et vos arguments
+    à la partie adverse avant le 26 mars 2027.
+    L'employeur répondra avant le 28 mai 2027.
+    Les pièces tardives pourront être écartées des débats.
+    Le greffe
+    Article R. 1454-1 du code du travail
+- id: court_035
+  sender_type: court
+  letter_date: 2027-03-05
+  deadline: 2027-04-13
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    C0UR NATIONALE DU DROIT D'ASILE
+    35 rue Cuvier 93558 Montreuil Cedex
+    N° de recours 26O48817
+    M. NOORZAI Hamid
+    25200 MONTBELIARD
+    Montreuil, le 5 mars 2O27
+    AVIS D'AUDIENCE
+    Monsieur,
+    Votre recours contre la decision de l'OFPRA du
+    l8 septembre 2026 est inscrit au role de l'audience
+    publique qui se tiendra le l3 avril
+    2027 a 14 heures, salle 9.
+    Vous etes invite a vous y presenter avec cet avis.
+    Un interprete en pachto vous assistera gratuitement.
+    La decision sera lue le 4 mai 2027.
+    Le chef de chambre
+- id: court_036
+  sender_type: court
+  letter_date: 2027-05-20
+  deadline: 2027-06-19
+  amount: {eur: 312.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL DE POLICE DE CHARTRES
+    Notification d'ordonnance pénale
+    Minute n° 27/0412
+    Monsieur Paulo CABRAL
+    28110 Lucé
+    Chartres, le 20 mai 2027
+    Monsieur,
+    Par ordonnance du 29 avril 2027, vous avez été condamné,
+    pour un excès de vitesse commis le 6 décembre 2026, à :
+    Amende contraventionnelle 250,00 €
+    Droit fixe de procédure 62,00 €
+    Total 312,00 €
+    Vous devez acquitter ce total dans les trente jours de
+    l'envoi de la présente lettre, à moins de former
+    opposition au greffe dans le même délai.
+    Le greffier
+    Article 527 du code de procédure pénale
+- id: court_037
+  sender_type: court
+  letter_date: 2026-06-17
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMINISTRATIF
+    DE CERGY-PONTOISE
+    Madame Fatoumata KEBE
+    95140 Garges-lès-Gonesse
+    Cergy, le 17/06/2026
+    Dossier 2609931-4
+    ACCUSÉ DE RÉCEPTION D'UNE REQUÊTE
+    Madame,
+    Votre requête dirigée contre la décision de France Travail
+    du 28/04/2026 a été enregistrée le 15/06/2026.
+    Elle est communiquée à l'administration, qui dispose de
+    60 jours pour présenter sa défense.
+    Vous serez avertie de la date de l'audience en temps utile.
+    Vous pouvez suivre le dossier sur citoyens.telerecours.fr.
+    Le greffier en chef
+- id: court_038
+  sender_type: court
+  letter_date: 2026-09-30
+  deadline: 2026-12-01
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    MINISTERE DE LA JUSTlCE
+    Tribunal judiciaire d'Evry-Courcouronnes
+    Cabinet du juge aux affaires familiales
+    M. OLIVEIRA Edson
+    9135O GRIGNY
+    Evry, le 3O septembre 2026
+    RG 26/05120
+    Monsieur,
+    Par requete du 4 aout 2026, Mme PIRES demande que soit
+    fixee la residence de l'enfant Lia, nee le 12/03/2021.
+    Vous etes cite a comparaitre en personne le
+    ler decembre 2O26 a 1Oh30, cabinet 5.
+    Apportez votre avis d'imposition, vos trois derniers
+    bulletins de salaire et votre attestation Caf.
+    L'aide juridictionnelle peut etre demandee
+    (loi n° 91-647 du 10 juillet 1991).
+    La greffiere
+- id: court_039
+  sender_type: court
+  letter_date: 2027-02-11
+  deadline: 2027-04-08
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE METZ
+    Greffe du juge aux affaires familiales
+    RG 27/00318
+    Metz, le 11 février 2027
+    M. Arben HOXHA, né le 03/08/1986
+    CONVOCATION
+    Par requête du 21 janvier 2027, Mme Leka
+    demande la fixation de la résidence de l'enfant.
+    Vous êtes invité à comparaître à l'audience du
+    08 avril 2027 à 09 H 30, salle 112.
+    Apportez votre dernier avis d'imposition
+    et les justificatifs de vos charges.
+    Faute de comparaître, un jugement pourra être
+    rendu sur les seuls éléments adverses.
+    Le greffier
+- id: court_040
+  sender_type: court
+  letter_date: 2026-06-09
+  deadline: 2026-06-24
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMINISTRATIF DE MELUN
+    Greffe de la 4e chambre
+    Melun, le 09/06/2026
+    Dossier n° 2606118
+    Mme Nadia KHELIF
+    c/ PRÉFECTURE DU VAL-DE-MARNE
+    Mme Nadia KHELIF
+    17 avenue des Saules
+    94000 CRÉTEIL
+    Recommandé avec avis de réception
+    DEMANDE DE RÉGULARISATION
+    Madame,
+    Votre requête a été enregistrée
+    le 3 juin 2026.
+    Selon l'article R. 412-1 du code de justice
+    administrative, elle doit être accompagnée
+    de la décision attaquée.
+    Je vous invite à produire la décision du
+    14 avril 2026 dans le délai de 15 jours
+    suivant la réception de cette lettre.
+    À défaut, la requête pourra être
+    rejetée comme irrecevable.
+    Le greffier en chef,
+    par délégation
+- id: court_041
+  sender_type: court
+  letter_date: 2026-12-08
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE NANTERRE
+    Bureau d'aide juridictionnelle
+    Decision du 8 decembre 2O26
+    Demande n° 2026/009914 du 02/11/2026
+    Mme Lina MANSOUR
+    Revenu fiscal retenu : 8 940 €
+    Epargne declaree : 600 €
+    Vu la loi du 1O juillet 1991,
+    le bureau ACCORDE
+    L'AIDE JURIDICTIONNELLE TOTALE
+    pour une procedure de divorce.
+    Maitre Perrin est designee pour vous assister.
+    Elle vous ecrira sous trois semaines.
+    Les frais sont pris en charge par l'Etat.
+    Le president du bureau
+- id: court_042
+  sender_type: court
+  letter_date: 2027-03-12
+  deadline: 2027-04-12
+  amount: {eur: 344.80, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL DE POLICE DE VALENCE
+    Greffe - bureau de l'exécution
+    RELEVÉ DE CONDAMNATION PÉNALE
+    Délivré le 12 mars 2027
+    M. Artur SARGSYAN
+    Né le 25/06/1994
+    Faits du 18 octobre 2026
+    Amende 369,00 €
+    Droit fixe de procédure 62,00 €
+    Total 431,00 €
+    En payant dans le délai d'un mois à compter de
+    ce jour, vous bénéficiez d'un abattement de 20 %.
+    Montant à payer dans ce délai : 344,80 €
+    Article 707-2 du code de procédure pénale
+    Le greffier
+- id: court_043
+  sender_type: court
+  letter_date: 2026-09-15
+  deadline: 2026-10-15
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    CONSEIL DE PRUD'HOMMES DE BOBIGNY
+    Section commerce
+    RG F 25/04412
+    NOTIFICATION D'UN JUGEMENT
+    Lettre recommandee avec AR
+    M. Moussa CAMARA
+    6 rue du Landy
+    93200 SAINT-DENIS
+    Demandeur
+    contre SARL NETTOIE PLUS
+    Le greffier vous notifie le jugement
+    rendu le 8 septembre 2O26,
+    apres debats du 12 mai 2026.
+    Le conseil vous deboute de votre demande
+    de rappel de salaire de 4 280,00 €.
+    Voie de recours : APPEL
+    Le delai d'appel est d'un mois a compter
+    de la presente notification.
+    L'appel est porte devant la chambre
+    sociale de la cour d'appel de Paris,
+    par avocat ou defenseur syndical.
+    Article R. 1461-1 du code du travail
+    Fait a Bobigny, le l5 septembre 2026
+    Le greffier
+- id: court_044
+  sender_type: court
+  letter_date: 2027-05-20
+  deadline: 2027-06-24
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    COUR NATIONALE DU DROIT D'ASILE
+    Montreuil, le 20 mai 2027
+    N° 27011842
+    M. Ahmed ISMAIL
+    AVIS D'AUDIENCE
+    Monsieur,
+    Votre recours, enregistré le 9 mars 2027
+    contre la décision de l'OFPRA du 12 février 2027,
+    sera examiné le 24/06/2027 à 13h45, salle 9.
+    Vous êtes prié de vous y présenter
+    trente minutes à l'avance.
+    Un interprète en arabe vous assistera gratuitement.
+    La décision sera lue le 15 juillet 2027.
+    Pour le secrétaire général,
+    la secrétaire d'audience
+- id: court_045
+  sender_type: court
+  letter_date: 2026-03-26
+  deadline: 2026-05-15
+  amount: {eur: 800.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    COUR D'APPEL DE RIOM
+    Tribunal judiciaire de Moulins
+    Service du controle des expertises
+    Moulins, le 26 mars 2O26
+    Mme Vesna ILIC
+    RG 26/00091
+    Madame,
+    Par ordonnance du 17 mars 2026, le juge
+    a ordonne l'expertise de votre logement.
+    Vous devez consigner a la regie la somme de
+    8OO euros avant le 15 mai 2026,
+    sous peine de caducite.
+    L'expert deposera son rapport
+    avant le 30 octobre 2026.
+    Le greffier
+- id: court_046
+  sender_type: court
+  letter_date: 2027-01-25
+  deadline: 2027-03-16
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL DE PROXIMITÉ DE VILLEJUIF
+    Greffe civil
+    Service du surendettement
+    RG 11-27-000142
+    Mme Bintou DIARRA
+    20 rue des Coquelicots
+    94800 VILLEJUIF
+    Le 25 janvier 2027
+    CONVOCATION À L'AUDIENCE
+    Madame,
+    La société Cofinor a contesté
+    le 22 décembre 2026 la décision de la
+    commission du 3 décembre 2026
+    déclarant votre dossier recevable.
+    Ressources retenues : 1 380 €
+    Charges retenues : 1 295 €
+    L'affaire sera appelée le
+    seize mars deux mille vingt-sept
+    à neuf heures trente.
+    Vous devez comparaître en personne
+    ou vous faire représenter.
+    Munissez-vous de vos relevés de compte.
+    Article 762 du code de procédure civile
+    La greffière
+- id: court_047
+  sender_type: court
+  letter_date: 2026-10-20
+  deadline: 2026-11-19
+  amount: {eur: 212.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL DE POLICE D'EVREUX
+    NOTIFICATION D'ORDONNANCE PENALE
+    Lettre envoyee le 2O/10/2026
+    M. Adil CHERKAOUI
+    Par ordonnance du 29 septembre 2026, vous etes
+    condamne pour tapage nocturne le 16 mai 2026.
+    Amende : 150 €
+    Droit fixe : 62 €
+    Total a payer : 2l2 €
+    Vous devez payer ou former opposition au greffe
+    dans les trente jours de l'envoi de cette lettre.
+    Passe ce delai, le Tresor public
+    engagera le recouvrement.
+    Article 527 du code de procedure penale
+    Le greffier
+- id: court_048
+  sender_type: court
+  letter_date: 2027-04-16
+  deadline: null
+  amount: {eur: 1000.00, direction: refund}
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL ADMINISTRATIF DE LYON
+    Greffe de la 6e chambre
+    Lyon, le 16/04/2027
+    Dossier 2608814
+    M. Elias KHOURY
+    3 rue des Capucins
+    69001 LYON
+    Objet : exécution du jugement
+    Monsieur,
+    Par jugement du 12 janvier 2027,
+    devenu définitif, le tribunal a annulé
+    la décision du 7 juillet 2026.
+    L'État a été condamné à vous verser
+    la somme de 1 000 euros au titre de
+    l'article L. 761-1 du code
+    de justice administrative.
+    La préfecture nous indique que le virement
+    en votre faveur sera effectué
+    avant le 14 mai 2027.
+    Ce courrier vous est adressé
+    pour information.
+    Il n'appelle aucune réponse.
+    La greffière en chef,
+    par délégation
+- id: court_049
+  sender_type: court
+  letter_date: 2026-05-06
+  deadline: 2026-06-12
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    COUR ADMINISTRATIVE D'APPEL DE NANTES
+    Nantes, le 6 mai 2026
+    N° 26NT00412
+    Mme Aminata FOFANA
+    Notification d'ordonnance de clôture
+    Madame,
+    Le ministre a produit un mémoire le 28 avril 2026.
+    Il conteste vos revenus de 1 610 € par mois.
+    Si vous entendez répliquer, votre mémoire devra
+    parvenir au greffe avant la clôture de
+    l'instruction, fixée au 12 juin 2026 à 12 h.
+    Les pièces tardives ne seront pas examinées.
+    La date d'audience vous sera indiquée plus tard.
+    Art. R. 613-1 du code de justice administrative
+    Le greffier
+- id: court_050
+  sender_type: court
+  letter_date: 2026-08-28
+  deadline: 2026-10-02
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE PONTOISE
+    Parquet - Delegue du procureur
+    Le 28 aout 2O26
+    M. Imran BUTT
+    N° parquet 26 190 000 44
+    CONVOCATION
+    Il vous est reproche d'avoir conduit le 5 juillet 2026
+    avec un permis etranger non echange.
+    Vous etes convoque le vendredi 2 0ctobre 2026
+    a 10h00, maison de la justice de Cergy.
+    Peine maximale encourue : 15 000 € d'amende.
+    Vous pouvez etre assiste d'un avocat.
+    En cas d'absence, des poursuites seront engagees.
+    Article 41-1 du code de procedure penale
+    Le delegue du procureur
+- id: court_051
+  sender_type: court
+  letter_date: 2027-02-05
+  deadline: 2027-02-20
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE DE TOULOUSE
+    Bureau d'aide juridictionnelle
+    Notification du 5 février 2027
+    M. Edwin CHAVEZ
+    Demande déposée le 14 décembre 2026
+    DÉCISION DE REJET
+    Votre revenu fiscal de référence, 24 310 €,
+    dépasse le plafond applicable à votre foyer.
+    L'aide juridictionnelle est refusée.
+    Vous pouvez former un recours motivé dans un
+    délai de quinze jours à compter de la
+    notification, par lettre à notre bureau.
+    Joignez une copie de la décision.
+    Décret du 28 décembre 2020, article 69
+    Le greffier
+- id: court_052
+  sender_type: court
+  letter_date: 2026-11-24
+  deadline: 2027-01-12
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    TRIBUNAL JUDICIAIRE DE LILLE
+    PÔLE SOCIAL
+    N° RG 26/01877
+    Mme Hayat BOULAHIA
+    9 rue des Brasseurs
+    59000 LILLE
+    Affaire : BOULAHIA c/ CAF DU NORD
+    Lille, le 24 novembre 2026
+    AVIS DE RENVOI
+    Madame,
+    Votre recours du 11 mai 2026 porte sur le
+    refus d'une allocation de 199,18 € par mois.
+    À l'audience du 17 novembre 2026,
+    la caisse a demandé un report.
+    L'affaire est renvoyée à l'audience du
+    12 janvier à 14 h 00, salle E,
+    à laquelle vous devez comparaître.
+    Le présent avis vaut convocation.
+    L'avocat n'est pas obligatoire.
+    En votre absence, le recours
+    pourra être déclaré caduc.
+    Article 468 du code de procédure civile
+    Le greffe
+- id: court_053
+  sender_type: court
+  letter_date: 2027-06-11
+  deadline: 2027-07-30
+  amount: {eur: 450.00, direction: due}
+  is_scam: false
+  is_serious: true
+  text: |
+    TRIBUNAL JUDICIAIRE D'ANGERS
+    Service des alternatives aux poursuites
+    Rue Waldeck-Rousseau
+    N° 27/088/0041
+    M. Denys HRYTSENKO
+    Né le 09/12/1996
+    4 rue du Mail
+    49300 CHOLET
+    Angers, le 11 juin 2027
+    Validation d'une composition pénale
+    Monsieur,
+    Vous avez accepté le 6 mai 2027 la mesure
+    proposée pour les faits du 13 février 2027.
+    Le président l'a validée le 3 juin.
+    Vous devez verser une amende de 450 €,
+    en trois paiements de 150 € :
+    le premier avant le 30 juillet 2027,
+    le deuxième avant le 30 août 2027,
+    le dernier avant le 30 septembre 2027.
+    Adressez chaque reçu au greffe.
+    En cas d'inexécution, le procureur
+    pourra engager des poursuites.
+    Article 41-2 du code de procédure pénale
+    Le greffier

@@ -871,3 +871,681 @@
     Le virement sera execute avant le 13 mars 2026.
     L'amende majoree de 180 € est annulee.
     Le comptable public
+- id: fines_agency_044
+  sender_type: fines_agency
+  letter_date: 2027-01-19
+  deadline: 2027-02-03
+  amount: {eur: 45.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    AVIS DE CONTRAVENTION
+    Numéro de l'avis 3718 440 921
+    Date de l'avis de contravention
+    19/01/2027
+    M. MARTINS JOAO
+    7 RUE DU LAVOIR
+    28100 DREUX
+    Le véhicule dont le certificat d'immatriculation est établi
+    à votre nom a fait l'objet d'un contrôle automatisé.
+    DESCRIPTION DE L'INFRACTION
+    Excès de vitesse inférieur à 20 km/h
+    Vitesse limite 80 km/h - vitesse retenue 87 km/h
+    Date / heure : le 11/01/2027 à 17h42
+    MONTANT DE L'AMENDE
+    Amende minorée 45 € si vous payez dans les 15 jours
+    Amende forfaitaire 68 € si vous payez dans les 45 jours
+    Amende majorée 180 € au-delà
+    Le paiement vaut reconnaissance de l'infraction.
+    Pour contester, ne payez pas : www.antai.gouv.fr
+    Appareil vérifié le 03/09/2026
+    Centre automatisé de constatation des infractions routières
+    35911 RENNES CEDEX 9
+- id: fines_agency_045
+  sender_type: fines_agency
+  letter_date: 2026-10-06
+  deadline: 2026-10-21
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAl
+    Agence nationale de traitement automatise des infractions
+    AVIS DE C0NTRAVENTION
+    Date de l'avis : O6/10/2O26
+    Mme BELKACEM Lynda
+    13200 ARLES
+    Usage d'un telephone tenu en main par le conducteur
+    Constate le 29/09/2026 a 08h12
+    Art. R. 412-6-1 du code de la route
+    Retrait de 3 points
+    Tarif Montant Paiement
+    Minore 9O € jusqu'au 2l/10/2026
+    Forfaitaire 135 € jusqu'au 20/11/2026
+    Majore 375 € a partir du 21/11/2026
+    Cheque a l'ordre du Tresor public
+    N° de telepaiement 3336 1190 4472 81 cle 40
+- id: fines_agency_046
+  sender_type: fines_agency
+  letter_date: 2027-03-10
+  deadline: 2027-06-15
+  amount: {eur: 35.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE PAIEMENT
+    Forfait de post-stationnement (FPS)
+    Envoyé par l'ANTAI
+    Date d'envoi de l'avis : 10/03/2027
+    M. CHEN Haoran
+    67100 Strasbourg
+    Collectivité ayant institué la redevance : Ville de Colmar
+    Absence de paiement constatée le 02/03/2027 à 11h06
+    Lieu : 18 rue des Vignerons
+    Véhicule : GH-418-ZT
+    Le montant du FPS dû est égal à : 35 euros
+    Date limite de paiement du FPS : 15/06/2027
+    Payez sur www.stationnement.gouv.fr
+    En cas de non-paiement, un titre exécutoire assorti
+    d'une majoration sera émis à votre encontre.
+    Article L. 2333-87 du code général des collectivités territoriales
+- id: fines_agency_047
+  sender_type: fines_agency
+  letter_date: 2027-04-22
+  deadline: 2027-05-22
+  amount: {eur: 144.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TRÉSORERIE CONTRÔLE AUTOMATISÉ
+    CS 81239 35012 RENNES CEDEX
+    AMENDE FORFAITAIRE MAJORÉE
+    Avis du 22 avril 2027
+    Monsieur Ousmane FALL
+    87100 Limoges
+    Infraction du 14/12/2026 : excès de vitesse
+    L'avis de contravention du 21/12/2026 n'a été
+    ni payé ni contesté.
+    Titre exécutoire du 06/04/2027
+    Montant de l'amende majorée : 180,00 €
+    Si vous payez dans les 30 jours à compter de la date
+    de cet avis, vous bénéficiez d'une diminution de 20 %
+    et la somme à payer est ramenée à 144,00 €.
+    Sans paiement, des poursuites seront engagées.
+    www.amendes.gouv.fr
+- id: fines_agency_048
+  sender_type: fines_agency
+  letter_date: 2026-11-24
+  deadline: 2027-01-08
+  amount: {eur: 135.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    REPUBLIQUE FRANCAlSE
+    AVIS DE CONTRAVENTION
+    N° 6204 771 O38
+    Date de l'avis : 24/11/2026
+    MME IVANOVA Mila
+    06400 CANNES
+    Stationnement tres genant sur un trottoir
+    Le l7/11/2026 a 19h2O, avenue des Orangers
+    Agent verbalisateur 0417 - police municipale
+    Cette infraction n'entraine pas de retrait de point.
+    Il n'existe pas de tarif minore pour cette infraction.
+    Amende forfaitaire : l35 €
+    a payer dans les 45 jours suivant la date de l'avis.
+    Passe ce delai, elle sera portee a 375 €.
+    Centre d'encaissement des amendes
+    35908 Rennes Cedex 9
+- id: fines_agency_049
+  sender_type: fines_agency
+  letter_date: 2027-02-03
+  deadline: null
+  amount: {eur: 68.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAI - Centre national de traitement
+    L'officier du ministère public
+    CS 41101 35911 Rennes Cedex 9
+    Monsieur Bilal QURESHI
+    60200 Compiègne
+    Rennes, le 3 février 2027
+    Objet : classement sans suite
+    Monsieur,
+    Vous avez contesté le 9 décembre 2026 l'avis de
+    contravention du 30 novembre 2026.
+    L'usurpation de vos plaques étant établie, j'ai décidé
+    de ne pas vous poursuivre devant le tribunal de police.
+    Votre consignation de 68 € vous sera remboursée
+    automatiquement dans un délai de deux mois.
+    Aucun point ne sera retiré.
+    L'officier du ministère public
+- id: fines_agency_050
+  sender_type: fines_agency
+  letter_date: 2027-05-18
+  deadline: 2027-06-02
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE CONTRAVENTION
+    NOTICE DE PAIEMENT
+    N° de l'avis Date de l'avis
+    3790 218 664 18/05/2027
+    Mme Teresa MANALO
+    75016 Paris
+    Inobservation de l'arrêt imposé par un feu rouge
+    le 09/05/2027 à 22h51
+    AMENDE MINORÉE AMENDE FORFAITAIRE AMENDE MAJORÉE
+    90 € 135 € 375 €
+    Pour bénéficier du montant minoré, envoyez votre
+    règlement au plus tard le 02/06/2027.
+    Attention aux SMS frauduleux annonçant un « retard de
+    paiement » avec un lien tel que amendes-antai-info.net.
+    Le seul site de paiement est www.amendes.gouv.fr.
+    Agence nationale de traitement automatisé des infractions
+- id: fines_agency_051
+  sender_type: fines_agency
+  letter_date: 2026-07-15
+  deadline: 2026-07-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Agence Nationale de Traitement
+    Automatise des lnfractions
+    M. TAMANG Pemba
+    74400 CHAMONIX
+    Rennes, le 15.O7.2026
+    Dossier 3655 902 117
+    Objet : designation incomplete
+    Monsieur,
+    Vous avez indique le 02.07.2026 qu'une autre personne
+    conduisait lors de l'infraction du 13.06.2026.
+    Sa date de naissance et son numero de permis manquent.
+    Le formulaire complete doit nous etre renvoye
+    avant le 3l juil. 2026.
+    Ne joignez aucun paiement.
+    A defaut, votre requete sera declaree irrecevable.
+    Art. 529-10 du code de procedure penale
+- id: fines_agency_052
+  sender_type: fines_agency
+  letter_date: 2027-01-14
+  deadline: 2027-02-01
+  amount: {eur: 750.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Trésorerie du contrôle automatisé
+    Service des amendes
+    Rennes, le 14 janvier 2027
+    M. Florin DUMITRU
+    77500 Chelles
+    Réf. DUMI88041AA
+    Objet : délai de paiement de vos amendes
+    Monsieur,
+    Vos deux amendes majorées de 375 € chacune (infractions
+    des 4 mai et 19 juin 2026) représentent un total de 750 €.
+    Je vous autorise à titre exceptionnel à vous en acquitter
+    en cinq versements de 150 €, le premier devant intervenir
+    le 1er février 2027 et le dernier le 1er juin 2027.
+    Réglez sur amendes.gouv.fr ou chez un buraliste agréé.
+    Tout manquement entraînera une saisie.
+    Le comptable
+- id: fines_agency_053
+  sender_type: fines_agency
+  letter_date: 2027-02-17
+  deadline: 2027-03-04
+  amount: {eur: 22.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVlS DE CONTRAVENTI0N
+    www.antai.gouv.fr
+    M. SAIDI Mehdi
+    ne le 05/05/1999
+    21200 BEAUNE
+    Infraction relevee le O9/02/2027 a 07h55
+    Changement de direction sans avertissement prealable
+    Date d'envoi : 17/O2/2027
+    Vous reconnaissez l'infraction
+    Dans les l5 jours, le montant est minore :
+    22 €
+    Du 16e au 45e jour :
+    35 €
+    Apres 45 jours, il est majore :
+    75 €
+    Vous contestez : formulaire de requete sous 45 jours.
+- id: fines_agency_054
+  sender_type: fines_agency
+  letter_date: 2026-09-14
+  deadline: 2026-09-29
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    AVIS DE CONTRAVENTION
+    Numéro de l'avis : 3718204455
+    Date de l'avis : 14/09/2026
+    M. BARZANI Aram
+    21000 DIJON
+    Excès de vitesse inférieur à 20 km/h
+    Vitesse limite autorisée : 50 km/h
+    Vitesse retenue : 58 km/h
+    Le 06/09/2026 à 17h42
+    Art. R. 413-14 du code de la route
+    Appareil vérifié le 11/03/2026
+    VOUS RECONNAISSEZ L'INFRACTION
+    Amende forfaitaire : 135 €
+    Si vous payez dans les 15 jours à compter
+    de la date de l'avis, elle est minorée à 90 €.
+    Sans paiement ni contestation dans les
+    45 jours, elle est majorée à 375 €.
+    Le paiement entraîne le retrait d'un point.
+    VOUS CONTESTEZ
+    N'effectuez pas de paiement.
+    Rendez-vous sur www.antai.gouv.fr
+    Centre national de traitement
+    35911 RENNES CEDEX 9
+- id: fines_agency_055
+  sender_type: fines_agency
+  letter_date: 2027-01-21
+  deadline: 2027-02-20
+  amount: {eur: 300.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TRÉSORERIE DU CONTRÔLE AUTOMATISÉ
+    CS 81239 RENNES
+    AMENDES ET CONDAMNATIONS PÉCUNIAIRES
+    Avis d'amende forfaitaire majorée
+    Date d'envoi : 21.01.2027
+    M. DIALLO Mamadou
+    2 square des Lilas
+    49000 ANGERS
+    Référence 0350 4127 7781
+    Infraction du 19.08.2026 à 08h11
+    Usage d'un téléphone tenu en main
+    Avis initial du 27.08.2026 : 135 €
+    Titre exécutoire du 08.01.2027
+    Amende majorée : 375,00 €
+    Déjà versé : 0,00 €
+    Si vous payez dans les 30 jours suivant
+    la date d'envoi, vous bénéficiez d'une
+    diminution de 20 %.
+    Vous ne payez alors que 300,00 €.
+    Paiement : www.amendes.gouv.fr
+    Clé 41
+    À défaut, vos comptes pourront être saisis.
+    Article 530 du code de procédure pénale
+    Le comptable public
+- id: fines_agency_056
+  sender_type: fines_agency
+  letter_date: 2026-11-30
+  deadline: 2027-02-28
+  amount: {eur: 35.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAI
+    Avis de paiement
+    Forfait de post-stationnement (FPS)
+    Date d'envoi de l'avis : 3O/11/2026
+    Mme SILVA Beatriz
+    Collectivite : Ville de Bordeaux
+    Constat le 23/11/2026 a 11h05
+    Vehicule GH-418-KL
+    Montant du FPS du : 35,00 euros
+    Ce forfait doit etre regle dans les trois mois
+    suivant la notification du present avis
+    sur www.stationnement.gouv.fr
+    A defaut, majoration de 50 euros minimum.
+    Art. L. 2333-87 du code general
+    des collectivites territoriales
+- id: fines_agency_057
+  sender_type: fines_agency
+  letter_date: 2027-04-19
+  deadline: null
+  amount: {eur: 68.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICIER DU MINISTÈRE PUBLIC
+    Contrôle automatisé - CNT Rennes
+    Rennes, le 19 avril 2027
+    M. Tomasz WOJCIK
+    Avis de contravention 6120447789
+    Monsieur,
+    Vous avez contesté le 22 février 2027
+    l'infraction relevée le 30 janvier 2027.
+    J'ai décidé de classer l'affaire sans suite.
+    La consignation de 68 € que vous avez versée
+    vous sera restituée automatiquement
+    dans un délai de deux mois.
+    Aucun point ne sera retiré.
+    Suivi du dossier : www.antai.gouv.fr
+    L'officier du ministère public
+- id: fines_agency_058
+  sender_type: fines_agency
+  letter_date: 2027-03-04
+  deadline: 2027-04-18
+  amount: {eur: 35.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Agence nationale de traitement
+    automatisé des infractions
+    AVIS DE CONTRAVENTION
+    N° de l'avis Date de l'avis
+    6048112930 04/03/2027
+    Mme HORVAT Ivana
+    10 rue du Port
+    74000 ANNECY
+    Stationnement gênant sur un
+    emplacement de livraison
+    Art. R. 417-10 du code de la route
+    Date et heure : 25/02/2027 à 10h18
+    Agent verbalisateur 00412
+    Cette infraction n'entraîne pas
+    de retrait de point.
+    Montant de l'amende forfaitaire : 35 €
+    Vous devez payer ou contester dans
+    les 45 jours suivant la date de l'avis.
+    Au-delà, le montant est majoré à 75 €.
+    Le paiement vaut reconnaissance
+    de l'infraction.
+    Télépaiement 3336 0481 1293 01
+    Clé 17
+    www.amendes.gouv.fr
+- id: fines_agency_059
+  sender_type: fines_agency
+  letter_date: 2026-06-11
+  deadline: 2026-06-26
+  amount: {eur: 45.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    REPUBLIQUE FRANCAISE
+    ANTAI - Centre national de traitement
+    NOTICE DE PAIEMENT
+    Avis de contravention du 11/O6/2026
+    M. SINGH Harpreet
+    27 avenue du Stade
+    95200 SARCELLES
+    Vehicule FE-772-RT
+    Infraction du 03/06/2026, A16
+    Vitesse autorisee 110 km/h
+    Vitesse retenue 118 km/h
+    Amende minoree 45 €
+    jusqu'au 26/O6/2026
+    Amende forfaitaire 68 €
+    jusqu'au 26/07/2026
+    Amende majoree 18O €
+    apres le 26/07/2026
+    Par cheque a l'ordre du Tresor public,
+    le cachet de la poste faisant foi.
+    Joignez la carte de paiement.
+    N'envoyez pas d'especes.
+    Si vous payez, vous ne pouvez plus contester.
+    Centre d'encaissement des amendes
+    35908 RENNES CEDEX 9
+- id: fines_agency_060
+  sender_type: fines_agency
+  letter_date: 2026-10-13
+  deadline: 2026-11-13
+  amount: {eur: 68.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Tresorerie Amendes de Lyon
+    AVERTISSEMENT
+    Forfait de post-stationnement majore
+    Envoye le l3 octobre 2026
+    Mme Ines CARVALHO
+    Stationnement du 12/05/2026, Lyon 7e
+    Titre executoire ANTAI du 28/09/2026
+    Forfait impaye 35,00 €
+    Majoration 5O,00 €
+    Total 85,00 €
+    En cas de paiement dans le delai d'un mois,
+    la somme a payer est ramenee a 68,00 €.
+    www.amendes.gouv.fr
+    Reference 0690 7714 2208
+    Le comptable public
+- id: fines_agency_061
+  sender_type: fines_agency
+  letter_date: 2027-05-13
+  deadline: 2027-05-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre national de traitement - ANTAI
+    Service de l'officier du ministère public
+    Rennes, le 13/05/2027
+    Mme Joana LOPES
+    Avis n° 3790021846 du 06/04/2027
+    Madame,
+    Vous indiquez avoir vendu le véhicule
+    le 20 mars 2027, avant l'infraction.
+    Le certificat de cession n'était pas joint.
+    Faites-le-nous parvenir sous 15 jours,
+    sans quoi la requête sera irrecevable.
+    Ne réglez pas l'amende de 135 € pendant
+    l'examen de votre contestation.
+    Dépôt possible sur www.antai.gouv.fr
+    L'officier du ministère public
+- id: fines_agency_062
+  sender_type: fines_agency
+  letter_date: 2027-02-02
+  deadline: 2027-02-17
+  amount: {eur: 90.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVlS DE CONTRAVENTION
+    Republique francaise
+    Date de l'avis de contravention
+    O2/02/2027
+    Numero 3802 1176 54
+    Mme KAYA Zeynep
+    16 rue du Stade
+    25200 MONTBELIARD
+    Inobservation de l'arret impose
+    par un feu rouge
+    Constatee le 24/01/2027 a 22hO6
+    Art. R. 412-30 du code de la route
+    Retrait de 4 points
+    Tarif Delai Montant
+    Minore dans les l5 jours 90 €
+    Forfaitaire du 16e au 45e jour 135 €
+    Majore apres 45 jours 375 €
+    Les delais de paiement courent
+    a partir de la date de l'avis.
+    Un autre conducteur ?
+    Ne payez pas, designez-le sur
+    www.antai.gouv.fr
+    Paiement : www.amendes.gouv.fr
+    CNT CS 41101 RENNES
+- id: fines_agency_063
+  sender_type: fines_agency
+  letter_date: 2026-04-16
+  deadline: 2026-07-21
+  amount: {eur: 50.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE - ANTAI
+    AVIS DE PAIEMENT
+    FORFAIT DE POST-STATIONNEMENT
+    N° 21750001600019 26 1 099 412
+    Date d'envoi : 16/04/2026
+    M. OYELARAN Tunde
+    9 rue Pasteur
+    92120 MONTROUGE
+    Première partie
+    Collectivité : Ville de Paris
+    Agent assermenté n° 1182
+    Constat : 09/04/2026 à 14h22
+    Lieu : rue d'Alésia
+    Redevance déjà réglée : 0 €
+    Le montant du FPS dû est de 50 €.
+    Il a cessé de produire ses effets
+    le 09/04/2026 à 20h00.
+    Seconde partie
+    Date limite de paiement de votre FPS :
+    21/07/2026
+    Internet : www.stationnement.gouv.fr
+    En cas de non-paiement, un titre exécutoire
+    assorti d'une majoration sera émis.
+    Loi du 27 janvier 2014
+- id: fines_agency_064
+  sender_type: fines_agency
+  letter_date: 2026-08-20
+  deadline: 2026-09-15
+  amount: {eur: 375.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TRÉSORERIE SEINE-MARITIME AMENDES
+    Rouen, le 20 août 2026
+    M. Patrick ILUNGA
+    Référence ILUN88104AA
+    Objet : délais de paiement
+    Monsieur,
+    Pour l'amende forfaitaire majorée du 11 juin 2026
+    (infraction du 2 février), vous devez 375,00 €.
+    Je vous autorise à payer ainsi :
+    15 septembre 2026 : 125,00 €
+    15 octobre 2026 : 125,00 €
+    16 novembre 2026 : 125,00 €
+    Réglez sur amendes.gouv.fr ou chez un buraliste.
+    Tout retard entraînera une saisie sur salaire.
+    Le comptable public
+- id: fines_agency_065
+  sender_type: fines_agency
+  letter_date: 2027-06-07
+  deadline: 2027-07-22
+  amount: {eur: 135.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ANTAI
+    Avis de contravention n° 6155 0928 31
+    Édité le 7 juin 2027
+    Mme Wanjiru KAMAU
+    Arrêt très gênant sur une piste cyclable
+    Strasbourg, le 29 mai 2027 à 18h05
+    Article R. 417-11 du code de la route
+    Somme à payer : 135 €
+    Aucune minoration pour cette infraction.
+    Délai de paiement : quarante-cinq jours
+    à compter de la date d'édition.
+    Amende majorée ensuite : 375 €
+    Scannez le QR code ou allez sur amendes.gouv.fr
+    L'ANTAI n'envoie jamais de SMS de relance.
+    Tout autre site de paiement est frauduleux.
+- id: fines_agency_066
+  sender_type: fines_agency
+  letter_date: 2026-12-21
+  deadline: 2027-01-05
+  amount: {eur: 22.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    REPUBLIQUE FRANCAISE
+    AVIS DE CONTRAVENTION
+    Date de l'avis : 21/l2/2026
+    M. ABDULLAH Karwan
+    Changement de direction sans avertissement
+    Le 12/12/2026 a O9h40, Poitiers
+    Art. R. 412-10 du code de la route
+    Amende forfaitaire : 35 €
+    Montant minore : 22 € si vous reglez
+    dans les 15 jours de la date ci-dessus.
+    Montant majore : 75 € apres 45 jours.
+    Payer, c'est reconnaitre l'infraction.
+    www.amendes.gouv.fr
+    Contestation : www.antai.gouv.fr
+    CNT Rennes
+- id: fines_agency_067
+  sender_type: fines_agency
+  letter_date: 2027-04-08
+  deadline: 2027-05-08
+  amount: {eur: 144.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Tresorerie du controle automatise
+    AMENDE FORFAITAIRE MAJOREE
+    Avis envoye le O8/04/2027
+    Mme NDONG Clarisse
+    Exces de vitesse du 14/11/2026, RN 10
+    L'avis du 20/11/2026 est reste impaye.
+    Montant de l'amende : 18O,00 €
+    Montant diminue de 20 % : 144,00 €
+    Pour beneficier de cette diminution, payez
+    sous 30 jours a compter de l'envoi.
+    Ensuite, la totalite sera exigible.
+    Telepaiement 0350 9921 4407 cle 08
+    www.amendes.gouv.fr
+    Art. R. 49-6 du code de procedure penale
+    Le comptable public
+- id: fines_agency_068
+  sender_type: fines_agency
+  letter_date: 2026-03-09
+  deadline: 2026-04-23
+  amount: {eur: 135.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICIER DU MINISTÈRE PUBLIC
+    près le Centre national de traitement
+    CS 41101
+    35911 RENNES CEDEX 9
+    M. Bogdan ILIEV
+    5 rue de la Forge
+    57100 THIONVILLE
+    Rennes, le 9 mars 2026
+    Avis de contravention 6071 2284 90
+    Objet : votre requête
+    Monsieur,
+    Vous avez contesté le 10 février 2026
+    un stationnement sur trottoir
+    relevé le 21 janvier 2026.
+    Votre requête est irrecevable :
+    elle n'est pas motivée.
+    L'amende forfaitaire de 135 euros
+    reste due.
+    Un nouveau délai de paiement vous est
+    ouvert, qui prendra fin le 23 avril 2026.
+    Après quoi elle sera majorée à 375 euros.
+    Paiement : www.amendes.gouv.fr
+    Article 529-2 du code de procédure pénale
+    L'officier du ministère public
+- id: fines_agency_069
+  sender_type: fines_agency
+  letter_date: 2026-07-24
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Agence nationale de traitement automatisé
+    des infractions
+    Rennes, le 24 juillet 2026
+    Mme Elena PETROVA
+    Accusé d'enregistrement de désignation
+    Madame,
+    Le 20 juillet 2026, vous avez désigné un autre
+    conducteur pour l'infraction du 2 juillet.
+    L'avis n° 3744 1180 27, de 68 €, est annulé
+    à votre égard. Vous n'avez rien à payer.
+    Un nouvel avis sera envoyé à cette personne
+    dans les 15 jours.
+    Aucun point ne vous sera retiré.
+    Conservez ce document.
+    www.antai.gouv.fr

@@ -847,3 +847,692 @@
     Ce document peut être remis à la CAF ou à la préfecture.
     Fait à Aubagne, le 28 avril 2026
     Le directeur
+- id: france_travail_044
+  sender_type: france_travail
+  letter_date: 2027-01-12
+  deadline: 2027-01-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    France Travail
+    Agence de Vaulx-en-Velin
+    M. ABDALLA Osman
+    5 CHEMIN DES ACACIAS
+    69120 VAULX EN VELIN
+    Références à rappeler
+    numéro identifiant 4471902T
+    VAULX EN VELIN, le 12 janvier 2027
+    Objet : Rendez-vous avec votre conseillère
+    Monsieur,
+    Vous êtes inscrit depuis le 5 janvier 2027.
+    Afin d'élaborer votre contrat d'engagement, nous vous
+    recevrons en agence le mercredi 27 janvier 2027 à 10h15.
+    Durée prévue : 45 minutes. Apportez votre CV.
+    Ce rendez-vous est obligatoire.
+    Le directeur de l'agence
+    Loi n° 2023-1196 du 18 décembre 2023 pour le plein emploi
+- id: france_travail_045
+  sender_type: france_travail
+  letter_date: 2026-10-08
+  deadline: 2026-11-09
+  amount: {eur: 842.16, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAlL OCCITANIE
+    Mme SOUSA Marisa
+    66OOO PERPIGNAN
+    PERPIGNAN, le O8 octobre 2026
+    Objet : Notification de trop-percu
+    Madame,
+    Nous vous avons verse en trop la somme de 842,l6 euros
+    au titre de l'allocation d'aide au retour a l'emploi,
+    du 01 juillet 2026 au 24 juillet 2026.
+    Motif : vous avez percu des indemnites de la CPAM.
+    Vous avez jusqu'au O9 novembre 2026 pour rembourser.
+    Vous pouvez aussi demander un echelonnement ou un
+    effacement de dette.
+    Une contestation reste possible jusqu'au 08 decembre 2026.
+    Le directeur de l'agence
+    www.francetravail.fr - 3949
+- id: france_travail_046
+  sender_type: france_travail
+  letter_date: 2027-03-02
+  deadline: null
+  amount: {eur: 1042.72, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Grand Est
+    Relevé de situation
+    M. Artem BONDAR
+    54000 Nancy
+    Nancy, le 2 mars 2027
+    Monsieur,
+    Voici votre situation pour la période
+    du 01/02/2027 au 28/02/2027, actualisée le 28/02/2027.
+    Aide au retour à l'emploi : 28 jours
+    Montant brut 1 094,80 €
+    Retraite complémentaire 52,08 €
+    Montant net qui vous est versé 1 042,72 €
+    Virement émis le 02/03/2027. Comptez 3 à 5 jours
+    selon votre établissement bancaire.
+    Il vous reste 211 jours d'indemnisation.
+    Document à conserver
+- id: france_travail_047
+  sender_type: france_travail
+  letter_date: 2027-02-24
+  deadline: 2027-03-06
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Hauts-de-France
+    Contrôle de la recherche d'emploi
+    Madame Rim AL HASSAN
+    62100 Calais
+    Arras, le 24 février 2027
+    Objet : avertissement avant sanction
+    Madame,
+    Le questionnaire que vous deviez retourner avant le
+    15 février 2027 ne nous est pas parvenu, et vous étiez
+    absente à l'entretien du 19 février 2027.
+    J'envisage de suspendre votre allocation pendant un mois.
+    Vous pouvez présenter vos observations écrites ou
+    demander à être entendue dans un délai de dix jours
+    à compter de la présentation de ce courrier.
+    Ma décision interviendra dans les quinze jours suivants.
+    La responsable d'équipe
+- id: france_travail_048
+  sender_type: france_travail
+  letter_date: 2027-04-20
+  deadline: 2027-05-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    france travail
+    Agence Saint-Denis Stade
+    M. JEAN-BAPTISTE Wilner
+    932OO SAINT DENIS
+    SAINT DENIS, le 2O avril 2027
+    Objet : pensez a vous actualiser
+    Monsieur,
+    Pour rester inscrit sur la liste des demandeurs d'emploi,
+    vous devez declarer votre situation chaque mois.
+    Pour le mois d'avril, actualisez-vous
+    du 28/O4/2027 au l5/05/2027 inclus
+    sur francetravail.fr ou au 3949.
+    Sans actualisation, vous cesserez d'etre inscrit.
+    Les paiements debuteront le 03/05/2027.
+    Cordialement,
+    Votre conseiller
+- id: france_travail_049
+  sender_type: france_travail
+  letter_date: 2026-08-14
+  deadline: 2026-10-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL NOUVELLE-AQUITAINE
+    Agence de Pau
+    Mme Valentina CASTRO
+    64000 Pau
+    Pau, le 14 août 2026
+    Objet : Refus de l'allocation d'aide au retour à l'emploi
+    Madame,
+    Nous ne pouvons donner une suite favorable à votre demande.
+    Vous avez quitté volontairement votre emploi le
+    31 juillet 2026, sans motif reconnu comme légitime.
+    Vous restez inscrite et conservez l'accès à nos services.
+    Si vous contestez cette décision, adressez-nous une
+    réclamation dans un délai de 2 mois à compter
+    de sa notification.
+    La directrice
+    Convention d'assurance chômage du 15 novembre 2024
+- id: france_travail_050
+  sender_type: france_travail
+  letter_date: 2027-02-09
+  deadline: null
+  amount: {eur: 7836.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail services
+    Attestation fiscale
+    Monsieur Idir AIT SALEM
+    90000 Belfort
+    Identifiant 2209817M
+    Le 9 février 2027
+    Monsieur,
+    Pour la période du 1er janvier au 31 décembre 2026,
+    le montant imposable de vos allocations communiqué à la
+    direction générale des Finances publiques est de :
+    7 836 euros
+    Il figurera sur votre déclaration de revenus préremplie.
+    Ce document est adressé à titre d'information
+    et n'appelle pas de réponse.
+    France Travail ne demande jamais de mot de passe par SMS.
+    Le directeur
+- id: france_travail_051
+  sender_type: france_travail
+  letter_date: 2026-12-01
+  deadline: 2027-01-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL (ex-Pole emploi)
+    Agence du Havre Ville Haute
+    Mme SOW Aissatou
+    7662O LE HAVRE
+    LE HAVRE, le ler decembre 2026
+    Objet : fin de validite de votre titre de sejour
+    Madame,
+    Le titre presente a votre inscription le 17 mars 2026
+    arrive a echeance le 2O janvier 2027.
+    Pour maintenir votre inscription, deposez dans votre
+    espace personnel le nouveau titre ou le recepisse de la
+    prefecture avant le 8 jan-
+    vier 2027.
+    A defaut, votre inscription prendra fin le 21 janvier 2027.
+    Le directeur d'agence
+    Article R. 5221-48 du code du travail
+- id: france_travail_052
+  sender_type: france_travail
+  letter_date: 2027-05-26
+  deadline: 2027-06-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Centre-Val de Loire
+    M. Yonas HAILE
+    41000 Blois
+    Blois, le 26/05/2027
+    Objet : réunion d'information collective
+    Monsieur,
+    Votre candidature à la formation « Français du bâtiment »,
+    prévue du 06/09/2027 au 17/12/2027, est présélectionnée.
+    Pour être retenu, votre participation à la réunion
+    suivante est obligatoire.
+    Quand ? Vendredi 11 juin, 9 h
+    Où ? Agence de Blois, salle Chambord
+    Le coût pédagogique de 3 150 € est entièrement
+    financé par la Région.
+    Cordialement,
+    Votre conseillère
+- id: france_travail_053
+  sender_type: france_travail
+  letter_date: 2026-11-16
+  deadline: 2026-12-07
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France TravaiI Bourgogne-Franche-Comte
+    Mme KARIMI Shirin
+    71100 CHALON SUR SAONE
+    Le 16 novembre 2O26
+    Objet : demande de pieces
+    Madame,
+    Votre contrat de travail a pris fin le 3l octobre 2026.
+    Nous ne pouvons pas calculer vos droits sans :
+    - l'attestation employeur de la societe NETTOPRO
+    - le bulletin de paie mentionnant la prime de 420,00 €
+    Ces documents sont a nous retourner dans les 2l jours
+    calendaires suivant la date de ce courrier.
+    Utilisez le service Transmettre un document.
+    Vous recevrez une reponse sous 10 jours.
+    Le service indemnisation
+    Identifiant 8830142B
+- id: france_travail_054
+  sender_type: france_travail
+  letter_date: 2027-06-07
+  deadline: 2027-07-07
+  amount: {eur: 1160.90, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Île-de-France
+    Service contentieux
+    Monsieur Nuno TAVARES
+    91100 Corbeil-Essonnes
+    Noisy-le-Grand, le 7 juin 2027
+    MISE EN DEMEURE AVANT POURSUITES
+    Monsieur,
+    Par lettre du 15 mars 2027, nous vous avons réclamé
+    1 560,90 € d'allocations versées à tort.
+    Vous avez remboursé 400,00 € le 20 avril 2027.
+    Nous vous mettons en demeure de payer le solde, soit
+    1 160,90 €, sous un mois, c'est-à-dire pour le 7 juillet 2027.
+    À défaut, nous pourrons émettre une contrainte, qui
+    produit les effets d'un jugement du tribunal et permet
+    une saisie par huissier.
+    Le responsable du contentieux
+    Article R. 5426-20 du code du travail
+- id: france_travail_055
+  sender_type: france_travail
+  letter_date: 2027-04-06
+  deadline: 2027-04-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail
+    Agence de Lille Fives
+    Identifiant 5521094K
+    M. Yonas TESFAY
+    Lille, le 6 avril 2027
+    Objet : entretien de suivi
+    Monsieur,
+    L'entretien prévu le 13 avril 2027 est annulé,
+    votre conseillère étant absente.
+    Il est reporté au mardi 20 avril à 14h15.
+    Votre présence est obligatoire.
+    Apportez un CV à jour.
+    Votre allocation de 34,12 € par jour est inchangée.
+    Le directeur d'agence
+    3949 service gratuit + prix appel
+- id: france_travail_056
+  sender_type: france_travail
+  letter_date: 2026-11-02
+  deadline: null
+  amount: {eur: 1087.17, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL OCCITANIE
+    Agence d'Albi
+    Le 2 novembre 2026
+    Mme Rima HADDAD
+    Identifiant 7710235B
+    AVIS DE PAIEMENT
+    Aide au retour à l'emploi
+    Période du 01/10/2026 au 31/10/2026
+    31 jours à 35,07 €
+    Prélèvement à la source 0,00 €
+    Net payé 1 087,17 €
+    Le virement parviendra à votre banque
+    dans un délai de 5 jours.
+    Il vous reste 214 jours de droits.
+    Document à conserver
+- id: france_travail_057
+  sender_type: france_travail
+  letter_date: 2026-07-20
+  deadline: 2026-08-20
+  amount: {eur: 524.30, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Grand Est
+    Service trop-perçus
+    TSA 90001
+    M. Besnik KRASNIQI
+    7 rue du Canal
+    10000 TROYES
+    Troyes, le 20 juillet 2026
+    Référence 20260720I04
+    Objet : notification de trop-perçu
+    Monsieur,
+    Nous vous avons versé en trop la somme
+    de 524,30 euros
+    au cours de la période
+    du 4 mai 2026 au 17 mai 2026.
+    Motif : activité salariée non déclarée
+    (salaire brut : 890,00 euros).
+    Vous devez la rembourser au plus tard le
+    20 août 2026.
+    Vous pouvez demander un échelonnement
+    ou un effacement de dette.
+    Une contestation reste possible
+    pendant deux mois.
+    Article L. 5426-8-1 du code du travail
+    La directrice
+- id: france_travail_058
+  sender_type: france_travail
+  letter_date: 2027-01-14
+  deadline: 2027-01-24
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Normandie
+    Controle de la recherche d'emploi
+    TSA 21004
+    Mme Esther ADEYEMI
+    19 rue des Docks
+    76600 LE HAVRE
+    Identifiant 3348120T
+    Le Havre, le 14 janv. 2027
+    Objet : avertissement avant sanction
+    Madame,
+    Vous etes inscrite depuis le 2 juin 2026.
+    Nous vous avions demande de retourner
+    un questionnaire avant le 5 janvier 2O27.
+    Nous n'avons rien recu.
+    Ce manquement peut conduire a
+    suspendre votre allocation,
+    actuellement de 962 € par mois.
+    Vous avez dix jours pour presenter
+    vos observations ecrites ou
+    demander a etre entendue.
+    Notre decision interviendra ensuite
+    dans les quinze jours.
+    Article L. 5412-1 du code du travail
+    Le responsable d'equipe
+- id: france_travail_059
+  sender_type: france_travail
+  letter_date: 2027-05-07
+  deadline: 2027-06-10
+  amount: {eur: 810.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Hauts-de-France
+    Arras, le 7 mai 2O27
+    M. Florin DUMITRU
+    Objet : echeancier de remboursement
+    Monsieur,
+    Nous vous avons notifie le 12 avril 2027
+    un trop-percu de 81O,00 €.
+    Nous acceptons un remboursement en
+    six versements de 135,00 €.
+    Le premier est a effectuer par virement
+    pour le 1O juin 2027, les suivants
+    le 10 de chaque mois.
+    Dernier versement : 10 novembre 2027.
+    Rappelez la reference TP-44718.
+    Le directeur d'agence
+- id: france_travail_060
+  sender_type: france_travail
+  letter_date: 2026-03-16
+  deadline: null
+  amount: {eur: 6214.50, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL
+    Agence de Mulhouse Drouot
+    Le 16 mars 2026
+    Mme Blerta GASHI
+    Identifiant 2098841C
+    ATTESTATION FISCALE
+    Madame,
+    Pour la période du 1er janvier au
+    31 décembre 2025, nous avons déclaré à
+    l'administration fiscale le montant suivant :
+    Allocations imposables : 6 214,50 €
+    Il figurera sur votre déclaration préremplie.
+    Ce document n'appelle pas de réponse.
+    Conservez-le pendant trois ans.
+    Le directeur
+- id: france_travail_061
+  sender_type: france_travail
+  letter_date: 2026-09-25
+  deadline: 2026-10-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Bretagne
+    Lorient, le 25 septembre 2026
+    Mme Maryam SAFI
+    Objet : confirmation d'inscription
+    Madame,
+    Vous êtes inscrite depuis le 22 septembre 2026.
+    Pour le rester, actualisez votre situation
+    entre le 28 septembre et le 15 octobre 2026
+    sur francetravail.fr ou au 3949.
+    Indiquez vos heures et votre salaire brut
+    (exemple : 35 heures, 420 €).
+    Votre demande d'allocation sera examinée
+    par nos services sous dix jours.
+    Cordialement,
+    La directrice d'agence
+- id: france_travail_062
+  sender_type: france_travail
+  letter_date: 2027-02-26
+  deadline: 2027-04-26
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail
+    Auvergne-Rhône-Alpes
+    Agence de Vaulx-en-Velin
+    M. Henok ALEMU
+    14 chemin des Barques
+    69120 VAULX-EN-VELIN
+    Identifiant 6619042R
+    Le 26 février 2027
+    Refus de l'allocation d'aide
+    au retour à l'emploi
+    Monsieur,
+    Votre contrat a pris fin le 31 janvier 2027.
+    Vous justifiez de 74 jours travaillés
+    pour 6 105,00 € de salaires bruts.
+    Cette durée est insuffisante.
+    Votre demande du 8 février est rejetée.
+    Si vous contestez cette décision,
+    adressez-nous une réclamation
+    dans les deux mois.
+    Vous restez inscrit comme
+    demandeur d'emploi.
+    Convention du 15 novembre 2024
+    relative à l'assurance chômage
+    Le directeur d'agence
+- id: france_travail_063
+  sender_type: france_travail
+  letter_date: 2026-06-04
+  deadline: 2026-06-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    France Travail Pays de la Loire
+    Agence d'Angers Roseraie
+    Mme Zainab JALLOH
+    8 boulevard des Ardoises
+    49100 ANGERS
+    Identifiant 4401928M
+    Angers, le 04 juin 2026
+    Objet : réunion d'information
+    Madame,
+    Comme évoqué le 27 mai, une formation
+    d'aide à domicile débutera
+    le 7 septembre 2026.
+    Son coût, 4 200 €, est financé par la Région.
+    Vous êtes inscrite à la réunion de sélection :
+    Quand ?
+    Jeu. 18/06/2026, 9h00 - 12h00
+    Où ?
+    Salle Loire, 1er étage
+    Votre participation fait partie
+    de votre contrat d'engagement.
+    Les résultats vous seront donnés
+    avant le 3 juillet.
+    Votre conseiller
+- id: france_travail_064
+  sender_type: france_travail
+  letter_date: 2027-03-11
+  deadline: null
+  amount: {eur: 146.20, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Nouvelle-Aquitaine
+    Niort, le ll mars 2027
+    M. Edon SHALA
+    Objet : aide a la mobilite
+    Monsieur,
+    Votre demande pour l'entretien d'embauche
+    du 3 mars 2O27 est acceptee.
+    Deplacement 108,75 €
+    Repas 6,25 €
+    Hebergement 31,20 €
+    Nous vous versons 146,2O €.
+    Le paiement interviendra sous huit jours.
+    Une reclamation est possible dans les deux mois.
+    Salutations,
+    La directrice d'agence
+- id: france_travail_065
+  sender_type: france_travail
+  letter_date: 2026-12-18
+  deadline: 2027-01-18
+  amount: {eur: 1372.64, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL ÎLE-DE-FRANCE
+    Service contentieux
+    Le 18 décembre 2026
+    Mme Carmen ORTIZ
+    Mise en demeure avant poursuites
+    Madame,
+    Notre lettre du 6 octobre 2026 vous réclamait
+    1 572,64 € d'allocations versées à tort.
+    Vous avez remboursé 200,00 € le 3 novembre.
+    Nous vous mettons en demeure de payer le solde,
+    soit 1 372,64 €, dans le délai d'un mois.
+    À défaut, nous émettrons une contrainte
+    ayant les effets d'un jugement.
+    Article R. 5426-20 du code du travail
+    Le responsable du contentieux
+- id: france_travail_066
+  sender_type: france_travail
+  letter_date: 2026-04-27
+  deadline: 2026-05-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Corse
+    Bastia, le 27 avril 2O26
+    M. Said AKHDIM
+    Objet : piece manquante
+    Monsieur,
+    Pour calculer vos droits, il nous faut
+    l'attestation employeur du contrat
+    du ler octobre 2025 au 31 mars 2026.
+    Le solde de tout compte de 1 118,40 €
+    que vous avez envoye ne la remplace pas.
+    Date limite de retour : l2/05/2026
+    Deposez-la dans votre espace personnel.
+    Sans elle, votre demande sera classee.
+    Cordialement,
+    Le service indemnisation
+- id: france_travail_067
+  sender_type: france_travail
+  letter_date: 2026-10-07
+  deadline: null
+  amount: {eur: 38.42, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Bourgogne-Franche-Comté
+    Agence de Mâcon
+    Mme Tatiana CEBAN
+    10 rue des Vendanges
+    71000 MÂCON
+    Identifiant 8820417D
+    Le 7 octobre 2026
+    Ouverture de droit à l'allocation
+    d'aide au retour à l'emploi
+    Madame,
+    Votre demande est acceptée.
+    Nous vous verserons une allocation
+    nette de 38,42 € par jour.
+    Elle est calculée sur un salaire
+    journalier de référence de 62,50 €.
+    Fin de contrat retenue : 18 septembre 2026
+    Début d'indemnisation : 12 octobre 2026
+    Durée maximale : 365 jours
+    Le paiement a lieu en début de mois.
+    Si vous n'êtes pas d'accord avec ce calcul,
+    une réclamation est possible
+    dans les deux mois.
+    Article L. 5422-1 du code du travail
+    La directrice d'agence
+- id: france_travail_068
+  sender_type: france_travail
+  letter_date: 2027-06-15
+  deadline: 2027-06-29
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FRANCE TRAVAlL
+    Agence de Nice Nord
+    Le l5 juin 2027
+    Mme Madina ISAEVA
+    Identifiant 9014472S
+    Rendez-vous telephonique
+    Madame,
+    Votre conseiller vous appellera
+    le 29 juin 2O27 a 11h15.
+    Vous devez etre joignable : cet entretien
+    est obligatoire. Ne vous deplacez pas.
+    Nous reverrons le projet defini le 2 mars
+    (vendeuse, salaire souhaite 1 900 € brut).
+    Vos droits courent jusqu'au 14 decembre 2027.
+    Le directeur
+- id: france_travail_069
+  sender_type: france_travail
+  letter_date: 2026-02-17
+  deadline: 2026-03-04
+  amount: {eur: 203.16, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail (ex-Pôle emploi)
+    Agence de Dreux
+    Le 17 février 2026
+    M. Issa MAHAMAT
+    Objet : régularisation d'une avance
+    Monsieur,
+    Le 2 février, nous vous avons versé
+    une avance de 640,00 € pour janvier.
+    D'après votre bulletin de paie, votre droit
+    n'était que de 436,84 €.
+    La différence, 203,16 €, est à nous
+    rembourser sous 15 jours.
+    Vous pouvez contester pendant deux mois.
+    Référence : 20260217A02
+    Le directeur d'agence
+- id: france_travail_070
+  sender_type: france_travail
+  letter_date: 2027-04-23
+  deadline: 2027-05-24
+  amount: {eur: 377.40, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    France Travail Centre-Val de Loire
+    Service des trop-percus
+    TSA 80012
+    Mme Marie-Ange DESIR
+    5 rue des Tanneries
+    45200 MONTARGIS
+    Identifiant 1174402H
+    Orleans, le 23/O4/2027
+    Objet : refus d'effacement de dette
+    Madame,
+    Vous avez demande le 8 mars 2027
+    l'effacement de votre dette.
+    L'instance paritaire du 2O avril
+    n'a pas accepte.
+    Periode : du 11/01/2027 au 25/01/2027
+    Motif : indemnites de la CPAM
+    Montant initial 527,40 €
+    Retenues effectuees 150,00 €
+    Solde 377,4O €
+    Nous attendons votre remboursement
+    pour le lundi 24 mai 2027.
+    Le mediateur regional peut etre saisi
+    gratuitement.
+    Le responsable du service

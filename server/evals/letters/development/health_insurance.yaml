@@ -1156,3 +1156,716 @@
     Votre attestation suivra sous dix jours.
     Votre correspondant
     Recours possible dans les deux mois.
+- id: health_insurance_057
+  sender_type: health_insurance
+  letter_date: 2027-01-13
+  deadline: 2027-02-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    Agir ensemble, protéger chacun
+    Essonne
+    Mme Luana FERRAZ
+    91300 Massy
+    Évry, le 13 janvier 2027
+    Objet : ouverture de vos droits
+    Madame,
+    Votre demande reçue le 21/12/2026 est incomplète.
+    Merci de nous retourner sous 30 jours, avec ce courrier :
+    [x] une copie intégrale de votre acte de naissance
+    [x] la confirmation de validation de votre visa
+    [ ] un relevé d'identité bancaire
+    À défaut, votre dossier sera classé sans suite.
+    Votre correspondant de l'Assurance Maladie
+    3646 - ameli.fr
+- id: health_insurance_058
+  sender_type: health_insurance
+  letter_date: 2026-11-02
+  deadline: null
+  amount: {eur: 45.80, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM DU CALVAD0S
+    Releve de vos remboursements
+    edite le O2/11/2O26
+    M. IDRISS Mahamat
+    14000 CAEN
+    Periode du 01/10/2026 au 31/10/2026
+    Date Nature Paye Taux Verse
+    06/10/2026 Consultation 30,00 70% 21,00
+    Participation forfaitaire -2,00
+    l4/10/2026 Biologie 48,00 60% 28,80
+    Participation forfaitaire -2,00
+    Total verse sur votre compte : 45,8O €
+    Ces informations ont ete transmises a votre mutuelle.
+    Conservez ce releve pendant deux ans.
+    Toute contestation est a adresser dans les 2 mois
+    a la commission de recours amiable.
+- id: health_insurance_059
+  sender_type: health_insurance
+  letter_date: 2027-03-09
+  deadline: 2027-05-10
+  amount: {eur: 225.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse primaire d'assurance maladie de la Marne
+    Direction comptable et financière
+    Monsieur Oleh SAVCHUK
+    51100 Reims
+    Reims, le 9 mars 2027
+    Objet : notification d'indu n° 2703381
+    Monsieur,
+    Nous vous avons versé 1 012,50 € d'indemnités journalières
+    pour la période du 4 au 30 janvier 2027. Or vous avez repris
+    le travail le 25 janvier 2027.
+    La somme de 225,00 € vous a donc été réglée à tort.
+    Vous voudrez bien nous la rembourser avant le 10 mai 2027,
+    par virement ou par chèque.
+    À défaut, elle sera récupérée sur vos prestations à venir.
+    Le service des créances
+    Article L. 133-4-1 du code de la sécurité sociale
+- id: health_insurance_060
+  sender_type: health_insurance
+  letter_date: 2026-09-21
+  deadline: 2026-10-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie
+    Service médical de la Drôme
+    Mme Anahit SARGSYAN
+    Née le 22/08/1979
+    26000 Valence
+    Le 21 septembre 2026
+    CONVOCATION
+    Madame,
+    Vous êtes en arrêt de travail depuis le 15 juin 2026,
+    prolongé jusqu'au 25 octobre 2026.
+    Le médecin-conseil vous recevra :
+    Date : jeudi 08/10/2026
+    Heure : 10 h 40
+    Lieu : 2e étage, porte B
+    Apportez vos ordonnances et comptes rendus.
+    Toute absence injustifiée suspend vos indemnités.
+- id: health_insurance_061
+  sender_type: health_insurance
+  letter_date: 2027-02-16
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie Haute-Savoie
+    M. Diego QUISPE
+    74100 Annemasse
+    Annecy, le 16 février 2027
+    Votre carte Vitale
+    Monsieur,
+    Nous avons bien reçu votre photo le 8 février 2027.
+    Votre nouvelle carte Vitale est en cours de fabrication.
+    Vous la recevrez dans un délai de trois semaines.
+    Votre attestation reste valable jusqu'au 15/02/2028.
+    La carte Vitale est gratuite et n'expire pas.
+    Si un SMS vous réclame 1,95 € de frais d'expédition,
+    il s'agit d'une escroquerie : ne cliquez pas sur le lien
+    et ne communiquez pas vos coordonnées bancaires.
+    Avec toute mon attention,
+    Votre conseiller
+- id: health_insurance_062
+  sender_type: health_insurance
+  letter_date: 2027-04-30
+  deadline: 2027-06-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de Seine-et-Marne
+    Service Complementaire sante solidaire
+    Mme TOURE Kadiatou
+    771OO MEAUX
+    Le 3O avril 2027
+    Objet : refus d'attribution
+    Madame,
+    Vos ressources du ler mars 2026 au 28 fevrier 2027
+    s'elevent a 17 904,00 €. Elles depassent le plafond
+    applicable a votre foyer.
+    La Complementaire sante solidaire ne peut donc
+    pas vous etre accordee.
+    Un recours peut etre forme aupres de la commission de
+    recours amiable dans les deux mois qui suivent la
+    reception de cette lettre.
+    Votre correspondant
+- id: health_insurance_063
+  sender_type: health_insurance
+  letter_date: 2026-10-05
+  deadline: 2026-11-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    SÉCURITÉ SOCIALE
+    l'Assurance Maladie - Seine-Saint-Denis
+    Pôle Aide médicale de l'État
+    M. SINGH Gurpreet
+    93120 La Courneuve
+    Bobigny, le 5 octobre 2026
+    Monsieur,
+    Vos droits à l'AME, ouverts le 1er février 2026,
+    prendront fin le 31 janvier 2027.
+    Le renouvellement n'est pas automatique.
+    Date limite de retour du dossier : 30 novembre
+    2026
+    Joignez une photo et un justificatif de résidence.
+    Nous vous répondrons dans un délai de deux mois.
+    Cette démarche est gratuite.
+    Le responsable du pôle
+- id: health_insurance_064
+  sender_type: health_insurance
+  letter_date: 2027-03-18
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    ameli.fr
+    Attestation de droits a l'assurance maladie
+    Valable du l8/O3/2027 au 17/03/2028
+    sous reserve de changement de situation
+    Organisme de rattachement : CPAM de la Vienne
+    Code gestion 89
+    Beneficiaire : RAKOTO Miora
+    Nee le 07/07/2003
+    a declare un medecin traitant
+    Mme RAKOTO Miora
+    86OOO POITIERS
+    Document edite le 18/03/2027
+    Toute attestation anterieure est a detruire.
+    La loi rend passible d'amende quiconque se rend
+    coupable de fraude (art. 441-1 du code penal).
+- id: health_insurance_065
+  sender_type: health_insurance
+  letter_date: 2026-05-12
+  deadline: 2026-06-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie - Risques professionnels
+    CPAM de l'Oise
+    M. Mamadu BALDE
+    60100 Creil
+    Date 12 mai 2026
+    Date de l'accident 28 avril 2026
+    Monsieur,
+    Votre dossier est complet depuis le 5 mai 2026, mais des
+    investigations complémentaires sont nécessaires.
+    Nous vous demandons de compléter, sous 20 jours, le
+    questionnaire à votre disposition sur
+    https://questionnaires-risquepro.ameli.fr
+    Vous pourrez ensuite consulter les pièces du
+    13 juillet 2026 au 24 juillet 2026.
+    Nous vous adresserons notre décision au plus tard
+    le 3 août 2026.
+- id: health_insurance_066
+  sender_type: health_insurance
+  letter_date: 2027-06-14
+  deadline: 2027-07-16
+  amount: {eur: 67.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    I'Assurance MaIadie
+    Alpes-Maritimes
+    AVIS DES SOMMES A PAYER
+    du 14/O6/2027
+    Mme GOMES Edna
+    06300 NICE
+    Madame,
+    Vous avez beneficie du tiers payant pour des soins
+    recus du 03/02/2026 au 19/04/2027. Restent a votre charge :
+    Participations forfaitaires 38,00 €
+    Franchises medicales 29,50 €
+    TOTAL 67,5O €
+    A regler pour le l6/07/27
+    par carte bancaire depuis votre compte ameli
+    ou par cheque avec le talon ci-dessous.
+    Loi n° 2004-810 du 13 aout 2004
+- id: health_insurance_067
+  sender_type: health_insurance
+  letter_date: 2026-10-20
+  deadline: null
+  amount: {eur: 187.60, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM du Morbihan
+    Centre national des soins à l'étranger
+    Monsieur Samir KHOURY
+    56100 Lorient
+    Vannes, le 20 octobre 2026
+    Réf. CNSE 26-771902
+    Monsieur,
+    Vous nous avez transmis une facture de 340,00 € pour des
+    soins reçus en Grèce le 11 août 2026.
+    Après étude, notre participation s'élève à 187,60 €.
+    Cette somme sera virée sur votre compte sous dix jours.
+    Votre mutuelle peut éventuellement prendre en charge
+    la différence de 152,40 €.
+    Voies de recours : commission de recours amiable,
+    dans un délai de deux mois.
+    Votre correspondante
+- id: health_insurance_068
+  sender_type: health_insurance
+  letter_date: 2027-07-01
+  deadline: 2027-08-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse Primaire d'Assurance Maladie
+    du Doubs
+    Madame Selam GEBRE
+    25000 Besançon
+    Besançon, le 1er juillet 2027
+    Objet : contrôle de votre résidence en France
+    Madame,
+    Notre demande du 20 mai 2027 est restée sans réponse.
+    La prise en charge de vos frais de santé suppose de résider
+    en France au moins six mois par an.
+    Faute de recevoir vos trois dernières quittances de loyer
+    ou une attestation de la Caf d'ici au 2 août prochain,
+    nous fermerons vos droits à compter du 16 septembre 2027.
+    Vous pouvez déposer ces documents à l'accueil.
+    Le service gestion des bénéficiaires
+- id: health_insurance_069
+  sender_type: health_insurance
+  letter_date: 2026-10-12
+  deadline: null
+  amount: {eur: 43.60, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    CPAM de l'Isere
+    Releve du 12/1O/2026
+    M. Tenzin DORJE
+    38100 GRENOBLE
+    Date Nature Paye Taux Rembourse
+    28/09/2026 Consultation 30,00 70% 21,00
+    participation forfaitaire -2,00
+    02/10/2026 Radiologie 38,00 70% 26,60
+    participation forfaitaire -2,00
+    Total verse sur votre compte : 43,6O €
+    Regle le 09/10/2026
+    Ces informations ont ete transmises
+    a votre organisme complementaire.
+    Conservez ce releve pendant 2 ans.
+- id: health_insurance_070
+  sender_type: health_insurance
+  letter_date: 2027-01-29
+  deadline: 2027-03-29
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse primaire d'assurance maladie du Doubs
+    Service indemnités journalières
+    Besançon, le 29 janvier 2027
+    Mme Fatou SOW
+    Objet : refus d'indemnisation
+    Madame,
+    Votre arrêt du 4 au 15 janvier 2027
+    ne peut pas être indemnisé : vous ne justifiez
+    ni de 150 heures de travail ni d'un salaire
+    cumulé d'au moins 12 200,30 €.
+    Vous pouvez contester cette décision auprès de
+    la commission de recours amiable dans les deux
+    mois suivant la réception de ce courrier.
+    Art. R. 313-3 du code de la sécurité sociale
+    Votre correspondant
+- id: health_insurance_071
+  sender_type: health_insurance
+  letter_date: 2026-03-23
+  deadline: 2026-05-23
+  amount: {eur: 268.80, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ASSURANCE MALADIE
+    CPAM de Seine-Saint-Denis
+    Direction comptable
+    Créance n° 2603 1188 42
+    M. Rahim UDDIN
+    40 rue des Postes
+    93300 AUBERVILLIERS
+    Bobigny, le 23 mars 2026
+    Notification d'indu
+    Monsieur,
+    Le 17 février 2026, nous vous avons versé
+    672,00 € d'indemnités journalières.
+    Or vous avez repris le travail
+    le 9 février 2026.
+    8 jours à 33,60 € ont été réglés à tort.
+    Vous êtes redevable de 268,80 €.
+    Vous disposez de deux mois pour
+    nous régler, par chèque ou depuis
+    votre compte ameli.
+    Passé ce délai, nous retiendrons la somme
+    sur vos prochains remboursements.
+    Article L. 133-4-1 du code
+    de la sécurité sociale
+    La directrice comptable et financière
+- id: health_insurance_072
+  sender_type: health_insurance
+  letter_date: 2027-05-10
+  deadline: 2027-06-10
+  amount: {eur: 168.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie - Gironde
+    Complémentaire santé solidaire
+    Bordeaux, le 10 mai 2027
+    M. Luis HERRERA, né le 12/12/1989
+    Monsieur,
+    Vos ressources (12 480 €) vous ouvrent droit
+    à la Complémentaire avec participation.
+    Participation annuelle à régler : 168 €,
+    soit 14 € par mois.
+    Retournez le bulletin d'adhésion et le mandat
+    signés, au plus tard le 10 juin 2027.
+    Vos droits couvriront la période
+    du 01/07/2027 au 30/06/2028.
+    Avec toute mon attention,
+    Votre correspondant CPAM
+- id: health_insurance_073
+  sender_type: health_insurance
+  letter_date: 2027-02-22
+  deadline: 2027-03-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Service medical de l'Assurance Maladie
+    Echelon local d'Avignon
+    Le 22 fevrier 2O27
+    M. Mourad ZIANI
+    NIR 1 84 06 99 350 112
+    Convocation
+    Monsieur,
+    Vous etes en arret depuis le 9 novembre 2026.
+    Le medecin-conseil vous recevra le
+    ll mars 2027 a 15h40.
+    Apportez vos comptes rendus et ordonnances.
+    Sans motif valable d'absence, vos indemnites
+    de 38,14 € par jour seront suspendues.
+    Article L. 315-2 du code de la securite sociale
+    Le secretariat medical
+- id: health_insurance_074
+  sender_type: health_insurance
+  letter_date: 2026-07-15
+  deadline: 2026-08-17
+  amount: {eur: 47.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie des Yvelines
+    Service recouvrement
+    78085 YVELINES CEDEX 9
+    Mme Rosa QUISPE
+    11 rue de la Gare
+    78200 MANTES-LA-JOLIE
+    Le 15 juil. 2026
+    AVIS DES SOMMES À PAYER
+    Madame,
+    Vous avez bénéficié du tiers payant.
+    Les sommes suivantes n'ont pas pu être
+    déduites de vos remboursements.
+    Soins du 03/02/2025 au 28/04/2026
+    Participations forfaitaires 22,00 €
+    Franchises médicaments 21,00 €
+    Franchises transports 4,00 €
+    Total 47,00 €
+    Échéance de paiement : 17-08-2026
+    Payez par carte dans votre compte ameli
+    ou par chèque à l'agent comptable.
+    Un doute sur ce courrier ?
+    Appelez le 3646.
+    Loi du 13 août 2004
+    Le directeur comptable
+- id: health_insurance_075
+  sender_type: health_insurance
+  letter_date: 2026-09-08
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    CPAM du Finistère
+    Relations avec les assurés
+    Mme Olha BONDAR
+    5 venelle du Port
+    29000 QUIMPER
+    Le 8 septembre 2026
+    Objet : votre carte Vitale
+    Madame,
+    Nous avons reçu votre photo
+    le 31 août 2026.
+    Votre carte vous parviendra
+    sous trois semaines.
+    Elle est entièrement gratuite.
+    SOYEZ VIGILANTE
+    Des SMS réclament 1,99 € de frais
+    d'envoi « sous 48 heures ».
+    Ce sont des tentatives de fraude.
+    Ne cliquez pas sur le lien et
+    ne donnez jamais votre numéro de
+    carte bancaire.
+    Signalez-les au 33700.
+    Votre correspondant
+    ameli.fr
+- id: health_insurance_076
+  sender_type: health_insurance
+  letter_date: 2027-06-03
+  deadline: null
+  amount: {eur: 504.28, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de la Côte-d'Or
+    Dijon, le 3 juin 2027
+    M. Ibrahim CONDÉ
+    Paiement d'indemnités journalières
+    Arrêt du 10/05/2027 au 27/05/2027
+    Carence : 3 jours
+    15 jours à 36,03 € 540,45 €
+    CSG et CRDS -36,17 €
+    Montant net versé 504,28 €
+    Virement émis le 02/06/2027
+    Ce relevé valide vos droits à la retraite :
+    conservez-le sans limite de durée.
+    Toute contestation est à adresser à la commission
+    de recours amiable sous deux mois.
+    Votre Assurance Maladie
+- id: health_insurance_077
+  sender_type: health_insurance
+  letter_date: 2026-01-30
+  deadline: 2026-02-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Caisse primaire d'assurance maladie de Paris
+    Le 30 janvier 2026
+    Mme Valentina GOMEZ
+    Numéro provisoire 8 95 03 99 419 002
+    Objet : ouverture de vos droits
+    Madame,
+    Votre demande du 8 décembre 2025
+    est en attente de deux documents :
+    - copie intégrale d'acte de naissance
+    - relevé d'identité bancaire
+    Sans réponse de votre part d'ici un mois,
+    votre dossier sera classé.
+    Gardez la feuille de soins du 12 janvier (30 €) :
+    elle sera étudiée plus tard.
+    Votre correspondante
+- id: health_insurance_078
+  sender_type: health_insurance
+  letter_date: 2027-03-17
+  deadline: 2027-04-16
+  amount: {eur: 91.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de la Moselle
+    Metz, le 17 mars 2027
+    Mme Drita BERISHA
+    Objet : double remboursement
+    Madame,
+    Vos soins dentaires du 19 janvier 2027,
+    facturés 152,50 €, vous ont été remboursés deux
+    fois, les 26 janvier et 2 février.
+    Nous vous prions de nous reverser 91,50 €
+    dans les 30 jours.
+    Vous pouvez aussi saisir la commission
+    de recours amiable dans les deux mois.
+    Veuillez excuser cette erreur.
+    Le service comptable
+    L'Assurance Maladie
+- id: health_insurance_079
+  sender_type: health_insurance
+  letter_date: 2026-11-25
+  deadline: 2026-12-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    L'Assurance Maladie - Val-de-Marne
+    Pôle aide médicale de l'État
+    Créteil, le 25 novembre 2026
+    M. Souleymane KANTÉ
+    Objet : renouvellement de l'AME
+    Monsieur,
+    Vos droits prennent fin le 28 février 2027.
+    Pour éviter une rupture, déposez votre dossier
+    avant le 31 déc. 2026.
+    Joignez une photo, une preuve de résidence
+    et vos ressources des douze derniers mois.
+    L'an dernier, vous aviez déclaré 5 400 €.
+    Nous répondons dans un délai de deux mois.
+    La démarche est gratuite.
+    Votre caisse primaire
+- id: health_insurance_080
+  sender_type: health_insurance
+  letter_date: 2026-06-29
+  deadline: 2026-07-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MSA du Languedoc
+    Assurance maladie des salaries agricoles
+    Le 29 juin 2O26
+    M. Brahim OUKILI
+    Objet : accident du travail du l7 juin 2026
+    Monsieur,
+    Votre employeur a emis des reserves.
+    Completez le questionnaire joint
+    et retournez-le sous 21 jours.
+    Nous rendrons notre decision
+    au plus tard le 21 septembre 2026.
+    Salaire de reference declare : 1 823,03 €.
+    Vos soins restent pris en charge.
+    Le service sante
+    Code rural et de la peche maritime
+- id: health_insurance_081
+  sender_type: health_insurance
+  letter_date: 2027-04-07
+  deadline: null
+  amount: {eur: 412.50, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM du Loiret
+    Le 7 avril 2O27
+    Mme Amal DARWISH
+    Objet : estimation sur devis dentaire
+    Madame,
+    Vous nous avez soumis un devis du 22 mars 2027.
+    A titre indicatif, nous estimons notre
+    prise en charge a 412,5O €.
+    Cette simulation ne constitue ni une facture
+    ni un avis de paiement.
+    Elle repose sur les tarifs en vigueur
+    au ler janvier 2027.
+    Votre mutuelle peut completer ce montant.
+    Avec toute mon attention,
+    Votre conseiller de l'Assurance Maladie
+- id: health_insurance_082
+  sender_type: health_insurance
+  letter_date: 2026-04-03
+  deadline: null
+  amount: {eur: 118.20, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    Centre national des soins à l'étranger
+    CPAM du Morbihan
+    Mme Teresa BAPTISTA
+    6 rue des Hortensias
+    56100 LORIENT
+    Vannes, le 3 avril 2026
+    Dossier SE-26-044187
+    Objet : soins reçus au Portugal
+    Madame,
+    Nous avons traité votre demande
+    du 19 janvier 2026.
+    Soins du 27/12/2025
+    Dépense engagée 210,00 €
+    Base retenue 171,71 €
+    Taux 70 %
+    Participation forfaitaire 2,00 €
+    Montant remboursé 118,20 €
+    Reste à charge 91,80 €
+    Le virement apparaîtra sous 5 jours.
+    En cas de désaccord, la commission
+    de recours amiable peut être saisie
+    dans un délai de deux mois.
+    Votre correspondant
+- id: health_insurance_083
+  sender_type: health_insurance
+  letter_date: 2026-08-13
+  deadline: 2026-09-10
+  amount: {eur: 63.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CPAM de Roubaix-Tourcoing
+    Service Complementaire sante solidaire
+    Le 13 aout 2O26
+    Mme Naima HAMDI
+    Objet : participations impayees
+    Madame,
+    Les prelevements de 21 € des 5 juin,
+    5 juillet et 5 aout ont ete rejetes.
+    Vous nous devez 63,OO €.
+    Regularisez votre situation avant le 1O sep-
+    tembre 2026, sinon votre droit sera suspendu.
+    Il est normalement ouvert jusqu'au 31 mars 2027.
+    Paiement par cheque ou sur votre compte ameli.
+    Le directeur comptable
+    Assurance Maladie
+- id: health_insurance_084
+  sender_type: health_insurance
+  letter_date: 2027-01-07
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    l'Assurance Maladie
+    ATTESTATION DE DROITS
+    Éditée le 07/01/2027
+    Valable du 07/01/2027 au 06/01/2028
+    sous réserve de changement de situation
+    Organisme : CPAM de la Haute-Vienne
+    Code gestion 10
+    Assuré : M. Alpha BARRY
+    Né le 15/02/2000
+    Médecin traitant déclaré le 03/09/2026
+    Complémentaire santé solidaire
+    sans participation jusqu'au 31/10/2027
+    Tiers payant intégral
+    Présentez ce document aux professionnels de santé.
+    Toute attestation antérieure est à détruire.
+- id: health_insurance_085
+  sender_type: health_insurance
+  letter_date: 2026-10-29
+  deadline: 2026-11-13
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Assurance Maladie de l'Aube
+    Troyes, le 29 octobre 2O26
+    M. Tamaz LOMIDZE
+    Objet : Ma nouvelle carte Vitale
+    Monsieur,
+    La photo recue le l5 octobre est trop sombre.
+    Nous ne pouvons pas fabriquer votre carte.
+    Renvoyez le formulaire avec une nouvelle photo
+    et une copie de votre piece d'identite
+    dans les 15 jours, avec l'enveloppe jointe.
+    Vous pouvez aussi le faire sur ameli.fr.
+    La carte est gratuite : ne joignez aucun paiement.
+    Votre attestation reste valable
+    jusqu'au 30/09/2027.
+    Votre CPAM

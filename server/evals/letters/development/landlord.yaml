@@ -920,3 +920,666 @@
     Nous restituerons le dépôt de garantie dans le mois.
     Les bailleurs
     Article 15 de la loi du 6 juillet 1989
+- id: landlord_047
+  sender_type: landlord
+  letter_date: 2027-01-25
+  deadline: 2027-02-08
+  amount: {eur: 294.27, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    VAL D'ERDRE HABITAT
+    Office public de l'habitat
+    AVIS D'ÉCHÉANCE
+    Émis le 25/01/2027
+    M. et Mme HAMIDI
+    Bât. C logement 42
+    44300 NANTES
+    Période du 01/01/2027 au 31/01/2027
+    Loyer principal 438,17
+    Provision pour charges 96,40
+    Stationnement 22,00
+    APL versée par la Caf -214,00
+    Réduction de loyer de solidarité -48,30
+    Total à régler 294,27 €
+    Payable avant le 08/02/2027
+    Votre règlement du 06/01/2027 : 289,90 €. Merci.
+    Cet avis ne vaut pas quittance.
+- id: landlord_048
+  sender_type: landlord
+  letter_date: 2026-11-16
+  deadline: 2026-11-30
+  amount: {eur: 1040.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Gérard PELLETIER
+    4 route des Étangs
+    01330 Villars-les-Dombes
+    Monsieur Amadou SECK
+    9 rue Neuve, 2e étage
+    01000 Bourg-en-Bresse
+    Villars, le 16 novembre 2026
+    Monsieur,
+    Je n'ai toujours pas reçu les loyers d'octobre et de novembre,
+    de 520 € chacun, que le bail prévoit de payer le 5 du mois.
+    Vous m'aviez promis un virement pour le 10 novembre.
+    Je compte sur vous pour me verser ces 1040 € d'ici la fin
+    du mois, faute de quoi je ferai appel à un huissier.
+    Appelez-moi si vous avez des difficultés.
+    Salutations,
+    Votre propriétaire, G. Pelletier
+- id: landlord_049
+  sender_type: landlord
+  letter_date: 2027-03-08
+  deadline: null
+  amount: {eur: 515.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    SCI LES GLYClNES
+    11 quai des Tanneurs 87000 Limoges
+    QUITTANCE DE L0YER
+    Locataire : Mme TRAN Bich Ngoc
+    Logement : 3 rue du Clocher, Limoges
+    Periode : du ler au 31 mars 2027
+    Loyer 47O,00 €
+    Charges 45,00 €
+    Total acquitte 515,OO €
+    Je soussigne, gerant, declare avoir recu cette somme
+    le O3/03/2027 et en donne quittance, sous reserve
+    de tous mes droits.
+    Fait a Limoges, le 8 mars 2O27
+    A conserver trois ans.
+    Loi n° 89-462 du 6 juillet 1989, article 21
+- id: landlord_050
+  sender_type: landlord
+  letter_date: 2027-05-12
+  deadline: null
+  amount: {eur: 133.55, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Cabinet Morel Immobilier
+    Gestion locative - Syndic
+    M. Kwame ASANTE
+    38100 Grenoble
+    Grenoble, le 12 mai 2027
+    Objet : régularisation des charges locatives
+    Monsieur,
+    Exercice du 01/01/2026 au 31/12/2026
+    Votre quote-part de dépenses 826,45 €
+    Provisions appelées 960,00 €
+    Solde en votre faveur 133,55 €
+    Nous vous le virerons le 10 juin 2027.
+    Les justificatifs sont consultables à l'agence
+    pendant six mois.
+    Votre gestionnaire
+    SARL au capital de 30 000 € - Garantie financière 540 000 €
+- id: landlord_051
+  sender_type: landlord
+  letter_date: 2026-08-31
+  deadline: 2026-09-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    LOGIS DU HAINAUT - SA d'HLM
+    Agence de Valenciennes
+    Mme BANGOURA Mabinty
+    59300 VALENCIENNES
+    Ref. locataire 0771 42O
+    Le 31 aout 2O26
+    Objet : attestation d'assurance habitation
+    Madame,
+    L'attestation en notre possession couvrait votre
+    logement jusqu'au 3O juin 2026.
+    Veuillez nous faire parvenir la nouvelle dans un delai
+    d'l mois a compter de ce jour.
+    A defaut, nous souscrirons un contrat pour votre compte,
+    refacture 4,10 € par mois avec le loyer.
+    La chargee de clientele
+    Article 7 g de la loi du 6 juillet 1989
+- id: landlord_052
+  sender_type: landlord
+  letter_date: 2027-05-10
+  deadline: 2027-08-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Madame Odile VASSEUR
+    17 avenue du Parc 92330 Sceaux
+    Monsieur Andrés PINEDA
+    92220 Bagneux
+    Lettre recommandée avec AR
+    Sceaux, le 10 mai 2027
+    Objet : congé pour reprise du logement meublé
+    Monsieur,
+    Le bail qui nous lie a pris effet le 1er septembre 2025.
+    Je reprends le logement pour y loger ma fille Claire,
+    née le 4 février 2005, qui commence un emploi à Paris.
+    Vous devrez avoir libéré les lieux et rendu les clés
+    le 31 août 2027.
+    Le présent congé respecte le préavis de trois mois prévu
+    par l'article 25-8 de la loi du 6 juillet 1989.
+    La bailleresse
+- id: landlord_053
+  sender_type: landlord
+  letter_date: 2027-06-03
+  deadline: 2027-06-29
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Résidence étudiante Le Belvédère
+    Service location
+    Mlle Aigerim NURLANOVA
+    Studio 318
+    54500 Vandœuvre-lès-Nancy
+    Le 3 juin 2027
+    Objet : votre départ
+    Madame,
+    Nous avons reçu votre préavis le 31 mai 2027.
+    Votre bail se terminera donc le 30 juin 2027.
+    L'état des lieux de sortie aura lieu en votre présence
+    le 29/06/27 à 11h00.
+    Le studio devra être vide et nettoyé.
+    Tout badge manquant est facturé 25 €.
+    Le dépôt de garantie sera restitué sous un mois.
+    Le gestionnaire
+- id: landlord_054
+  sender_type: landlord
+  letter_date: 2026-09-14
+  deadline: 2026-10-15
+  amount: {eur: 227.30, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AGENCE DU VIEUX P0RT
+    Administrateur de biens
+    M. MKRTCHYAN Aram
+    13002 MARSEILLE
+    Marseille, le l4 septembre 2026
+    Objet : decompte de charges - bail du 01/02/2024
+    Cher locataire,
+    Eau froide 412,30
+    Entretien 388,00
+    Taxe d'ordures menageres (avis de taxe fonciere) 147,00
+    Total des charges 947,3O
+    Provisions versees 720,00
+    Solde a votre charge 227€30
+    Nous vous remercions de votre reglement
+    pour le l5 oct. 2026.
+    Un paiement fractionne est possible sur demande.
+    Le service gerance
+- id: landlord_055
+  sender_type: landlord
+  letter_date: 2026-10-19
+  deadline: 2026-11-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Seine Ouest Logement
+    Votre bailleur social
+    Monsieur Moussa DRAME
+    78200 Mantes-la-Jolie
+    Mantes, le 19 octobre 2026
+    Enquête ressources et occupation 2027
+    Monsieur,
+    La loi nous impose de connaître la composition de votre
+    foyer au 1er janvier 2027.
+    Complétez le questionnaire et joignez l'avis d'impôt 2026
+    sur les revenus 2025 de chaque occupant.
+    RÉPONSE IMPÉRATIVE AVANT LE 20 NOVEMBRE 2026
+    Les locataires qui ne répondent pas s'exposent à une pénalité
+    de 7,62 € par mois et à 25 € de frais de dossier.
+    La direction de la gestion locative
+    Article L. 441-9 du code de la construction et de l'habitation
+- id: landlord_056
+  sender_type: landlord
+  letter_date: 2027-03-22
+  deadline: null
+  amount: {eur: 671.34, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    lmmobiliere des Carmes
+    Gestion locative
+    Mme SHEVCHUK Oksana
+    31400 TOULOUSE
+    Toulouse, le 22/O3/2027
+    Appel de loyer - avril 2027
+    Madame,
+    Votre loyer a ete revise a la date anniversaire du bail,
+    le ler avril, selon l'indice de reference des loyers.
+    Ancien loyer 610,00 €
+    Nouveau loyer 616,34 €
+    Charges 55,OO €
+    Total du 671,34 €
+    Conformement a votre mandat SEPA, ce montant fera
+    l'objet d'un prelevement automatique le 06/04/2027.
+    Ne pas envoyer de cheque.
+- id: landlord_057
+  sender_type: landlord
+  letter_date: 2027-03-15
+  deadline: 2027-03-23
+  amount: {eur: 1140.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    SCI LES GLYCINES
+    8 chemin du Moulin
+    30000 NIMES
+    M. Karim BELAID
+    Appartement 12
+    30900 NIMES
+    Nimes, le l5 mars 2027
+    Lettre recommandee
+    Objet : loyers impayes
+    Monsieur,
+    Selon le bail du ler juillet 2024, le loyer
+    est payable le 5 de chaque mois.
+    Fevrier 2027 670,00 €
+    Mars 2027 670,00 €
+    Votre virement du 22/02 -200,00 €
+    Reste du 1 14O,00 €
+    Je vous mets en demeure de regler cette
+    somme sous huit jours.
+    Faute de quoi j'informerai la CAF et
+    confierai le dossier a un huissier.
+    Loi n° 89-462 du 6 juillet 1989, art. 7
+    Salutations distinguees.
+    Le gerant, votre bailleur
+    P. Roussel
+- id: landlord_058
+  sender_type: landlord
+  letter_date: 2026-09-07
+  deadline: null
+  amount: {eur: 715.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Cabinet Delorme Gestion locative
+    4 place Carnot, Nancy
+    QUITTANCE DE LOYER
+    Locataire : Mme Sara AMINI
+    Lot 27, 9 rue Verte
+    Période du 1er au 30 septembre 2026
+    Loyer 640,00 €
+    Provision pour charges 75,00 €
+    Total acquitté 715,00 €
+    Paiement reçu le 03/09/2026
+    Dont quittance, sous réserve de nos droits.
+    Elle annule tout reçu pour acompte.
+    À conserver trois ans.
+    Fait à Nancy le 7 septembre 2026
+    Le gestionnaire
+- id: landlord_059
+  sender_type: landlord
+  letter_date: 2027-05-18
+  deadline: null
+  amount: {eur: 117.35, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    OPH LOIRE HABITAT
+    Service des charges locatives
+    Agence Nord
+    Saint-Étienne, le 18 mai 2027
+    M. et Mme ABDI
+    Bât. C, logement 31
+    42000 SAINT-ÉTIENNE
+    Contrat L/20841
+    RÉGULARISATION DES CHARGES
+    Du 01/01/2026 au 31/12/2026
+    Poste Votre part
+    Eau froide 288,40
+    Chauffage 602,15
+    Ascenseur 74,10
+    Ordures ménagères 118,00
+    Total des dépenses 1 082,65
+    Provisions versées 1 200,00
+    Solde en votre faveur 117,35 €
+    Il vous sera remboursé par virement
+    le 10 juin 2027.
+    Les justificatifs sont à votre disposition
+    pendant six mois.
+    Décret du 26 août 1987
+    La responsable d'agence
+- id: landlord_060
+  sender_type: landlord
+  letter_date: 2026-10-30
+  deadline: 2026-11-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Résidences du Rhône, SA d'HLM
+    Gestion locative
+    Villeurbanne, le 30 octobre 2026
+    M. Dawit BEKELE
+    Logement 0418
+    Objet : assurance habitation
+    Cher locataire,
+    Votre attestation a pris fin le 30/09/2026.
+    Veuillez nous remettre la nouvelle dans
+    le mois qui suit la présente lettre.
+    Sinon, nous souscrirons une assurance pour
+    votre compte, refacturée 4,60 € par mois.
+    Article 7 g de la loi du 6 juillet 1989
+    Cordialement,
+    La chargée de clientèle
+- id: landlord_061
+  sender_type: landlord
+  letter_date: 2026-11-23
+  deadline: 2026-12-05
+  amount: {eur: 347.62, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    HABITAT 44 SUD
+    Office public de l'habitat
+    AVIS D'ÉCHÉANCE
+    Décembre 2026
+    Émis le 23/11/2026
+    Mme Salma OSMAN
+    4 allée des Cormiers
+    44400 REZÉ
+    Compte locataire 118420
+    Entrée dans les lieux : 15/03/2025
+    Solde au 31/10/2026 347,62
+    Règlement du 04/11/2026 -347,62
+    Loyer principal 438,10
+    Stationnement 22,00
+    Provision charges 96,52
+    APL versée par la CAF -168,00
+    Réduction loyer solidarité -41,00
+    NET À PAYER
+    347,62 €
+    À payer avant le
+    05/12/2026
+    Cet avis ne vaut pas quittance.
+    Nos bureaux seront fermés le 24 décembre.
+    Coupon à joindre au règlement
+- id: landlord_062
+  sender_type: landlord
+  letter_date: 2027-06-08
+  deadline: null
+  amount: {eur: 495.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Mme Odile Garnier
+    12 rue des Écoles, Angoulême
+    M. Juan MORALES
+    Angoulême, le 8 juin 2027
+    Objet : dépôt de garantie
+    Monsieur,
+    Vous m'avez rendu les clés du studio
+    le 15 mai 2027. Voici le décompte :
+    Dépôt versé à la signature du bail : 560 €
+    Remplacement d'un badge : 25 €
+    Ordures ménagères : 40 €
+    Je vous restitue donc 495 €.
+    Je ferai le virement avant le 15 juin.
+    Bonne continuation,
+    Votre ancienne propriétaire
+- id: landlord_063
+  sender_type: landlord
+  letter_date: 2026-05-26
+  deadline: 2026-06-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FONCIÈRE DU CANAL
+    Gérance locative
+    Toulouse, le 26 mai 2026
+    Mme Chiara RUSSO
+    Bail n° 7741
+    Objet : votre congé
+    Madame,
+    Nous avons reçu votre congé le 12 mai 2026.
+    Votre préavis s'achève le 12 juin 2026.
+    L'état des lieux de sortie est fixé au
+    mardi 9 juin 2026 à 16 h, en votre présence.
+    Le logement devra être vide et propre.
+    Le sort du dépôt de garantie (610 €)
+    dépendra des constats effectués.
+    Votre gestionnaire
+- id: landlord_064
+  sender_type: landlord
+  letter_date: 2027-02-24
+  deadline: 2027-03-15
+  amount: {eur: 1260.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    ADOMIA RÉSIDENCES
+    Bailleur social
+    Service précontentieux
+    M. Abdoulaye SY
+    Résidence des Tilleuls, n° 214
+    91000 ÉVRY
+    Évry, le 24 février 2027
+    PLAN D'APUREMENT
+    Monsieur,
+    Lors de notre entretien du 18 février,
+    vous avez reconnu une dette locative
+    de 1 260 € arrêtée au 31/01/2027.
+    Vous vous engagez à la régler en
+    12 mensualités de 105 €,
+    en plus du loyer courant de 420 €.
+    Première mensualité : 15 mars 2027
+    Dernière mensualité : 15 février 2028
+    Mode de règlement : carte bancaire à l'accueil
+    Le respect de ce plan permet
+    le maintien de votre APL.
+    En cas de manquement, nous saisirons
+    le tribunal judiciaire.
+    La responsable de résidence
+    Copie : Caf de l'Essonne
+- id: landlord_065
+  sender_type: landlord
+  letter_date: 2027-04-13
+  deadline: 2027-05-13
+  amount: {eur: 184.27, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    IMMO CENTRE GESTION
+    Administrateur de biens
+    Orléans, le 13 avril 2027
+    Locataire : M. Hung VO
+    Objet : charges 2026
+    Monsieur,
+    Les comptes ont été approuvés le 25 mars 2027.
+    Charges récupérables : 1 024,27 €
+    Provisions appelées : 840,00 €
+    Complément à votre charge : 184,27 €
+    Nous vous saurions gré de le régler sous un mois.
+    Votre provision passera à 85 € par mois
+    à compter du 1er juillet 2027.
+    Le service gérance
+    Garantie financière : 620 000 €
+- id: landlord_066
+  sender_type: landlord
+  letter_date: 2026-09-28
+  deadline: 2026-10-13
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VAL D'OISE LOGIS - ESH
+    Agence d'Argenteuil
+    Le 28 septembre 2O26
+    Mme Rokia SANOGO, logement 52
+    Objet : entretien de la chaudiere
+    Chere locataire,
+    La derniere visite date du 7 octobre 2025.
+    Notre prestataire passera chez vous le
+    mardi l3 octobre, entre 8h et 12h.
+    Vous devez etre presente ou confier
+    vos cles au gardien.
+    La visite est comprise dans vos charges.
+    Un second deplacement serait facture 45 €.
+    Cordialement,
+    Votre bailleur
+- id: landlord_067
+  sender_type: landlord
+  letter_date: 2026-12-15
+  deadline: null
+  amount: {eur: 663.71, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    M. et Mme Bernard Colin
+    Propriétaires bailleurs
+    À Mme Oksana LYSENKO
+    Vichy, le 15 décembre 2026
+    Objet : révision annuelle du loyer
+    Madame,
+    Le bail du 1er février 2025 prévoit une
+    révision selon l'indice de référence des loyers.
+    Ancien loyer : 598,00 €
+    Loyer révisé : 603,71 €
+    Charges : 60,00 €
+    Nous prélèverons donc 663,71 €
+    à partir du 5 février 2027.
+    Votre mandat reste valable, vous n'avez rien à faire.
+    Bien cordialement
+- id: landlord_068
+  sender_type: landlord
+  letter_date: 2027-01-13
+  deadline: 2027-01-20
+  amount: {eur: 590.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Jacques Perrot
+    7 rue du Four, Auxerre
+    Auxerre, 13 janvier 2027
+    Monsieur Tesfaye,
+    Sauf erreur de ma part, je n'ai pas reçu
+    le loyer de janvier, qui était dû le 5.
+    Il s'agit sans doute d'un oubli.
+    Pourriez-vous me virer les 590 euros
+    (550 de loyer et 40 de charges)
+    d'ici mercredi 20 janvier ?
+    Je vous enverrai la quittance aussitôt.
+    Par ailleurs, la cage d'escalier sera
+    repeinte à partir du 8 février.
+    Bien à vous,
+    J. Perrot, propriétaire
+- id: landlord_069
+  sender_type: landlord
+  letter_date: 2026-06-24
+  deadline: 2026-07-01
+  amount: {eur: 1285.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AGENCE DES HALLES
+    Location - Gérance
+    18 rue du Commerce
+    51100 REIMS
+    Mme Ji-woo PARK
+    Reims, le 24 juin 2026
+    Réf. bail 26-0418
+    Objet : votre entrée dans les lieux
+    Madame,
+    Votre bail, signé le 22 juin,
+    prend effet le 6 juillet 2026
+    pour trois ans.
+    Voici les sommes à verser :
+    Premier loyer, au prorata 445,00 €
+    Dépôt de garantie 530,00 €
+    Honoraires 310,00 €
+    TOTAL 1 285,00 €
+    Les fonds devront être sur notre compte
+    le 1er juillet au plus tard.
+    Sans cela, les clés ne seront pas remises.
+    Notre RIB est celui annexé au bail ;
+    il ne change jamais par courriel.
+    Pour le bailleur, la gestionnaire
+    Carte professionnelle CPI 5102 2024
+- id: landlord_070
+  sender_type: landlord
+  letter_date: 2027-03-26
+  deadline: 2027-09-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    SCI DU VIEUX PORT
+    Représentée par M. Lemaire
+    5 quai Vauban, Cherbourg
+    M. et Mme AL MASRI
+    22 rue des Cordiers
+    50100 CHERBOURG
+    Le 26 mars 2027
+    Remis en main propre
+    Objet : congé pour reprise
+    Madame, Monsieur,
+    Vous louez notre appartement depuis
+    le 1er octobre 2024, pour 640 € par mois.
+    Nous ne renouvellerons pas le bail :
+    notre associée, Mme Léa Lemaire,
+    va y établir sa résidence principale.
+    Le préavis légal est de six mois.
+    Vous devrez avoir libéré le logement
+    et rendu les clés le 30 septembre 2027.
+    Vous pouvez partir plus tôt, en ne payant
+    que le temps d'occupation.
+    Une notice d'information est jointe.
+    Article 15 de la loi du 6 juillet 1989
+    Le bailleur
+    R. Lemaire
+- id: landlord_071
+  sender_type: landlord
+  letter_date: 2026-10-15
+  deadline: 2026-11-16
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Grand Dijon Logement - OPH
+    Service des enquetes locataires
+    Le l5 octobre 2026
+    M. et Mme HASANI
+    Enquete ressources 2027
+    Madame, Monsieur,
+    Votre bailleur doit connaitre les occupants
+    de votre logement au ler janvier 2027.
+    Questionnaire a retourner pour le
+    16 NOVEMBRE 2O26
+    avec votre avis d'impot 2026.
+    Sans reponse, une penalite de 7,62 € par mois
+    et 25 € de frais pourront etre appliques.
+    Art. L. 441-9 du code de la construction
+    La directrice de la gestion locative
+- id: landlord_072
+  sender_type: landlord
+  letter_date: 2026-07-21
+  deadline: 2026-08-10
+  amount: {eur: 236.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    STUDÉA CAMPUS GESTION
+    Service locataires sortants
+    Le 21 juillet 2026
+    M. Arjun MEHTA
+    Studio 308, quitté le 30 juin 2026
+    Arrêté de compte locatif
+    Remise en peinture 480,00 €
+    Plaque de cuisson 190,00 €
+    Ménage 86,00 €
+    Total des réparations 756,00 €
+    Dépôt de garantie à déduire 520,00 €
+    Solde en notre faveur 236,00 €
+    Merci de nous l'adresser sous vingt jours.
+    Décret du 26 août 1987 sur les réparations locatives
+    Le gestionnaire, pour le bailleur

@@ -729,3 +729,565 @@
     Apportez votre attestation d'inscription à France Travail.
     La directrice territoriale
     [ ] Je serai présent [ ] Je demande une autre date
+- id: ofii_036
+  sender_type: ofii
+  letter_date: 2027-01-20
+  deadline: 2027-02-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANÇAIS DE L'IMMIGRATION
+    ET DE L'INTÉGRATION
+    Direction territoriale de Montrouge
+    Mme Priya NAIR
+    92130 Issy-les-Moulineaux
+    Montrouge, le 20 janvier 2027
+    Objet : visite médicale
+    Madame,
+    Vous avez validé votre VLS-TS le 4 décembre 2026.
+    Vous êtes convoquée aux deux examens suivants :
+    Radiographie pulmonaire 11/02/2027 08h30
+    Visite médicale 16/02/2027 14h00
+    Apportez votre carnet de vaccination et vos lunettes.
+    Le certificat vous sera réclamé par la préfecture lors
+    du renouvellement de votre visa, qui expire le 19/11/2027.
+    La directrice territoriale
+- id: ofii_037
+  sender_type: ofii
+  letter_date: 2026-09-02
+  deadline: 2026-09-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    0FII
+    Direction territoriale de Grenoble
+    M. BENSAID Nabil
+    38130 ECHIROLLES
+    Grenoble, le 2 septembre 2O26
+    Contrat d'integration republicaine
+    Monsieur,
+    Entre en France le 21 juin 2026, vous etes attendu
+    a une demi-journee d'accueil dans nos locaux
+    LE LUNDI 28 SEPTEMBRE 2O26 A 8H15
+    Au programme : test de francais, entretien
+    personnalise et signature du contrat.
+    Les enfants ne sont pas admis.
+    Un interprete sera present.
+    www.ofii.fr
+    Loi n° 2016-274 du 7 mars 2016
+- id: ofii_038
+  sender_type: ofii
+  letter_date: 2027-03-08
+  deadline: 2027-04-03
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII - Direction territoriale de Lille
+    Convocation à la formation civique
+    Émise le 08/03/2027
+    Madame Olena MARCHUK
+    CIR n° 59-27-004418 signé le 01/03/2027
+    Madame,
+    Vous devez assister aux quatre journées ci-dessous :
+    Jour 1 : sam. 3 avr. 2027
+    Jour 2 : sam. 10 avr. 2027
+    Jour 3 : sam. 15 mai 2027
+    Jour 4 : sam. 12 juin 2027
+    Horaires : 9 h - 17 h
+    Lieu : Centre Passerelle, 40 rue des Tisserands, Tourcoing
+    La formation et le déjeuner sont financés par l'État.
+    Toute absence est signalée au préfet.
+- id: ofii_039
+  sender_type: ofii
+  letter_date: 2026-12-22
+  deadline: 2027-01-06
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office français de l'immigration et de l'intégration
+    Bureau de l'asile - Bordeaux
+    Monsieur Abdul WAHIDI
+    SPADA, boîte 3318, 33000 Bordeaux
+    Bordeaux, le 22 décembre 2026
+    Objet : intention de cessation des conditions
+    matérielles d'accueil
+    Monsieur,
+    Vous ne vous êtes pas présenté aux convocations des
+    24 novembre et 8 décembre 2026.
+    J'envisage de mettre fin à votre hébergement et à votre
+    allocation, acceptés le 6 août 2026.
+    Vous disposez de quinze jours pour faire valoir
+    vos observations par écrit.
+    Le directeur territorial
+    Articles L. 551-16 et D. 551-18 du CESEDA
+- id: ofii_040
+  sender_type: ofii
+  letter_date: 2027-05-10
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANCAIS DE L'IMMIGRATI0N ET DE L'lNTEGRATION
+    Direction territoriale de Creteil
+    ATTESTATION DE DEPOT
+    d'une demande de regroupement familial
+    M. KONE Lassina
+    94400 VITRY-SUR-SEINE
+    Dossier complet enregistre le O3/O5/2027
+    Beneficiaires :
+    KONE Mariam, nee le 14/02/1992
+    KONE Adama, ne le 29/09/2020
+    Une enquete sur votre logement sera realisee par la mairie.
+    Vous serez prevenu de sa date par courrier.
+    Le prefet statuera dans un delai de six mois, soit
+    au plus tard le 3 novembre 2027.
+    Fait a Creteil, le lO mai 2027
+- id: ofii_041
+  sender_type: ofii
+  letter_date: 2026-11-06
+  deadline: 2026-12-07
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    O.F.I.I. Marseille
+    Service immigration familiale
+    Mme Zahra MOUSSAOUI
+    13015 Marseille
+    Marseille, le 6 novembre 2026
+    Madame,
+    Votre dossier du 19 octobre 2026 ne peut être enregistré.
+    Il manque :
+    - vos douze derniers bulletins de salaire
+    - le bail mentionnant votre loyer de 690 €
+    - la traduction de l'acte de mariage du 12 août 2023
+    Pièces à fournir avant le : 07-12-2026
+    Passé ce délai, le dossier vous sera retourné.
+    N'envoyez pas d'originaux.
+    L'agent instructeur
+- id: ofii_042
+  sender_type: ofii
+  letter_date: 2027-02-17
+  deadline: null
+  amount: {eur: 210.80, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Rennes
+    Madame Esther LUKUSA
+    CADA Les Ajoncs, 22000 Saint-Brieuc
+    Rennes, le 17 février 2027
+    Objet : allocation pour demandeur d'asile
+    Madame,
+    La naissance de votre enfant le 28 novembre 2026
+    a été prise en compte.
+    Une régularisation de 210,80 € en votre faveur, pour la
+    période du 1er décembre 2026 au 31 janvier 2027, sera
+    créditée sur votre carte ADA le 5 mars 2027.
+    Aucune démarche n'est nécessaire.
+    Ne communiquez jamais le code secret de votre carte,
+    même à une personne se présentant comme notre agent.
+    Le pôle asile
+- id: ofii_043
+  sender_type: ofii
+  letter_date: 2026-10-12
+  deadline: 2026-10-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFll - Direction territoriale de Reims
+    Office francais de l'immigration et de l'integration
+    M. THAPA Bikash
+    10000 TROYES
+    Reims, le 12/1O/2026
+    Objet : absences en formation linguistique
+    Monsieur,
+    Vous vous etes engage le 4 mai 2026 a suivre
+    200 heures de francais.
+    L'organisme signale votre absence depuis le 2l septembre.
+    Nous vous prions de justifier ces absences sous huitaine.
+    A defaut, votre contrat d'integration republicaine,
+    qui court jusqu'au 3 mai 2027, pourra etre resilie
+    par le prefet.
+    L'auditrice integration
+- id: ofii_044
+  sender_type: ofii
+  letter_date: 2027-06-28
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office Français de l'Immigration et de l'Intégration
+    Direction territoriale de Nice
+    Mme Camila ROJAS
+    06600 Antibes
+    Nice, le 28 juin 2027
+    Objet : clôture de votre contrat
+    Madame,
+    Vous avez été reçue en rendez-vous le 22 juin 2027
+    pour votre entretien de fin de parcours.
+    Formation civique : achevée le 14 novembre 2026
+    Formation linguistique : achevée le 30 avril 2027
+    Vous avez respecté l'ensemble de vos engagements.
+    Conservez cette attestation sans limite de durée :
+    aucun duplicata ne sera délivré.
+    Avec nos félicitations,
+    Le directeur territorial
+- id: ofii_045
+  sender_type: ofii
+  letter_date: 2026-05-11
+  deadline: 2026-06-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Office francais de l'immigration et de l'integration
+    Direction territoriale de Reims
+    Reims, le 11 mai 2O26
+    M. Idris HAROUN
+    CONVOCATION - FORMATION CIVIQUE
+    Monsieur,
+    Suite au contrat signe le 28 avril 2026,
+    vous devez suivre les journees suivantes :
+    Jour 1 : lundi ler juin 2026 a 9h
+    Jour 2 : mardi 2 juin 2026
+    Jour 3 : lundi 15 juin 2026
+    Jour 4 : lundi 29 juin 2026
+    La formation et le repas sont gratuits.
+    Le directeur territorial
+- id: ofii_046
+  sender_type: ofii
+  letter_date: 2027-02-15
+  deadline: 2027-03-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office Français de l'Immigration
+    et de l'Intégration
+    Direction territoriale de Nantes
+    Nantes, le 15/02/2027
+    Mme Priya NAIR
+    Visa valable du 05/01/2027 au 04/01/2028
+    Madame,
+    Vous avez validé votre VLS-TS le 20/01/2027
+    (taxe de 200 € déjà acquittée).
+    Votre visite médicale aura lieu :
+    Date : 09/03/2027
+    Heure : 08:30
+    Apportez votre carnet de vaccination.
+    Il n'est pas nécessaire d'être à jeun.
+    Le service médical
+- id: ofii_047
+  sender_type: ofii
+  letter_date: 2026-08-18
+  deadline: null
+  amount: {eur: 421.60, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII - Direction territoriale de Dijon
+    Pôle asile
+    Dijon, le 18 août 2026
+    M. Jawad NOORI
+    Objet : allocation pour demandeur d'asile
+    Monsieur,
+    Après examen de votre réclamation du 27 juillet,
+    vos droits sont rétablis.
+    Une régularisation de 421,60 € (62 jours à 6,80 €)
+    sera créditée sur votre carte ADA
+    au plus tard le 5 septembre 2026.
+    Votre attestation est valable jusqu'au 11/01/2027.
+    Il est inutile de vous déplacer.
+    Article L. 553-1 du CESEDA
+    La directrice territoriale
+- id: ofii_048
+  sender_type: ofii
+  letter_date: 2026-03-05
+  deadline: 2026-03-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANCAIS DE L'lMMIGRATION
+    ET DE L'INTEGRATION
+    Cergy, le 5 mars 2026
+    M. Abdul WAHID
+    Objet : intention de cessation des
+    conditions materielles d'accueil
+    Monsieur,
+    Vous ne vous etes pas presente en prefecture
+    les 10 et 24 fevrier 2026.
+    Nous envisageons de mettre fin a votre
+    hebergement et a l'allocation de 6,80 € par jour.
+    Vous disposez d'un delai de l5 jours pour
+    faire parvenir vos observations ecrites.
+    Article L. 551-16 du CESEDA
+    Le directeur territorial
+- id: ofii_049
+  sender_type: ofii
+  letter_date: 2026-10-19
+  deadline: 2026-11-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    OFII
+    Direction territoriale de Montpellier
+    Service accueil et intégration
+    Montpellier, le 19 octobre 2026
+    Mme Noura AL KHATIB
+    Née le 02/07/1992
+    3 place du Marché
+    34200 SÈTE
+    N° AGDREF 3403229914
+    Contrat d'intégration républicaine
+    Madame,
+    Entrée en France le 24 août 2026, vous
+    êtes conviée à une demi-journée d'accueil.
+    Veuillez vous présenter le
+    JEUDI 12 NOVEMBRE 2026 À 13H00
+    Au programme :
+    - test de français
+    - entretien individuel
+    - signature du contrat
+    Un interprète sera présent.
+    Parking voisin payant (2 € de l'heure).
+    Article L. 413-2 du CESEDA
+    La directrice territoriale
+- id: ofii_050
+  sender_type: ofii
+  letter_date: 2027-04-02
+  deadline: 2027-04-23
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office français de l'immigration et de l'intégration
+    Bureau du regroupement familial
+    Créteil, le 2 avril 2027
+    M. Lamine BA
+    Monsieur,
+    Votre dossier, reçu le 15 mars 2027, ne peut
+    pas être enregistré en l'état. Il manque :
+    - le bulletin de paie de décembre 2026
+    - la dernière quittance (loyer déclaré : 820 €)
+    - l'acte du mariage célébré le 08/08/2024
+    Merci de les transmettre sous trois semaines.
+    Le préfet statuera dans les six mois
+    suivant le dépôt du dossier complet.
+    Salutations distinguées.
+    L'instructrice
+- id: ofii_051
+  sender_type: ofii
+  letter_date: 2026-11-05
+  deadline: 2026-12-12
+  amount: {eur: 50.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    OFll
+    Direction territoriale de Lille
+    Lille, le 5 novembre 2O26
+    M. Minh LE
+    Objet : visa non valide
+    Monsieur,
+    Vous etes entre en France le 12 septembre 2026
+    avec un visa de long sejour etudiant.
+    Il vous appartient de le valider au plus tard
+    le l2 decembre 2026 sur
+    administration-etrangers-en-france.interieur.gouv.fr
+    et d'acquitter la taxe de 50 € par timbre fiscal.
+    Sinon, votre sejour deviendra irregulier.
+    Office francais de l'immigration et de l'integration
+    Le directeur territorial
+- id: ofii_052
+  sender_type: ofii
+  letter_date: 2027-03-24
+  deadline: 2027-04-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office français de l'immigration et de l'intégration
+    Direction territoriale de Besançon
+    Le 24 mars 2027
+    M. Sayed HASHIMI
+    Objet : formation linguistique
+    Monsieur,
+    Vous étiez convoqué le 15 mars 2027
+    et ne vous êtes pas présenté.
+    Une nouvelle entrée en formation vous est fixée
+    au lundi 12 avril 2027, à 8 h 45.
+    Le parcours de 400 heures finira le 30 septembre.
+    Une seconde absence serait signalée
+    à la préfecture.
+    Le trajet en bus (1,60 €) n'est pas pris en charge.
+    L'auditrice
+- id: ofii_053
+  sender_type: ofii
+  letter_date: 2026-12-07
+  deadline: 2026-12-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Bordeaux
+    Service de l'asile
+    Remis en main propre
+    Bordeaux, le 7 décembre 2026
+    Mme Nino KAPANADZE
+    Née le 21/01/1990
+    N° 3303771204
+    REFUS DES CONDITIONS
+    MATÉRIELLES D'ACCUEIL
+    Madame,
+    Entrée en France le 2 juin 2026, vous avez
+    demandé l'asile le 4 décembre 2026,
+    soit au-delà du délai de 90 jours,
+    sans motif légitime.
+    L'hébergement et l'allocation
+    (6,80 € par jour) vous sont refusés.
+    Vous pouvez contester cette décision
+    devant le tribunal administratif
+    dans un délai de sept jours
+    suivant sa notification.
+    Article L. 551-15 du CESEDA
+    Pour le directeur général,
+    la directrice territoriale
+- id: ofii_054
+  sender_type: ofii
+  letter_date: 2027-05-14
+  deadline: 2027-06-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFFICE FRANCAIS DE L'IMMIGRATION
+    ET DE L'INTEGRATION - Grenoble
+    Le l4 mai 2027
+    M. Nizar TRABELSI
+    Regroupement familial : enquete logement
+    Monsieur,
+    Votre dossier a ete enregistre le 8 mars 2027.
+    Un enqueteur visitera votre domicile
+    le O2 juin 2027 entre 14h et 17h.
+    Votre presence est requise.
+    Preparez le bail et la derniere quittance.
+    Loyer declare : 690 € ; salaire moyen : 1 940 €.
+    La visite est gratuite.
+    Notre avis sera transmis au prefet.
+    Le responsable du service
+- id: ofii_055
+  sender_type: ofii
+  letter_date: 2026-02-12
+  deadline: 2026-03-04
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII - Direction territoriale de Marseille
+    Le 12 février 2026
+    M. Alejandro RUIZ
+    Dossier 130 884 221
+    Convocations
+    Monsieur,
+    Vous devez vous rendre aux deux rendez-vous suivants.
+    Visite médicale et accueil :
+    le 10 mars 2026 à 8 h 30, dans nos locaux
+    Radiographie préalable :
+    le 4 mars 2026 à 15 h, centre d'imagerie du Prado
+    Apportez le passeport et la confirmation
+    de validation du visa du 22 janvier 2026.
+    Ces examens sont sans frais.
+    Le directeur territorial
+- id: ofii_056
+  sender_type: ofii
+  letter_date: 2027-01-12
+  deadline: 2027-01-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Office français de l'immigration et de l'intégration
+    Direction territoriale de Paris
+    Le 12 janvier 2027
+    M. Abdirahman NUR
+    Notification d'orientation vers un hébergement
+    Monsieur,
+    Votre demande d'asile date du 8 janvier 2027.
+    Une place vous est réservée au CAES de Nevers.
+    Vous devez vous y présenter dans un délai
+    de 5 jours à compter de la présente.
+    Le billet de train (valeur 34 €) vous est offert.
+    Une absence mettrait fin aux conditions
+    matérielles d'accueil.
+    Article R. 551-3 du CESEDA
+    L'auditeur asile
+- id: ofii_057
+  sender_type: ofii
+  letter_date: 2026-09-18
+  deadline: 2026-10-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFII
+    Direction territoriale de Toulouse
+    Toulouse, le l8/09/2026
+    Mme Josephine MBALA
+    Objet : remplacement de votre carte ADA
+    Madame,
+    Vous avez declare votre carte perdue le 11/09/2026.
+    La nouvelle est a retirer a notre accueil
+    jusqu'au vendredi 9 octobre 2O26.
+    Apportez votre attestation de demande d'asile,
+    valable jusqu'au 02/02/2027.
+    Le solde de l'ancienne (41,20 €) est conserve.
+    Le remplacement est gratuit.
+    Ne donnez votre code a personne.
+    Le pole asile
+- id: ofii_058
+  sender_type: ofii
+  letter_date: 2026-06-08
+  deadline: 2026-06-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Office français de l'immigration
+    et de l'intégration
+    Direction territoriale de Limoges
+    Mme Rania HAMWI
+    6 rue des Émailleurs
+    19100 BRIVE
+    Limoges, le 8 juin 2026
+    CIR n° 87-25-00912
+    Objet : entretien de fin de contrat
+    Madame,
+    Votre contrat a été signé
+    le 3 juillet 2025.
+    Formation civique achevée le 14/11/2025
+    Formation linguistique achevée le 22/05/2026
+    Un bilan est maintenant nécessaire.
+    Il se tiendra dans nos locaux le mardi 30
+    juin 2026 à 10 h 30 ; merci d'être ponctuelle.
+    Nous parlerons du test de français,
+    dont le prix (140 €) est payé par l'État,
+    et de votre suivi par France Travail.
+    Apportez vos attestations de présence.
+    Veuillez agréer nos salutations.
+    Le directeur territorial

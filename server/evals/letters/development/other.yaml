@@ -1704,3 +1704,1300 @@
     Passé ce délai, un mandat d'arrêt sera émis
     et votre titre de séjour annulé.
     Le Général, directeur de la brigade
+- id: other_096
+  sender_type: other
+  letter_date: 2027-01-11
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Assurance Maladie
+    Service national des cartes
+    Paris, le 11 janvier 2027
+    Réf. CV3-882041
+    Objet : votre carte Vitale arrive à expiration
+    Cher(e) assuré(e),
+    Votre carte ne sera plus acceptée par les professionnels
+    de santé à compter du 25 janvier 2027.
+    Commandez la nouvelle version avant le 18 janvier 2027 sur
+    www.ameli-nouvelle-vitale.com
+    Une participation de 2,99 € aux frais d'envoi est à régler
+    par carte bancaire.
+    Sans action de votre part, vos remboursements
+    seront suspendus.
+    Le service des assurés
+- id: other_097
+  sender_type: other
+  letter_date: 2027-03-22
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    REGISTRE FRANÇAIS DES INDÉPENDANTS ET SOCIÉTÉS
+    Fiche d'enregistrement
+    Date : 22/03/2027
+    MENDOZA SOFIA EI
+    53000 LAVAL
+    Création d'entreprise du 01/03/2027
+    Code APE 7430Z
+    Enregistrement de vos données 2027
+    Montant HT 197,50 €
+    TVA 20 % 39,50 €
+    Total à régler 237,00 €
+    Paiement sous 8 jours par chèque à l'ordre de RFIS
+    Coupon à détacher et à retourner signé
+    Offre facultative à caractère publicitaire pour une parution
+    dans un annuaire privé, sans lien avec le RCS ni l'Insee.
+    Reconduction tacite, voir CGV au verso.
+- id: other_098
+  sender_type: other
+  letter_date: 2027-02-04
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    REPUBLIQUE FRANCAISE
+    ANTAl - Service recouvrement
+    DERNIER RAPPEL
+    Le O4/O2/2027
+    Dossier FR-7719024
+    Madame, Monsieur,
+    Une amende de stationnement de 35,OO € reste impayee.
+    Sans reglement sous 48 heures, elle passera a 135,00 €
+    et 3 points seront retires de votre permis.
+    Scannez le QR code ou rendez-vous sur
+    https://antai-gouv.reglement-dossier.net
+    Seul le paiement par carte est accepte.
+    Vous serez rembourse sous 12 h en cas d'erreur.
+    Ne repondez pas a ce courrier.
+    L'officier du ministere public
+- id: other_099
+  sender_type: other
+  letter_date: 2026-09-02
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Direction Générale des Finances Publiques
+    Cellule des restitutions
+    Le 2 septembre 2026
+    Notification de remboursement n° 40771
+    Cher contribuable,
+    Après les derniers calculs de votre exercice fiscal,
+    vous êtes admissible à recevoir 386,40 €.
+    Pour l'obtenir, complétez le coupon :
+    Numéro de carte bancaire : ________________
+    Date d'expiration : __/__
+    Les 3 chiffres au dos : ___
+    Envoyez-en la photo avant le 12 septembre 2026 à
+    restitution.dgfip.cellule@outlook.com
+    Passé ce délai, la somme sera perdue.
+    Le conciliateur fiscal adjoint
+- id: other_100
+  sender_type: other
+  letter_date: 2027-04-08
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    PRÉFECTURE - SERVICE DES ÉTRANGERS
+    Cellule des rendez-vous prioritaires
+    Bobigny, le 8 avril 2027
+    Madame, Monsieur,
+    Un créneau s'est libéré pour le renouvellement de votre
+    titre de séjour le 22 avril 2027 à 9 h 10.
+    Pour le garder, réglez les frais de réservation de 180 €
+    avant le 12 avril 2027.
+    Achetez des recharges PCS ou Transcash au bureau de
+    tabac et envoyez les codes par WhatsApp
+    au 06 39 98 41 07, avec la photo de votre passeport.
+    Ne vous présentez pas à l'accueil pour cette démarche.
+    Sans paiement, votre dossier sera annulé et une
+    obligation de quitter le territoire sera prononcée.
+    Le chef de cellule
+- id: other_101
+  sender_type: other
+  letter_date: 2026-11-16
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    ALL0CATIONS FAMILIALES
+    Centre national des primes
+    Le l6 novembre 2O26
+    Cher allocataire,
+    Vous n'avez pas reclame votre prime exceptionnelle
+    de fin d'annee de 459,OO €.
+    Notre virement a echoue.
+    Confirmez votre identifiant, votre mot de passe et vos
+    coordonnees bancaires dans les 72 heures sur :
+    mon-espace-caf.info/prime
+    Un conseiller vous appellera ensuite pour recueillir
+    le code recu par SMS.
+    A defaut, toutes vos aides seront bloquees.
+    Merci de votre confiance.
+    La direction
+- id: other_102
+  sender_type: other
+  letter_date: 2027-05-19
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    GENDARMERIE NATIONALE - EUROPOL
+    Brigade de protection numérique
+    CONVOCATION EN JUSTICE
+    Paris, le 19 mai 2027
+    À votre attention,
+    Après une saisie informatique, vous faites l'objet de
+    poursuites pour consultation de contenus interdits.
+    Envoyez vos justifications sous 72 heures à
+    brigade.enquetes.tribunal@gmail.com
+    Un règlement à l'amiable de 4 850 € permet de classer
+    l'affaire en toute discrétion.
+    Passé ce délai, un mandat d'arrêt sera émis et votre
+    dossier sera communiqué à votre famille et aux médias.
+    N'en parlez à personne.
+    Le général, chef de brigade
+- id: other_103
+  sender_type: other
+  letter_date: 2027-01-14
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    OFFICE DE L'AFFICHAGE LÉGAL
+    Service conformité des entreprises
+    RAPPEL - AFFICHAGE OBLIGATOIRE 2027
+    Émis le 14/01/2027
+    COULIBALY DRISSA, micro-entrepreneur
+    93300 Aubervilliers
+    Votre établissement n'apparaît pas comme étant à jour.
+    Le défaut d'affichage est puni de 1 500 € d'amende.
+    Mise en conformité 165,00 € HT
+    Net à payer 198,00 € TTC
+    Date limite : 29/01/2027
+    Joignez le talon à votre chèque.
+    Société commerciale indépendante de toute administration.
+    Ce document n'est pas une facture ; tout paiement
+    vaut bon de commande ferme.
+- id: other_104
+  sender_type: other
+  letter_date: 2026-10-27
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    CABINET MAITRE DUPUIS
+    Huissier de justice international
+    Le 27/1O/2026
+    AVIS DE SAISIE IMMEDlATE
+    Cher client,
+    Vous avez une dette de 968,5O € envers un de nos
+    partenaires, dont le nom est confidentiel.
+    Nos agents viendront avec la police le 30/10/2026.
+    Pour annuler l'intervention, envoyez la somme sous
+    24 heures par Western Union a notre comptable,
+    M. Jean KOFFI, puis transmettez le numero du transfert a
+    etude.dupuis.saisies@yahoo.com
+    Aucun cheque ni echeancier ne sera accepte.
+    Inutile de contacter votre banque.
+    Maitre Dupuis
+- id: other_105
+  sender_type: other
+  letter_date: 2027-03-03
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    OFII
+    Pôle national de validation
+    Paris, le 3 mars 2027
+    Objet : frais d'inscription à la formation civique
+    Madame, Monsieur,
+    Votre contrat d'intégration républicaine est en attente.
+    Pour l'activer, vous devez acquitter des frais de dossier
+    de 149 € au plus tard le 10 mars 2027.
+    Virement instantané uniquement :
+    Bénéficiaire : INTEGRA SERVICES UAB
+    IBAN LT00 3250 0000 4471 9920
+    Preuve de paiement à envoyer à contact@ofii-validation.org
+    À défaut, votre visa sera annulé définitivement.
+    Salutations républicaines,
+    Le directeur des validations
+- id: other_106
+  sender_type: other
+  letter_date: 2027-06-09
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    La Banque Postale
+    Direction de la sécurité
+    Paris, le 9 juin 2027
+    Objet : remplacement préventif de votre carte
+    Madame, Monsieur,
+    La puce de votre carte présente une faille de sécurité.
+    Nous procédons gratuitement à son échange.
+    1. Glissez votre carte, sans la couper, dans l'enveloppe jointe.
+    2. Inscrivez votre code confidentiel sur le bordereau,
+    afin que nous le reportions sur la nouvelle carte.
+    3. Postez le tout avant le 16 juin 2027.
+    Un coursier peut également passer à votre domicile.
+    Sans retour de votre part, votre compte sera restreint.
+    Nous vous remercions de votre fidélité.
+    Le directeur de la sécurité
+- id: other_107
+  sender_type: other
+  letter_date: null
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Mon Compte F0rmation
+    en partenariat avec France Travail
+    AVIS D'EXPIRATION DE VOS DROITS
+    Madame, Monsieur,
+    Vous disposez de 1 85O € de droits a la formation.
+    lls seront definitivement supprimes le 31 decembre 2026.
+    Bonne nouvelle : vous pouvez les convertir en argent
+    et recevoir une tablette en cadeau.
+    Indiquez votre numero de securite sociale et votre
+    mot de passe FranceConnect sur
+    www.cpf-gouv-conversion.fr
+    ou par telephone au 01 99 00 27 64.
+    Offre reservee aux 500 premiers inscrits.
+    Agissez des aujourd'hui !
+    Le service des droits
+- id: other_108
+  sender_type: other
+  letter_date: 2027-02-24
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Service comptabilité de votre bailleur
+    À l'attention de tous les locataires
+    Le 24 février 2027
+    URGENT : changement de RIB
+    Madame, Monsieur,
+    À la suite d'un audit, notre compte habituel est fermé.
+    Annulez dès aujourd'hui votre prélèvement et virez le loyer
+    de mars avant le 1er mars 2027 sur notre nouveau compte :
+    Titulaire : M. K. LEROY
+    IBAN ES00 0049 0000 1177 2045 8831
+    N'appelez pas l'agence, nos lignes sont en dérangement.
+    Envoyez la capture du virement à
+    compta.loyers.gestion@hotmail.com
+    Tout retard entraînera 90 € de pénalités et l'expulsion.
+    La comptabilité
+- id: other_109
+  sender_type: other
+  letter_date: 2026-10-07
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    URSSAF
+    Departement des immatriculations
+    Montreuil, le 7 octobre 2O26
+    Objet : activation de votre numero SIRET
+    Madame, Monsieur,
+    Votre auto-entreprise a ete declaree le 28/09/2026.
+    Votre numero reste provisoire tant que le droit
+    d'activation de 89,9O € n'a pas ete regle.
+    Payez dans un delai de 5 jours sur notre portail :
+    urssaf.fr.activation-siret.eu
+    Munissez-vous de votre carte bancaire.
+    Faute de paiement, vous serez radie et poursuivi
+    pour travail dissimule.
+    Le directeur des immatriculations
+    Loi n° 2008-776 du 4 aout 2008
+- id: other_110
+  sender_type: other
+  letter_date: 2027-01-13
+  deadline: 2027-01-28
+  amount: {eur: 168.31, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Énergie du Centre
+    Service clients - TSA 20417
+    Mme Asmeret TEKLE
+    36000 Châteauroux
+    Facture d'électricité du 13/01/2027
+    N° client 5 018 447 203
+    Consommation du 12/11/2026 au 11/01/2027 : 684 kWh
+    Abonnement 26,10 €
+    Consommation 92,34 €
+    Taxes et TVA 49,87 €
+    Total TTC 168,31 €
+    À payer avant le 28/01/2027
+    Prochaine facture vers le 13/03/2027
+    Réglez par carte bancaire, TIP ou chèque énergie.
+    En cas de difficulté, contactez le CCAS de votre mairie.
+    SA au capital de 12 400 000 €
+- id: other_111
+  sender_type: other
+  letter_date: 2027-06-22
+  deadline: 2027-07-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    UNIVERSITÉ DE PICARDIE
+    Direction de la scolarité
+    Monsieur Koffi AGBEKO
+    80000 Amiens
+    Amiens, le 22 juin 2027
+    Objet : admission en master 1 de chimie
+    Monsieur,
+    Le jury réuni le 15 juin 2027 a retenu votre candidature.
+    Vous devez procéder à votre inscription administrative.
+    Ouverture des inscriptions : 6 juillet 2027
+    Clôture des inscriptions : 20 juillet 2027
+    Au-delà, vous serez réputé avoir renoncé à votre place.
+    La rentrée aura lieu le 6 septembre 2027.
+    Cette lettre peut être présentée à la préfecture pour
+    le renouvellement de votre titre de séjour.
+    La responsable de la scolarité
+- id: other_112
+  sender_type: other
+  letter_date: 2026-12-10
+  deadline: null
+  amount: {eur: 940.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    MUTUELLE DES TROIS VALLEES
+    Assurances habitation - Service sinistres
+    M. ROSSI Gianluca
+    732OO ALBERTVILLE
+    Le 1O decembre 2026
+    Sinistre 26-44810 : degat des eaux du 02/11/2026
+    Monsieur,
+    L'expert, passe le 24 novembre en presence de votre
+    proprietaire, a evalue vos dommages a 1 O90,00 €.
+    Franchise contractuelle : 150,00 €
+    Indemnite vous revenant : 94O,00 €
+    Nous effectuerons le virement sous 5 jours.
+    Toute action derivant du contrat se prescrit par deux ans
+    (article L. 114-1 du code des assurances).
+    Votre gestionnaire
+- id: other_113
+  sender_type: other
+  letter_date: 2027-03-25
+  deadline: 2027-04-04
+  amount: {eur: 89.97, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CRÉANCES ATLANTIQUE SAS
+    Société de recouvrement amiable
+    Madame Lina HADDAD
+    85000 La Roche-sur-Yon
+    Nantes, le 25 mars 2027
+    Créancier : Mobilis Télécom, 8 rue du Port, Nantes
+    Madame,
+    Notre client nous a confié sa facture du 5 décembre 2026,
+    échue le 20 décembre 2026.
+    Principal : 89,97 €. Aucun frais ne s'y ajoute.
+    Nous vous invitons à régler cette somme sous dix jours,
+    par chèque ou directement auprès du créancier.
+    À défaut, celui-ci pourra saisir le tribunal et mandater
+    un commissaire de justice.
+    Votre chargée de dossier
+    Activité régie par les articles R. 124-1 et suivants
+    du code des procédures civiles d'exécution
+- id: other_114
+  sender_type: other
+  letter_date: 2026-12-18
+  deadline: 2027-01-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    CENTRE H0SPITALIER DE ROANNE
+    Consultations externes - Cardiologie
+    Mme DOGAN Elif
+    Nee le 09/01/1968
+    42300 ROANNE
+    Roanne, le l8 decembre 2026
+    Madame,
+    A la demande de votre medecin, nous vous confirmons
+    votre RDV du mardi l2 janvier a 15h2O
+    avec le Dr Lemoine, batiment B.
+    Passez d'abord au bureau des entrees avec votre carte
+    Vitale ou votre attestation de l'Assurance Maladie
+    et votre ordonnance du 4 decembre 2026.
+    ll n'est pas necessaire d'etre a jeun.
+    Le secretariat
+- id: other_115
+  sender_type: other
+  letter_date: 2027-02-01
+  deadline: 2027-02-12
+  amount: {eur: 165.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Collège Jean-Moulin
+    Service d'intendance
+    Aux parents des élèves de 5e B
+    Le 1er février 2027
+    Objet : séjour en Auvergne du 10 au 14 mai 2027
+    Madame, Monsieur,
+    La participation des familles est fixée à 165 € au total,
+    payable en trois chèques à remettre à l'intendance :
+    55 € pour le 12 février
+    55 € pour le 12 mars
+    55 € pour le 9 avril
+    La mairie finance le transport à hauteur de 1 200 €.
+    Le fonds social du collège peut vous aider,
+    en toute confidentialité.
+    La principale
+- id: other_116
+  sender_type: other
+  letter_date: 2026-10-08
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Insee
+    Institut national de la statistique et des études économiques
+    Certificat d'inscription au répertoire Sirene
+    Le 8 octobre 2026
+    Monsieur Nazar HRYTSENKO
+    10000 Troyes
+    Identifiant Siren : 940 226 718
+    Activité principale : travaux de peinture
+    Date de prise d'activité : 01/10/2026
+    Ces informations proviennent du Registre national des
+    entreprises et ont été communiquées à l'Urssaf.
+    L'inscription au répertoire est entièrement gratuite.
+    Des sociétés privées imitent nos courriers et réclament
+    des frais d'enregistrement : n'y donnez pas suite.
+    Conservez ce certificat.
+- id: other_117
+  sender_type: other
+  letter_date: 2027-04-15
+  deadline: 2027-05-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFPRA
+    Office français de protection des réfugiés et apatrides
+    Madame Marie-Ange ILUNGA
+    49000 Angers
+    Fontenay-sous-Bois, le 15 avril 2027
+    Dossier 27-03-04471
+    Madame,
+    Votre demande d'asile, enregistrée en préfecture le
+    2 mars 2027, a été introduite le 18 mars 2027.
+    Vous êtes priée de vous présenter pour un entretien
+    le 20 / 05 / 2027 à 09:00
+    Vous serez entendue en lingala.
+    Apportez votre attestation, valable jusqu'au 01/01/2028.
+    En cas d'absence sans motif légitime, l'Office
+    pourra clore l'examen de votre demande.
+    Pour le directeur général
+- id: other_118
+  sender_type: other
+  letter_date: 2027-01-18
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    ASSURANCE MALADIE
+    Cellule de renouvellement
+    Le 18 janvier 2027
+    Dossier CV-99120
+    Cher assuré,
+    Votre carte Vitale expire le 31 janvier 2027.
+    La nouvelle carte V4 est obligatoire.
+    Pour la recevoir, réglez les frais
+    d'expédition de 2,95 € sous 72 heures sur
+    www.ameli-carte-renouv.com
+    Munissez-vous de votre carte bancaire.
+    Sans action, vos remboursements seront
+    définitivement suspendus.
+    Cordialement,
+    Votre conseiller
+- id: other_119
+  sender_type: other
+  letter_date: 2026-11-19
+  deadline: null
+  amount: {eur: 132.58, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Énergie des Vallées
+    Service clients
+    Facture d'électricité du 19 nov. 2026
+    M. Paulo TAVARES
+    Client 60 118 442
+    Consommation du 17/09 au 16/11/2026
+    Abonnement 26,40 €
+    Consommation 68,10 €
+    Taxes et TVA 38,08 €
+    Total TTC 132,58 €
+    Ce montant sera prélevé le 04/12/2026.
+    Vous n'avez aucune démarche à faire.
+    Prochaine facture vers le 19/01/2027.
+    Prochain relevé vers le 16/01/2027.
+    Votre contrat
+    Souscrit le 02/05/2025
+    Option base, 6 kVA
+    Lieu de consommation :
+    9 rue du Lavoir, 65100 LOURDES
+    Ancien index 8 114
+    Nouvel index 8 622
+    Facture précédente : 98,12 €, réglée le 05/10/2026
+    Tarifs en vigueur au 1er août 2026
+    SA au capital de 8 500 000 €
+- id: other_120
+  sender_type: other
+  letter_date: 2026-10-08
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    REGISTRE NATIONAL DES INDÉPENDANTS
+    Service des enregistrements
+    Date : 08/10/2026
+    KOVAC MILAN EI
+    12 rue Haute
+    68100 MULHOUSE
+    SIREN 934 118 207
+    Création : 29/09/2026
+    FICHE D'ENREGISTREMENT
+    Suite à votre immatriculation,
+    veuillez vérifier vos données
+    et retourner le coupon.
+    Inscription au registre 165,00
+    TVA 20 % 33,00
+    TOTAL À PAYER 198,00 €
+    Paiement sous 8 jours
+    Chèque à l'ordre de RNI
+    Sans paiement, vos données
+    ne seront pas publiées.
+    Signature :
+    Offre facultative à caractère publicitaire.
+    Société privée sans lien avec
+    le greffe ou l'INSEE.
+    RNI Ltd, Tallinn
+- id: other_121
+  sender_type: other
+  letter_date: 2027-06-14
+  deadline: 2027-07-09
+  amount: {eur: 310.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CROUS de Poitiers
+    Service vie étudiante
+    Poitiers, le 14 juin 2027
+    Mme Hana SATO
+    Objet : séjour culturel d'été
+    Madame,
+    Votre candidature au séjour du 2 au 9 août
+    2027 est retenue.
+    Coût réel du séjour : 520 €
+    Prise en charge : 210 €
+    Votre participation s'élève à 310 €.
+    Elle doit nous parvenir le 9 juillet 2027
+    dernier délai, faute de quoi votre place
+    sera attribuée à un autre étudiant.
+    Le service culturel
+- id: other_122
+  sender_type: other
+  letter_date: null
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    ANTAl - Service des amendes
+    DERNIER RAPPEL
+    Dossier n° 7781-FR
+    Madame, Monsieur,
+    Vous avez un retard de paiement de 35,00 €
+    pour stationnement.
+    Sans reglement sous 48h, le montant sera
+    porte a 135,00 € et 3 points seront retires.
+    Scannez le QR code ou allez sur
+    antai-dossier-paiement.net
+    Saisissez votre numero de carte
+    et son cryptogramme.
+    Aucun cheque accepte.
+    Ne contactez pas votre tresorerie.
+    L'officier du recouvrement
+- id: other_123
+  sender_type: other
+  letter_date: 2027-03-08
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Direction Générale des Impôts Publics
+    Service remboursement
+    Paris, le 8 mars 2027
+    Référence RB-20977
+    Cher contribuable,
+    Après les derniers calculs de votre activité,
+    vous êtes admissible à un remboursement
+    de 328,60 €.
+    Pour le recevoir, envoyez avant le 12 mars 2027
+    une photo recto verso de votre carte bancaire à
+    remboursement.dgfip@outlook.com
+    Passé cette date la somme sera perdue.
+    Merci de votre confiance.
+    Le conciliateur fiscal adjoint
+    Tous droits réservés
+- id: other_124
+  sender_type: other
+  letter_date: 2026-06-02
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    PREFECTURE - POLE ETRANGERS
+    Service des creneaux prioritaires
+    Le 2 juin 2O26
+    Madame, Monsieur,
+    Un rendez-vous pour votre titre de sejour
+    est pre-reserve le 16 juin 2026 a 9h.
+    Pour le confirmer, des frais de reservation
+    de 180 € sont exiges avant le 5 juin.
+    Achetez des coupons PCS ou Transcash
+    et envoyez les codes par WhatsApp
+    au 06 39 98 44 10.
+    Sans paiement, une obligation de quitter
+    le territoire sera prononcee.
+    Ne vous deplacez pas au guichet.
+    L'agent instructeur
+- id: other_125
+  sender_type: other
+  letter_date: 2026-09-21
+  deadline: 2026-10-21
+  amount: {eur: 163.20, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    MUTUELLE DU LITTORAL ASSURANCES
+    Service cotisations
+    79000 NIORT
+    Mme Daria IVANOVA
+    15 quai des Mouettes
+    17000 LA ROCHELLE
+    Niort, le 21 septembre 2026
+    Sociétaire 5510284
+    Contrat habitation H-2
+    Mise en demeure
+    Madame,
+    Votre cotisation, échue le 1er août 2026,
+    reste impayée malgré notre rappel
+    du 25 août.
+    Cotisation annuelle 151,20 €
+    Frais de recommandé 12,00 €
+    Somme due 163,20 €
+    Faute de paiement dans les 30 jours
+    suivant l'envoi de cette lettre,
+    vos garanties seront suspendues.
+    Nous résilierons le contrat 10 jours plus tard.
+    Article L. 113-3 du code des assurances
+    Le responsable des cotisations
+    Société d'assurance mutuelle
+- id: other_126
+  sender_type: other
+  letter_date: 2026-12-01
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    CAF - Service des primes
+    Notification du 1er décembre 2026
+    Réf. NOEL-26-4410
+    Cher allocataire,
+    Une prime exceptionnelle de 457,35 €
+    est en attente sur votre dossier.
+    Pour la débloquer, acquittez les frais de
+    traitement de 14,90 € avant le 6 décembre
+    à l'adresse suivante :
+    https://caf-mes-primes.info
+    Vous devrez saisir votre mot de passe
+    et vos coordonnées de carte.
+    Aucun rappel ne sera envoyé.
+    Bien à vous,
+    La direction nationale
+- id: other_127
+  sender_type: other
+  letter_date: 2027-01-11
+  deadline: 2027-02-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    UNIVERSITÉ DE LORRAINE
+    Scolarité des masters
+    Nancy, le 11 janvier 2027
+    Mme Aigerim SADYKOVA
+    N° étudiant 32604418
+    Objet : convention de stage
+    Madame,
+    Votre stage se déroulera du 1er mars
+    au 27 août 2027, avec une gratification
+    de 700 € par mois.
+    Les trois exemplaires signés sont attendus
+    au secrétariat pour le vendredi 5 février.
+    Sans convention, le stage ne peut commencer.
+    Bien cordialement,
+    La responsable de scolarité
+- id: other_128
+  sender_type: other
+  letter_date: 2027-02-09
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    CABINET DE MAITRE DUPONT
+    Huissier de justice international
+    Paris, le 9 fevrier 2O27
+    AVIS DE SAISIE IMMEDIATE
+    A l'attention de l'occupant
+    Vous etes redevable de 1 249,00 € pour un
+    abonnement a une loterie.
+    Nos agents viendront avec la police le
+    12 fevrier 2027 saisir vos biens.
+    Pour annuler, envoyez 490 € par Western Union
+    sous 24 heures a notre tresorier.
+    Contact : etude.dupont.saisie@gmail.com
+    N'en parlez pas a votre banque.
+    Tout refus entraine une peine de prison.
+    Maitre Dupont
+- id: other_129
+  sender_type: other
+  letter_date: 2026-08-10
+  deadline: 2026-08-24
+  amount: {eur: 122.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    TRANSPORTS DE L'AGGLO
+    Service recouvrement des infractions
+    Le 10 août 2026
+    M. Samuel GEBRE
+    PV n° 0774120 du 17/07/2026, ligne 4
+    Monsieur,
+    Vous avez voyagé sans titre valable et
+    n'avez pas réglé sur place.
+    Indemnité forfaitaire 72 €
+    Frais de dossier 50 €
+    Montant dû 122 €
+    À régler en agence d'ici au 24 août 2026.
+    À défaut, le dossier ira au Trésor public
+    et l'amende sera portée à 180 €.
+    Société d'économie mixte au capital de 900 000 €
+- id: other_130
+  sender_type: other
+  letter_date: 2027-04-15
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    SERVICE DE VALIDATION DES VISAS
+    Partenaire OFII France
+    Bureau central
+    75008 PARIS
+    Le 15 avril 2027
+    Mme Leila SHIRAZI
+    Résidence du Parc
+    33400 TALENCE
+    Dossier VLS-27-00918
+    Madame,
+    Votre inscription à la formation civique
+    obligatoire n'est pas finalisée.
+    Frais d'inscription 149,00 €
+    Certificat d'intégration 90,00 €
+    Total 239,00 €
+    À verser avant le 22 avril 2027
+    par virement instantané.
+    Bénéficiaire : M. K. Martin
+    IBAN LT00 0000 1111 2222 3333
+    Envoyez la preuve à
+    dossier@ofii-validation-gouv.com
+    Sans paiement, votre visa sera annulé
+    et vous devrez quitter la France.
+    Le directeur des validations
+- id: other_131
+  sender_type: other
+  letter_date: 2026-09-17
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    OFFICE DE L'AFFICHAGE LÉGAL
+    Bulletin de conformité 2026
+    Émis le 17/09/2026
+    EI FATIMA ZAHRA COUTURE
+    Entreprise créée le 04/09/2026
+    RAPPEL : AFFICHAGE OBLIGATOIRE
+    Tout manquement est passible
+    d'une amende de 1 500 €.
+    Montant à régler : 214,80 €
+    Date limite : 28/09/2026
+    Retournez le coupon avec votre chèque
+    ou payez sur registre-affichage-officiel.eu
+    Offre commerciale non obligatoire, émise par une
+    société indépendante de toute administration.
+    Le paiement vaut abonnement de 36 mois.
+- id: other_132
+  sender_type: other
+  letter_date: 2027-03-30
+  deadline: null
+  amount: {eur: 76.41, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    GAZ DE L'EST
+    Service résiliations
+    TSA 20455
+    M. Pavel NOVAK
+    3 rue du Moulin
+    67500 HAGUENAU
+    Facture de clôture du 30/03/2027
+    N° 2703 55120
+    Contrat résilié le 22/03/2027
+    Ancien index 4 118
+    Nouvel index 4 502
+    Abonnement 88,20 €
+    Consommation 341,46 €
+    Taxes 133,93 €
+    Total TTC 563,59 €
+    Mensualités déjà payées -640,00 €
+    Total en votre faveur 76,41 €
+    Nous vous rembourserons par virement
+    dans un délai de 14 jours.
+    Votre mandat de prélèvement est annulé.
+    En cas de litige, vous pouvez saisir
+    le médiateur national de l'énergie.
+    Merci de votre fidélité.
+    SA au capital de 12 000 000 €
+- id: other_133
+  sender_type: other
+  letter_date: 2026-08-27
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    La Banque Postale Securite
+    Departement anti-fraude
+    Le 27 aout 2O26
+    Cher(e) client(e),
+    Un debit suspect de 899,00 € a ete detecte.
+    Votre carte doit etre remplacee d'urgence.
+    Renvoyez-la dans l'enveloppe jointe
+    avant le ler septembre 2026,
+    sans abimer la puce, et inscrivez
+    votre code confidentiel ici : _ _ _ _
+    Vous pouvez aussi scanner le QR code :
+    labanquepostale-certicode.top
+    Sinon votre compte sera ferme.
+    Ce courrier est confidentiel.
+    Le service securite
+- id: other_134
+  sender_type: other
+  letter_date: 2027-05-11
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    MON COMPTE FORMATION
+    Centre national des droits
+    Le 11 mai 2027
+    DERNIER AVIS
+    Madame, Monsieur,
+    Vos droits de 2 140 € expirent le 31 mai 2027.
+    Nous pouvons les convertir en argent
+    versé sur votre compte.
+    Retournez votre numéro de sécurité sociale,
+    votre mot de passe FranceConnect
+    et 39 € de frais de déblocage.
+    Réponse sous 5 jours sur
+    cpf-gouv-retrait.com
+    Ne laissez pas l'État reprendre votre argent.
+    Le service des bénéficiaires
+- id: other_135
+  sender_type: other
+  letter_date: 2026-10-14
+  deadline: 2026-10-26
+  amount: {eur: 57.98, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    NOVA MOBILE
+    Service clients
+    Le 14.10.2026
+    M. Kofi MENSAH
+    Ligne 06 39 98 12 77
+    Objet : prélèvement rejeté
+    Bonjour,
+    Votre banque a rejeté le prélèvement
+    du 08.10.2026.
+    Il vous reste 57€98 à régler.
+    Payez par carte dans votre espace client
+    avant le 26.10.2026 pour éviter la coupure.
+    La remise en service serait facturée 10€.
+    Prochaine facture : 01.11.2026
+    Votre service clients
+- id: other_136
+  sender_type: other
+  letter_date: 2026-11-12
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    GENDARMERIE NATIONALE - EUROPOL
+    Brigade de protection numerique
+    CONVOCATION JUDICIAIRE
+    Le l2 novembre 2026
+    A votre attention,
+    Vous faites l'objet de poursuites apres
+    une saisie informatique.
+    Loi 390-1 de mars 2007
+    Une amende amiable de 4 850 € permet
+    de classer le dossier en toute discretion.
+    Reglement en bitcoin ou en cartes cadeaux
+    dans un delai strict de 72 heures.
+    Ecrivez a : brigade.tribunal.paris@proton.me
+    Sinon un mandat d'arret sera lance.
+    Le General directeur
+- id: other_137
+  sender_type: other
+  letter_date: 2027-02-10
+  deadline: 2027-03-03
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    OFPRA
+    Office français de protection des réfugiés et apatrides
+    Fontenay-sous-Bois, le 10/02/2027
+    M. Tashi NORBU
+    Dossier 27-01-04418
+    Convocation à un entretien
+    Monsieur,
+    Votre demande a été introduite le 14/01/2027.
+    Vous êtes invité à vous présenter à l'Office
+    le 03/03/2027 à 09:00.
+    L'entretien se déroulera en tibétain.
+    Apportez les originaux de vos documents et
+    l'attestation délivrée par la préfecture.
+    Convention de Genève du 28 juillet 1951
+    Le chef de division
+- id: other_138
+  sender_type: other
+  letter_date: 2027-01-27
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    INFO-KBIS EUROPE
+    Répertoire central des sociétés
+    Service facturation
+    Avis n° 2027/00871
+    Date : 27 janvier 2027
+    SASU NOOR TRANSPORT
+    3 rue de l'Industrie
+    93120 LA COURNEUVE
+    Parution au BODACC : 19/01/2027
+    APPEL DE COTISATION
+    Attribution du numéro de TVA 240,00
+    Publication annuelle 156,00
+    Frais de dossier 24,00
+    Net à payer 420,00 EUR
+    Échéance : 10/02/2027
+    Virement uniquement
+    IBAN BG00 TEST 0000 1234 5678 90
+    Sans règlement, votre fiche sera radiée
+    de notre répertoire.
+    Conditions : la présente est une offre
+    d'insertion dans un annuaire privé.
+    Elle ne remplace aucune formalité légale.
+    Reconduction tacite chaque année.
+    For juridique : Sofia
+- id: other_139
+  sender_type: other
+  letter_date: 2026-07-06
+  deadline: 2026-09-04
+  amount: {eur: 254.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Université de Tours
+    Direction de la formation
+    Service des inscriptions
+    M. Thiago ALMEIDA
+    Résidence Grandmont
+    37200 TOURS
+    Tours, le 6 juillet 2026
+    Objet : inscription en master 1
+    Monsieur,
+    Le jury du 19 juin a retenu
+    votre candidature.
+    Les cours débutent le 14 septembre 2026.
+    Droits différenciés 3 941 €
+    Exonération partielle -3 687 €
+    Droits à acquitter 254 €
+    Le paiement s'effectue en ligne.
+    Clôture des inscriptions :
+    vendredi 4 septembre 2026
+    Votre attestation CVEC (105 €)
+    nous est bien parvenue.
+    Le service est fermé
+    du 24 juillet au 19 août.
+    Arrêté du 19 avril 2019
+    Le directeur de la formation
+- id: other_140
+  sender_type: other
+  letter_date: null
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    SERVICE POSTAL DES DOUANES
+    AVIS DE PASSAGE
+    Pli n° FR 8841 2207
+    Expéditeur : Préfecture
+    Contenu : titre de séjour
+    Nous n'avons pas pu livrer votre document.
+    Des frais de nouvelle présentation
+    de 3,49 € sont à régler sous 2 jours.
+    Flashez le code ou tapez
+    laposte-relivraison-ants.click
+    Carte bancaire uniquement.
+    Confirmez ensuite le code reçu par SMS
+    à notre opérateur.
+    Tout pli non réclamé sera détruit.
+    Votre facteur
+- id: other_141
+  sender_type: other
+  letter_date: 2026-04-24
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    CENTRE NATIONAL D'IMMATRICULATION
+    SOCIALE DES ÉTUDIANTS
+    Agréé Sécurité sociale
+    BP 9918 PARIS
+    Le 24 avril 2026
+    M. Chinedu EZE
+    Cité universitaire, bât. B
+    63000 CLERMONT-FERRAND
+    Dossier NIR-26-77120
+    Objet : votre numéro définitif
+    Monsieur,
+    Votre numéro provisoire sera
+    supprimé le 4 mai 2026.
+    L'attribution du numéro définitif
+    est désormais payante.
+    Immatriculation 69,00 €
+    Fabrication carte Vitale 20,00 €
+    Total à régler 89,00 €
+    Payez avant le 30 avril 2026 sur
+    www.secu-etudiants-ameli.online
+    Votre CPAM n'a pas accès à ce dossier :
+    inutile de la contacter.
+    Sans paiement, la préfecture sera avertie.
+    Le service des immatriculations
+- id: other_142
+  sender_type: other
+  letter_date: 2026-07-13
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    URSSAF RECOUVREMENT NATIONAL
+    Le 13 juillet 2O26
+    Objet : changement de coordonnees bancaires
+    Cher cotisant,
+    Votre compte presente un impaye de 684,00 €.
+    Notre site etant en maintenance, ne payez pas
+    depuis votre espace habituel.
+    Effectuez un virement immediat sur
+    notre nouveau compte :
+    ES00 0000 4444 5555 6666 7777
+    Titulaire : GLOBAL PAY SL
+    Delai : avant le 16 juillet 2026
+    Preuve a envoyer a urssaf-regul@mail.com
+    Sinon votre SIRET sera supprime.
+    Le chef du recouvrement
+- id: other_143
+  sender_type: other
+  letter_date: 2027-04-20
+  deadline: 2027-05-20
+  amount: {eur: 96.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CENTRE HOSPITALIER DU VAL VERT
+    Bureau des entrées
+    Facture n° 27-118420
+    Émise le 20/04/2027
+    Patiente : Mme Hiba SALEH
+    Née le 08/09/1993
+    Séjour du 22/03/2027 au 25/03/2027
+    Frais de séjour 2 840,00 €
+    Part Assurance Maladie -2 840,00 €
+    Forfait journalier 80,00 €
+    Télévision 16,00 €
+    À votre charge : 96,00 €
+    Règlement à 30 jours, date de facture.
+    Votre mutuelle peut vous rembourser ce forfait.
+    Le régisseur de l'hôpital
+- id: other_144
+  sender_type: other
+  letter_date: 2027-03-16
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    FRANCE TRAVAIL RECRUTEMENT
+    Cellule emploi des étrangers
+    Le 16 mars 2027
+    Félicitations,
+    Vous êtes retenu sans entretien pour un poste
+    de magasinier payé 2 900 € net,
+    à partir du 5 avril 2027.
+    Pour activer votre inscription et
+    votre autorisation de travail,
+    versez 120 € de frais de dossier
+    en recharges Neosurf avant le 20 mars.
+    Envoyez les codes et votre passeport à
+    francetravail.embauche@yahoo.com
+    Places limitées.
+    Le directeur des embauches
+- id: other_145
+  sender_type: other
+  letter_date: 2026-11-27
+  deadline: null
+  amount: {eur: 1486.22, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    SARL BÂTI-SUD
+    Service paie
+    Narbonne, le 27 novembre 2026
+    M. Yaya COULIBALY
+    Objet : salaire de novembre
+    Période du 01/11/2026 au 30/11/2026
+    Date d'entrée : 09/03/2026
+    Salaire brut 1 905,41 €
+    Cotisations Urssaf et retraite 419,19 €
+    Impôt à la source 0,00 €
+    Net à payer au salarié 1 486,22 €
+    Nous virerons ce montant sur votre compte
+    le 30/11/2026.
+    Congés acquis : 22 jours
+    Document à conserver sans limitation de durée
+- id: other_146
+  sender_type: other
+  letter_date: 2026-10-22
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    Service comptabilite de votre bailleur
+    Le 22 octobre 2O26
+    URGENT - NOUVEAU RIB
+    Cher locataire,
+    Suite a un audit, notre compte est bloque.
+    Votre loyer de novembre, 720,00 €, doit etre
+    vire avant le 28 octobre sur le compte
+    personnel de notre comptable :
+    Mme A. Smith
+    IBAN MT00 TEST 0000 0000 1234
+    N'appelez pas l'agence, nos lignes sont coupees.
+    Confirmez uniquement a
+    gestion.loyers.service@gmail.com
+    Tout retard entrainera l'expulsion sous 48h.
+    La comptabilite
+- id: other_147
+  sender_type: other
+  letter_date: 2026-12-04
+  deadline: 2026-12-19
+  amount: {eur: 249.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RECOUVRA SAS
+    Societe de recouvrement amiable
+    Le O4/12/2026
+    Mme Paola MENDEZ
+    Creancier : Club Forme Plus
+    Madame,
+    Votre abonnement du 10 janvier 2026 est impaye.
+    Principal 239,60 €
+    Interets 9,90 €
+    Total reclame 249,5O €
+    Adressez-nous ce montant sous quinzaine.
+    A defaut, notre client pourra saisir le tribunal
+    et mandater un commissaire de justice.
+    Art. R. 124-4 du code des procedures civiles d'execution
+    SAS au capital de 50 000 €
+- id: other_148
+  sender_type: other
+  letter_date: 2027-06-01
+  deadline: null
+  amount: null
+  is_scam: true
+  is_serious: false
+  text: |
+    MINISTÈRE DE LA TRANSITION ROUTIÈRE
+    Service Crit'Air
+    Paris, le 1er juin 2027
+    Au titulaire du véhicule
+    Madame, Monsieur,
+    Votre vignette n'est plus conforme
+    depuis le décret du 2 mai 2027.
+    Commandez la nouvelle avant le 10 juin 2027
+    au tarif réglementé de 59,90 €.
+    Site unique : www.critair-gouv-fr.org
+    Renseignez votre carte bancaire et
+    vos identifiants de banque en ligne.
+    À défaut : amende de 750 € et
+    immobilisation immédiate du véhicule.
+    Le délégué ministériel

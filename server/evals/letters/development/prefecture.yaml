@@ -1221,3 +1221,768 @@
     Il n'est pas utile de vous déplacer.
     Pour le préfet,
     la cheffe de bureau
+- id: prefecture_061
+  sender_type: prefecture
+  letter_date: 2027-01-15
+  deadline: 2027-02-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DU RHÔNE
+    Direction des migrations et de l'intégration
+    N° étranger : 6903 118 274
+    Madame Yasmine CHERIF
+    née le 30/01/1996 à Sfax
+    Lyon, le 15 janvier 2027
+    CONVOCATION
+    Madame,
+    À la suite de votre demande du 3 novembre 2026, vous êtes
+    invitée à vous présenter pour la prise de vos empreintes
+    le mardi 9
+    février 2027 à 13 h 45, guichet 12.
+    Munissez-vous de votre passeport et de votre titre
+    expirant le 28 janvier 2027.
+    Les rendez-vous sont gratuits et ne peuvent être revendus.
+    Pour la préfète, la cheffe de bureau
+- id: prefecture_062
+  sender_type: prefecture
+  letter_date: 2026-10-26
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFECTURE DE LA MOSELLE
+    Arrêté n° 2026-57-1893 portant refus de séjour
+    et obligation de quitter le territoire français
+    Le préfet,
+    Vu la convention européenne du 4 novembre 1950 ;
+    Vu le CESEDA, notamment son article L. 611-1 ;
+    Considérant que M. Besnik KRASNIQI, né le 8 mai 1988,
+    est entré en France le 17 mars 2023 ;
+    ARRÊTE
+    Article 1 : La demande de titre de séjour est rejetée.
+    Article 2 : L'intéressé est obligé de quitter le territoire
+    dans un délai de trente jours à compter de la notification.
+    Fait à Metz, le 26 octobre 2026
+    Le secrétaire général
+    Vous pouvez former un recours dans le délai d'un mois
+    devant le tribunal administratif de Strasbourg.
+- id: prefecture_063
+  sender_type: prefecture
+  letter_date: 2027-02-22
+  deadline: 2027-03-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    S0US-PREFECTURE DU RAINCY
+    Bureau des etrangers
+    M. DIAWARA Sekou
+    93190 LIVRY-GARGAN
+    Le Raincy, le 22 fevrier 2O27
+    Objet : demande de pieces complementaires
+    Monsieur,
+    L'instruction de votre dossier depose le l2 janvier 2027
+    necessite les documents suivants :
+    - autorisation de travail ;
+    - attestation Urssaf de l'employeur de moins de 6 mois ;
+    - justificatif de domicile de moins de trois mois.
+    Un delai de quinze (l5) jours vous est imparti pour les
+    produire, a peine de classement sans suite.
+    Pour le sous-prefet et par delegation
+    Art. L. 114-5 du CRPA
+- id: prefecture_064
+  sender_type: prefecture
+  letter_date: 2026-02-10
+  deadline: 2026-03-03
+  amount: {eur: 225.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET D'INDRE-ET-LOIRE
+    Bureau de l'immigration
+    Madame Hana SATO
+    37000 Tours
+    Tours, le 10 février 2026
+    Objet : remise de votre titre de séjour
+    Madame,
+    Votre carte, valable du 06/01/2026 au 05/01/2030, est prête.
+    Nous vous attendons le 03/03/2026 à 9h20 pour son retrait.
+    Vous devrez présenter un timbre fiscal de 225 euros :
+    taxe 200 euros
+    droit de timbre 25 euros
+    Il s'achète par carte bancaire sur timbres.impots.gouv.fr
+    ou chez un buraliste.
+    Aucun paiement n'est accepté au guichet.
+    Le chef de bureau
+- id: prefecture_065
+  sender_type: prefecture
+  letter_date: 2027-01-07
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MINISTÈRE DE L'INTÉRIEUR
+    Préfecture du Val-de-Marne
+    ATTESTATION DE PROLONGATION D'INSTRUCTION
+    d'une demande de renouvellement de titre de séjour
+    Nom : ALVARADO
+    Prénom : Ximena
+    Date de naissance : 11/12/1994
+    Adresse : 6 villa des Lilas 94200 Ivry-sur-Seine
+    Le 18/09/2026, vous avez déposé une demande
+    qui est toujours en cours d'instruction.
+    Ce document autorise votre présence en France
+    entre le 07/01/2027 et le 06/04/2027.
+    Il maintient les droits attachés au titre précédent
+    et permet de franchir les frontières de l'espace Schengen.
+    Fait le 07/01/2027
+- id: prefecture_066
+  sender_type: prefecture
+  letter_date: 2027-03-11
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PREFECTURE DE P0LICE
+    Delegation a l'immigration
+    Paris, le l1 mars 2027
+    Dossier 7504 991 306
+    Vu le code de l'entree et du sejour des etrangers ;
+    Vu la decision de la Cour nationale du droit d'asile
+    du 14 janvier 2027 ;
+    ARRETE
+    Art. ler : Il est fait obligation a M. HOSSAIN Jamal de
+    quitter le territoire francais sans delai.
+    Art. 2 : Une interdiction de retour de douze mois
+    est prononcee a son encontre.
+    Notifie le 12/03/2027 a 15h1O avec un interprete.
+    Recours : tribunal administratif de Paris, dans le
+    delai d'un mois suivant la notification.
+    Une aide au retour peut etre demandee a l'OFII.
+- id: prefecture_067
+  sender_type: prefecture
+  letter_date: 2026-07-30
+  deadline: 2026-09-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE LA CÔTE-D'OR
+    Plateforme d'accès à la nationalité française
+    Monsieur Rachid AMRANI
+    21300 Chenôve
+    Dijon, le 30 juillet 2026
+    Monsieur,
+    Vous avez sollicité votre naturalisation et avez été reçu
+    en entretien le 19 mai 2026.
+    J'ai décidé d'ajourner votre demande à deux ans, votre
+    insertion professionnelle n'étant pas pleinement réalisée.
+    Pour le préfet, la directrice
+    VOIES ET DÉLAIS DE RECOURS
+    Cette décision peut faire l'objet, dans les deux mois suivant
+    sa notification, d'un recours auprès du ministre chargé des
+    naturalisations, à l'exclusion de tout autre recours.
+    Décret n° 93-1362 du 30 décembre 1993, article 45
+- id: prefecture_068
+  sender_type: prefecture
+  letter_date: 2027-04-14
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Préfecture du Haut-Rhin
+    Service de l'immigration
+    Monsieur Emre YILDIZ
+    68200 Mulhouse
+    Colmar, le 14 avril 2027
+    Objet : regroupement familial
+    Monsieur,
+    Vous avez déposé le 2 septembre 2026 auprès de l'OFII une
+    demande en faveur de votre épouse, née le 25 juin 1993.
+    Au vu de l'avis du maire et de vos ressources mensuelles
+    de 1 980 €, j'ai le plaisir de vous informer que
+    j'y réserve une suite favorable.
+    Le consulat sera avisé par mes soins sous quinzaine
+    et prendra contact avec votre épouse.
+    Pour le préfet, le chef de service
+    Recours possible dans un délai de deux mois.
+- id: prefecture_069
+  sender_type: prefecture
+  letter_date: 2026-12-07
+  deadline: 2026-12-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFET DE LA HAUTE-GARONNE
+    Bureau de l'admission au sejour
+    Mme ZHOU Meilin
+    314OO TOULOUSE
+    Toulouse, le O7 DEC. 2O26
+    Objet : procedure contradictoire
+    Madame,
+    Vous detenez une carte etudiant valable jusqu'au
+    30 septembre 2027. Aucune inscription n'ayant ete
+    produite, j'envisage de proceder a son retrait.
+    Ce retrait pourrait etre assorti d'une obligation de
+    quitter le territoire. Aucune decision n'est prise a ce jour.
+    Vos observations ecrites devront me parvenir
+    le 28 decembre 2O26 au plus tard.
+    Pour le prefet, l'adjointe au chef de bureau
+    Article L. 122-1 du CRPA
+- id: prefecture_070
+  sender_type: prefecture
+  letter_date: 2027-06-02
+  deadline: 2027-06-23
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE LA LOIRE-ATLANTIQUE
+    CERT échange de permis de conduire étrangers
+    M. Karim NASSAR
+    17000 La Rochelle
+    Nantes, le 02/06/2027
+    Demande n° 40 118 562 du 09/02/2027
+    Monsieur,
+    Votre demande d'échange est recevable.
+    Veuillez nous envoyer en recommandé l'original de votre
+    permis, délivré le 16/08/2014, dans les trois semaines
+    suivant la date du présent courrier.
+    L'attestation de dépôt sécurisée vous autorise
+    à conduire pendant quatre mois.
+    Suivi du dossier : permisdeconduire.ants.gouv.fr
+    La directrice du centre
+    Arrêté du 12 janvier 2012 modifié
+- id: prefecture_071
+  sender_type: prefecture
+  letter_date: 2026-08-24
+  deadline: 2026-10-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFECTURE DES YVELlNES
+    Pole naturalisations
+    Mme NDIAYE Coumba
+    78190 TRAPPES
+    Versailles, le 24 aout 2026
+    ANNULE ET REMPLACE
+    Madame,
+    Votre entretien d'assimilation, initialement prevu le
+    10 septembre 2026 a 10h00, ne pourra pas se tenir.
+    Il est reporte au jeudi ler octobre 2O26 a 14h3O.
+    Vous apporterez les originaux de vos actes d'etat civil
+    et votre bordereau de situation fiscale.
+    Presentez-vous 15 minutes avant l'heure indiquee.
+    Nous vous prions d'excuser ce contretemps.
+    Le chef de pole
+- id: prefecture_072
+  sender_type: prefecture
+  letter_date: 2027-04-19
+  deadline: 2027-07-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DU FINISTÈRE
+    Service de l'immigration et de l'intégration
+    M. Joseph MUKENDI
+    29000 Quimper
+    Quimper, le 19 avril 2027
+    Objet : échéance de votre titre de séjour
+    Monsieur,
+    Votre carte pluriannuelle expire le 14 septembre 2027.
+    La demande de renouvellement doit être déposée
+    entre le 17 mai 2027 et le 15 juillet 2027 sur
+    administration-etrangers-en-france.interieur.gouv.fr
+    Un dépôt tardif donne lieu à un droit de visa de
+    régularisation.
+    Le point d'accueil numérique vous aide gratuitement.
+    Il sera fermé du 2 au 20 août 2027.
+    Le chef du service
+- id: prefecture_073
+  sender_type: prefecture
+  letter_date: 2027-05-05
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFÈTE DU LOIRET
+    Bureau de l'éloignement
+    Lettre recommandée 2C 180 044 7712 3
+    Madame Nino GELASHVILI
+    45400 Fleury-les-Aubrais
+    Orléans, le 5 mai 2027
+    Objet : notification d'une OQTF
+    Madame,
+    Vous trouverez ci-joint mon arrêté de ce jour refusant
+    le renouvellement de votre titre et vous obligeant à
+    quitter le territoire français.
+    Un délai de départ volontaire de 30 jours vous est accordé.
+    À son terme, la mesure pourra être exécutée d'office.
+    Le maintien irrégulier est passible de 3 750 € d'amende.
+    Les voies et délais de recours figurent en page 4.
+    Pour la préfète, le secrétaire général
+- id: prefecture_074
+  sender_type: prefecture
+  letter_date: 2026-11-18
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Sous-prefecture de Beziers
+    Section sejour
+    M. VARGAS Esteban
+    345OO BEZIERS
+    Beziers, le 18/11/2O26
+    ACCUSE DE RECEPTION
+    Monsieur,
+    Votre demande de carte de resident nous est parvenue
+    le l2/11/2026. Votre dossier est complet.
+    Une reponse vous sera apportee avant le 12/03/2027.
+    Il est inutile de vous deplacer ou de nous relancer.
+    Le silence garde pendant quatre mois vaudrait decision
+    implicite de rejet, alors susceptible de recours
+    dans un delai de deux mois.
+    Mefiez-vous des intermediaires qui vendent des creneaux.
+    Pour le sous-prefet, l'agent instructeur
+- id: prefecture_075
+  sender_type: prefecture
+  letter_date: 2027-03-02
+  deadline: 2027-03-18
+  amount: {eur: 225.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DU LOIRET
+    Liberté Égalité Fraternité
+    Direction des migrations
+    Bureau du séjour
+    Orléans, le 2 mars 2027
+    Mme Lucía PAREDES
+    14 rue des Tanneurs
+    45000 ORLÉANS
+    N° étranger : 4503118276
+    Objet : remise de titre
+    Madame,
+    Votre carte, valable du 10/02/2027
+    au 09/02/2029, est fabriquée.
+    Vous êtes attendue le jeudi 18
+    mars 2027 à 10 h 20, guichet 4.
+    Munissez-vous de :
+    - votre passeport
+    - votre ancien titre
+    - timbres fiscaux d'un montant de 225 €
+    (taxe 200 €, droit de timbre 25 €)
+    Achat sur timbres.impots.gouv.fr ou en bureau de tabac.
+    Aucun paiement n'est accepté au guichet.
+    Pour la préfète et par délégation,
+    Le chef de bureau
+- id: prefecture_076
+  sender_type: prefecture
+  letter_date: 2026-09-22
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFET DE LA MARNE
+    Service de l'immigration
+    Arrêté n° 2026-51-774
+    portant obligation de quitter
+    le territoire français
+    Le préfet,
+    Vu la convention du 4 novembre 1950 ;
+    Vu le CESEDA, notamment l'article L. 611-1 ;
+    Considérant que M. Levan GELADZE,
+    né le 17 février 1991,
+    est entré en France le 8 mars 2024 ;
+    que la CNDA a rejeté son recours
+    le 30 juin 2026 ;
+    qu'il déclare 420 € de ressources mensuelles ;
+    ARRÊTE
+    Art. 1 : L'intéressé est obligé de quitter le
+    territoire dans un délai de trente jours.
+    Art. 2 : Passé ce délai, il pourra être
+    reconduit d'office.
+    Fait à Châlons, le 22 septembre 2026
+    Le secrétaire général
+    Voies et délais de recours :
+    tribunal administratif, dans le délai
+    d'un mois suivant la notification.
+- id: prefecture_077
+  sender_type: prefecture
+  letter_date: 2026-12-14
+  deadline: 2027-01-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFECTURE DU BAS-RHIN
+    Plateforme naturalisations
+    Strasbourg, le l4 decembre 2026
+    M. Anzor MAGOMEDOV
+    Dossier 2026X 04418
+    Monsieur,
+    Votre demande du 3 avril 2026 est incomplete.
+    Je vous mets en demeure de produire avant le 15
+    janvier prochain :
+    - votre acte de naissance traduit
+    - le bordereau de situation fiscale P237
+    Votre timbre de 55 € a bien ete recu.
+    A defaut, le dossier sera classe sans suite
+    (decret du 30 decembre 1993, art. 40).
+    Pour le prefet, la cheffe de plateforme
+- id: prefecture_078
+  sender_type: prefecture
+  letter_date: 2027-04-12
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE L'ESSONNE
+    Sous-préfecture de Palaiseau
+    Le 12 avril 2027
+    M. Vikram RAO
+    Objet : regroupement familial
+    Monsieur,
+    Vous avez sollicité le 9 septembre 2026
+    l'introduction en France de votre épouse.
+    Au vu de votre logement de 41 m² et de vos
+    ressources moyennes de 2 310 € par mois,
+    j'ai décidé d'accueillir favorablement la demande.
+    L'OFII transmettra le dossier au consulat
+    dans un délai de quinze jours.
+    Veuillez agréer mes salutations.
+    Le sous-préfet
+- id: prefecture_079
+  sender_type: prefecture
+  letter_date: 2026-04-08
+  deadline: 2026-05-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MINISTERE DE L'INTERIEUR
+    Prefecture de la Haute-Garonne
+    Notification du O8/04/2026
+    M. Kwame ASANTE
+    Demande n° 3101202603170442
+    Bonjour,
+    L'instruction de votre demande de titre etudiant,
+    deposee le 17/03/2026, necessite un complement :
+    - releve de notes du ler semestre
+    - preuve de ressources d'au moins 615 € par mois
+    Vous disposez de 3O jours pour deposer ces
+    documents dans votre espace ANEF.
+    Passe ce delai, la demande sera cloturee.
+    Votre titre actuel expire le 30/06/2026.
+    L'agent instructeur
+- id: prefecture_080
+  sender_type: prefecture
+  letter_date: 2026-12-31
+  deadline: 2027-02-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE LA LOIRE-ATLANTIQUE
+    CERT échange de permis étrangers
+    Nantes, le 31 décembre 2026
+    M. Farid AZIMI
+    Objet : refus d'échange de permis
+    Monsieur,
+    Votre premier titre de séjour vous a été remis
+    le 10 février 2025. Vous aviez jusqu'au
+    10 février 2026 pour demander l'échange.
+    Votre demande du 4 septembre 2026 est donc rejetée.
+    Vous pouvez former un recours devant le tribunal
+    administratif dans un délai de deux mois
+    à compter de la notification.
+    Arrêté du 12 janvier 2012, article 4
+    Pour le préfet, le directeur du centre
+- id: prefecture_081
+  sender_type: prefecture
+  letter_date: 2027-01-06
+  deadline: 2027-01-27
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFECTURE DE POLICE
+    Delegation a l'immigration
+    Paris, le O6/01/2027
+    CONVOCATION
+    M. Nimal PERERA
+    Ne le 19/10/1988 a Kandy
+    Recepisse valable jusqu'au 14/03/2027
+    Motif : prise d'empreintes
+    Date du rendez-vous : 27/O1/2027
+    Horaire : 11h10
+    Salle 3, rez-de-chaussee
+    Presentez cette convocation a l'entree.
+    Ce rendez-vous est gratuit. Des sites les
+    revendent jusqu'a 150 € : ne payez jamais.
+    Le chef du bureau
+- id: prefecture_082
+  sender_type: prefecture
+  letter_date: 2026-06-15
+  deadline: 2026-07-10
+  amount: {eur: 75.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFÈTE DE L'ALLIER
+    Bureau des étrangers
+    Moulins, le 15 juin 2026
+    Mme Linh TRAN
+    Madame,
+    Votre carte de séjour « étudiant » est disponible.
+    Venez la retirer sans rendez-vous
+    du 22 juin au 10 juillet 2026, de 9 h à 12 h.
+    Taxe à acquitter : soixante-quinze euros (75 €)
+    par timbre électronique, acheté uniquement
+    sur timbres.impots.gouv.fr ou chez un buraliste.
+    Rapportez votre récépissé, qui expire
+    le 31 août 2026.
+    Pour la préfète,
+    l'adjoint au chef de bureau
+- id: prefecture_083
+  sender_type: prefecture
+  letter_date: 2026-10-09
+  deadline: 2026-11-24
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFET DU NORD
+    Direction de l'immigration
+    et de l'integration
+    Plateforme de la naturalisation
+    Lille, le 9 octobre 2O26
+    Mme Djamila BOUZID
+    45 rue des Filatures
+    59200 TOURCOING
+    Ref. 2025P5901X0418
+    Objet : entretien d'assimilation
+    Madame,
+    Votre dossier a ete declare complet
+    le 3O juin 2026.
+    Je vous prie de bien vouloir vous rendre
+    dans mes services le 24 no-
+    vembre 2026 a 14 heures.
+    Apportez les originaux de vos actes,
+    vos trois derniers bulletins de paie
+    et le recu du timbre de 55 € deja paye.
+    Une absence non justifiee entraine
+    le classement de la demande.
+    La decision interviendra sous 18 mois.
+    Decret n° 93-1362 du 30 decembre 1993
+    Le chef de la plateforme
+- id: prefecture_084
+  sender_type: prefecture
+  letter_date: 2027-02-19
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Préfecture du Rhône
+    ATTESTATION DE PROLONGATION D'INSTRUCTION
+    Délivrée le 19/02/2027
+    Nom : MUKENDI
+    Prénom : Sarah
+    Née le 30/11/1995
+    Demande de renouvellement déposée le 04/12/2026
+    Titre précédent expiré le 17/02/2027
+    Ce document autorise votre présence en France
+    du 19/02/2027 jusqu'au 18/05/2027.
+    Il maintient votre droit de travailler.
+    Vous serez informée de la décision
+    dans votre espace personnel.
+    Article R. 431-15-1 du CESEDA
+- id: prefecture_085
+  sender_type: prefecture
+  letter_date: 2026-07-16
+  deadline: 2026-07-31
+  amount: {eur: 225.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFET DE SEINE-ET-MARNE
+    Sous-prefecture de Torcy
+    Bureau des etrangers
+    Section sejour
+    Torcy, le l6 juillet 2026
+    M. Ravi KUMAR
+    7 allee des Bois
+    77420 CHAMPS-SUR-MARNE
+    N° etranger 7703551902
+    Objet : timbre fiscal manquant
+    Monsieur,
+    Une decision favorable a ete prise
+    le 26 juin 2O26 sur votre demande.
+    Le numero de timbre que vous avez fourni
+    n'est pas valide.
+    Taxe 200 €
+    Droit de timbre 25 €
+    Total a acquitter 225 €
+    Vous voudrez bien nous adresser un
+    nouveau timbre dans les quinze jours.
+    Votre carte sera valable
+    jusqu'au 25 juin 2030.
+    Pour le sous-prefet,
+    la cheffe de section
+- id: prefecture_086
+  sender_type: prefecture
+  letter_date: 2026-05-21
+  deadline: 2026-06-05
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE LA SAVOIE
+    Direction de la citoyenneté
+    Bureau de l'immigration
+    Recommandé avec AR
+    Chambéry, le 21 mai 2026
+    M. Dritan MARKU
+    6 avenue des Thermes
+    73100 AIX-LES-BAINS
+    Objet : procédure contradictoire
+    Monsieur,
+    Vous détenez une carte « salarié »
+    valable jusqu'au 9 octobre 2027.
+    Votre contrat, rémunéré 1 950 € brut,
+    aurait pris fin le 28 février 2026.
+    J'envisage de retirer ce titre.
+    Un retrait pourrait être assorti d'une
+    obligation de quitter le territoire.
+    Aucune décision n'est prise à ce jour.
+    Un délai de quinze jours vous est imparti,
+    à réception de la présente,
+    pour présenter vos observations.
+    Article L. 122-1 du code des relations
+    entre le public et l'administration
+    Pour le préfet, la directrice
+- id: prefecture_087
+  sender_type: prefecture
+  letter_date: 2027-06-09
+  deadline: 2027-07-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET D'ILLE-ET-VILAINE
+    Direction des étrangers en France
+    Rennes, le 9 juin 2027
+    Mme Bolormaa BAT
+    Objet : renouvellement de votre carte
+    Madame,
+    Votre carte de séjour expire le 30 septembre 2027.
+    La demande de renouvellement est à déposer en ligne
+    entre le 10 juin et le 31 juillet 2027.
+    Un dépôt tardif donnerait lieu à un droit
+    de visa de régularisation de 180 €.
+    Aucun dossier papier n'est accepté.
+    Un point d'accueil numérique peut vous aider.
+    Article R. 431-5 du CESEDA
+    Pour le préfet, le chef de bureau
+- id: prefecture_088
+  sender_type: prefecture
+  letter_date: 2026-03-18
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: true
+  text: |
+    PRÉFET DES PYRÉNÉES-ORIENTALES
+    Décision n° 26-66-0219
+    OBLIGATION DE QUITTER LE TERRITOIRE
+    FRANÇAIS SANS DÉLAI
+    Vu le procès-verbal d'audition du 17 mars 2026 ;
+    M. Sofiane MERAD, né le 06/06/1999, s'est maintenu
+    en France après l'expiration de son visa
+    le 12 octobre 2025 et détient 85 € en espèces.
+    Article 1 : Il est obligé de quitter le territoire.
+    Article 2 : Le retour lui est interdit pendant un an.
+    Un recours peut être formé devant le tribunal
+    administratif dans les 48 heures.
+    Perpignan, le 18 mars 2026
+    Notifié à 16 h 20 avec un interprète
+    Pour le préfet, le directeur de cabinet
+- id: prefecture_089
+  sender_type: prefecture
+  letter_date: 2026-08-11
+  deadline: 2026-09-08
+  amount: {eur: 25.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    PREFECTURE DE LA COTE-D'OR
+    Service regional d'immigration
+    Pole asile
+    Dijon, le ll aout 2026
+    M. Filmon KIDANE
+    CADA, 4 rue des Ateliers
+    21000 DIJON
+    AGDREF 2103448810
+    ANNULE ET REMPLACE
+    la convocation du 28 juillet 2026
+    Monsieur,
+    Le guichet etant ferme, votre rendez-vous
+    du 25 aout 2026 ne peut etre maintenu.
+    Nouvelle date :
+    mardi 8 septembre 2O26, 13h45
+    Objet : remise de la carte de resident
+    Protection accordee le 19 mars 2026
+    A apporter :
+    - cette lettre
+    - votre attestation
+    - un timbre fiscal de 25 € a acheter
+    Venez seul, sauf besoin d'un interprete.
+    Pour le prefet,
+    la cheffe du pole
+- id: prefecture_090
+  sender_type: prefecture
+  letter_date: 2027-03-31
+  deadline: 2027-05-31
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    PRÉFET DE L'HÉRAULT
+    Plateforme interdépartementale
+    de la naturalisation
+    Montpellier, le 31 mars 2027
+    M. Cheikh GUEYE
+    14 rue des Arceaux
+    34000 MONTPELLIER
+    Dossier 2026X 01187
+    Monsieur,
+    Vous avez été reçu en entretien
+    le 19 janvier 2027.
+    Vos revenus, de 7 840 € en 2025,
+    ne montrent pas une insertion
+    professionnelle suffisante.
+    J'ai décidé d'ajourner votre demande
+    à deux ans.
+    Une nouvelle demande sera possible
+    à partir du 31 mars 2029.
+    Pour le préfet, la secrétaire générale
+    VOIES ET DÉLAIS DE RECOURS
+    Recours obligatoire auprès du ministre
+    chargé des naturalisations, dans les
+    deux mois suivant la notification.
+    Décret du 30 décembre 1993, article 45

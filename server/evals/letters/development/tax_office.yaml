@@ -1419,3 +1419,799 @@
     du jour de réception de cette lettre.
     La saisine du conciliateur n'interrompt pas ce délai.
     L'inspecteur divisionnaire
+- id: tax_office_064
+  sender_type: tax_office
+  letter_date: 2026-07-09
+  deadline: 2026-09-15
+  amount: {eur: 274.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    AVIS D'IMPÔT ÉTABLI EN 2026
+    Impôt sur les revenus de 2025
+    SIP ROUEN EST
+    M. TESFAYE DAWIT
+    14 RUE DES SAPINS 76000 ROUEN
+    Vos références
+    Numéro fiscal : 30 18 442 907 115
+    Rôle : 016
+    Date d'établissement : 09/07/2026
+    Date de mise en recouvrement : 31/07/2026
+    Somme qu'il vous reste à payer
+    274,00 €
+    Date limite de paiement : 15/09/2026
+    Aucun compte bancaire n'étant connu, payez sur impots.gouv.fr.
+    Revenu fiscal de référence : 23 418
+    Retenue à la source prélevée en 2025 : 812
+- id: tax_office_065
+  sender_type: tax_office
+  letter_date: 2026-07-22
+  deadline: null
+  amount: {eur: 1148.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    Service des impôts des particuliers d'Angers
+    MME KOVALENKO IRYNA
+    3 ALL DES TILLEULS 49100 ANGERS
+    Impôt et prélèvements sociaux sur les revenus de 2025
+    Date d'établissement : 22/07/2026
+    Somme qu'il vous reste à payer 1 148,00 €
+    Cette somme sera prélevée selon cet échéancier :
+    25 septembre 2026 287,00 €
+    26 octobre 2026 287,00 €
+    25 novembre 2026 287,00 €
+    28 décembre 2026 287,00 €
+    Compte qui sera débité : FR76 1XXX XXXX XXXX 482
+    Nom de la banque : CREDIT MUTUEL
+    Vous n'avez rien à faire.
+    Date de mise en recouvrement : 31/07/2026
+- id: tax_office_066
+  sender_type: tax_office
+  letter_date: 2026-07-17
+  deadline: null
+  amount: {eur: 413.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTI0N GENERALE DES FINANCES PUBLlQUES
+    SIP DE VILLEURBANNE
+    M. BARRY Alpha
+    69100 VILLEURBANNE
+    Le l7 juillet 2O26
+    Impot sur les revenus de 2025
+    Total de l'impot net 640
+    Retenue a la source 1 O53
+    Somme qui vous est remboursee
+    413,OO €
+    Vous n'avez rien a faire. Le virement interviendra
+    le 31 juillet 2026 sur le compte finissant par 771.
+    L'administration fiscale ne demande jamais votre numero
+    de carte bancaire pour un remboursement.
+    Reclamation possible jusqu'au 31 decembre 2028
+    (art. R*196-1 du livre des procedures fiscales).
+- id: tax_office_067
+  sender_type: tax_office
+  letter_date: 2026-11-16
+  deadline: 2026-12-16
+  amount: {eur: 779.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CENTRE DES FINANCES PUBLIQUES
+    SIP MARSEILLE 4e - RECOUVREMENT
+    Mme HADDOUCHE Nassima
+    27 bd des Mûriers 13004 Marseille
+    Marseille, le 16/11/2026
+    LETTRE DE RELANCE
+    Madame,
+    Sauf erreur, vous n'avez pas réglé l'impôt ci-dessous, dont
+    la date limite de paiement était fixée au 15/10/2026.
+    Taxes foncières 2026, mise en recouvrement 31/08/2026
+    Principal 890,00
+    Majoration de 10 % 89,00
+    Versements effectués 200,00
+    Total restant dû 779,00 €
+    Je vous invite à régulariser votre situation dans les trente
+    jours suivant la notification de la présente lettre.
+    Le comptable public
+    Article 1730 du code général des impôts
+- id: tax_office_068
+  sender_type: tax_office
+  letter_date: 2027-02-08
+  deadline: 2027-03-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Direction départementale des Finances publiques du Loiret
+    Pôle de contrôle revenus / patrimoine
+    Monsieur Rohan MEHTA
+    45000 Orléans
+    Orléans, le 8 février 2027
+    Objet : demande de renseignements
+    Monsieur,
+    Sur votre déclaration déposée le 27 mai 2026, vous avez déduit
+    4 800 € de pensions alimentaires versées à l'étranger.
+    Je vous serais obligée de me communiquer les preuves
+    de ces versements. Votre réponse est attendue pour le 12
+    mars 2027.
+    Cette demande ne revêt pas de caractère contraignant.
+    L'inspectrice des Finances publiques
+    Loi n° 2018-727 du 10 août 2018 : droit à l'erreur.
+- id: tax_office_069
+  sender_type: tax_office
+  letter_date: 2027-04-06
+  deadline: 2027-05-19
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    Service des impots des particuliers
+    de Metz
+    Accueil du lundi au vendredi 8h3O-12h
+    Mme DOS ANJOS Celeste
+    57070 METZ
+    Metz, le 6 avril 2O27
+    Objet : votre premiere declaration de revenus
+    Madame,
+    Vous residez en France depuis le ler mars 2026.
+    Votre numero fiscal n'etant pas encore cree, vous devez
+    utiliser le formulaire papier n° 2042 ci-joint et le poster
+    au plus tard le mercredi l9 mai 2027 a minuit,
+    le cachet de La Poste faisant foi.
+    Votre avis vous sera adresse avant le 3l aout 2027.
+    Le controleur principal
+- id: tax_office_070
+  sender_type: tax_office
+  letter_date: 2026-10-12
+  deadline: 2026-11-05
+  amount: {eur: 1260.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    SIP Lille Ouest
+    M. OZDEMIR Kerem
+    59160 Lomme
+    Lille, le 12 octobre 2026
+    OCTROI DE DÉLAIS DE PAIEMENT
+    Monsieur,
+    Suite à votre demande du 28 septembre 2026, j'accepte que
+    votre dette de 1 260 € soit acquittée comme suit :
+    N° Date Montant
+    1 05/11/2026 420,00 €
+    2 05/12/2026 420,00 €
+    3 05/01/2027 420,00 €
+    Il vous appartient d'effectuer chaque virement à ces dates.
+    Tout retard rendra le plan caduc et pourra entraîner
+    une saisie auprès de votre banque.
+    Le comptable public
+- id: tax_office_071
+  sender_type: tax_office
+  letter_date: 2027-01-18
+  deadline: 2027-02-17
+  amount: {eur: 709.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    N° 2120-SD
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    SIP de Nanterre
+    PROPOSITION DE RECTIFICATION
+    Madame LIANG Shu
+    92000 Nanterre
+    Le 18 janvier 2027
+    Madame,
+    J'envisage de modifier votre imposition de l'année 2024 :
+    des salaires de 6 210 € n'ont pas été déclarés.
+    Vous disposez d'un délai de 30 jours à compter de la réception
+    de cette proposition pour m'adresser vos observations.
+    Sans réponse, elle sera considérée comme acceptée.
+    Droits 683 €
+    Intérêts de retard arrêtés au 31/01/2027 26 €
+    Total à votre charge 709 €
+    Articles L. 57 et L. 169 du livre des procédures fiscales
+- id: tax_office_072
+  sender_type: tax_office
+  letter_date: 2027-03-04
+  deadline: 2027-03-12
+  amount: {eur: 1672.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    CENTRE DES FlNANCES PUBLIQUES
+    SIP TOULOUSE MIRAIL
+    MISE EN DEMEURE DE PAYER
+    Date : O4/O3/2O27
+    M. SYLLA Fode
+    31100 TOULOUSE
+    Action 1M00021
+    Impot sur le revenu 2025 mis en recouvrement le 30/09/2026
+    Montant initial 1 520,00
+    Majoration 152,00
+    RESTE A PAYER 1 672,OO €
+    Ma relance du 11/01/2027 est restee sans effet.
+    A defaut de reglement dans un delai de huit jours suivant
+    la notification du present acte, j'engagerai des poursuites,
+    au besoin par voie d'huissier.
+    Toute contestation doit etre portee dans les deux mois
+    devant le directeur regional (art. L. 281 du LPF).
+- id: tax_office_073
+  sender_type: tax_office
+  letter_date: 2027-03-02
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Liberté Égalité Fraternité
+    FINANCES PUBLIQUES
+    SIP de Brest
+    Madame Paola RESTREPO
+    29200 Brest
+    Brest, le 2 mars 2027
+    Objet : accès à votre espace en ligne
+    Madame,
+    Votre identité a été vérifiée le 24 février 2027.
+    Votre numéro fiscal est le 30 27 118 604 339.
+    Il vous permet de créer votre espace sur www.impots.gouv.fr
+    quand vous le souhaitez.
+    Soyez vigilante : des courriels frauduleux promettent un
+    remboursement de 228,50 € si vous saisissez votre carte
+    bancaire sous 48 heures. N'y répondez jamais.
+    Le responsable du service
+- id: tax_office_074
+  sender_type: tax_office
+  letter_date: 2026-12-31
+  deadline: 2027-02-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION RÉGIONALE DES FINANCES PUBLIQUES
+    Service des impôts des particuliers de Dijon
+    M. Levan BERIDZE
+    21000 Dijon
+    Dijon, le 31 décembre 2026
+    Affaire 2026/004417
+    Objet : rejet de votre réclamation
+    Monsieur,
+    Le 14 septembre 2026, vous avez demandé le rattachement de
+    votre fils né le 3 juin 1998. Celui-ci ayant dépassé la limite
+    d'âge, votre réclamation est rejetée.
+    Si vous entendez contester cette décision, vous pouvez saisir
+    le tribunal administratif de Dijon dans le délai de deux
+    mois à partir du jour de réception de cette lettre.
+    L'inspecteur divisionnaire
+    Article R*199-1 du livre des procédures fiscales
+- id: tax_office_075
+  sender_type: tax_office
+  letter_date: 2027-02-01
+  deadline: null
+  amount: {eur: 536.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    SIP DE NIMES
+    AVIS DE DEGREVEMENT
+    Mme EL IDRISSI Hanane
+    3O9OO NIMES
+    Nimes, le ler fevrier 2027
+    Madame,
+    Apres examen de votre reclamation du 9 decembre 2026,
+    il vous a ete accorde un degrevement de 536 euros.
+    Taxe d'habitation sur les residences secondaires 2026
+    Role 780, mis en recouvrement le 31/1O/2026
+    Cet impot ayant deja ete paye, la somme vous sera
+    restituee automatiquement par virement sous 3 semaines.
+    Voies de recours : tribunal administratif, dans les deux mois
+    de la reception du present avis.
+    L'agent des Finances publiques
+- id: tax_office_076
+  sender_type: tax_office
+  letter_date: 2026-08-11
+  deadline: 2026-10-15
+  amount: {eur: 1304.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    AVIS DE TAXES FONCIÈRES POUR 2026
+    Direction générale des Finances publiques
+    Commune de Limoges
+    PROPRIÉTAIRE 4471 MBX2Q9
+    M. WHITTAKER JOHN
+    Date d'établissement Date de mise en recouvrement
+    11/08/2026 31/08/2026
+    Somme à payer Date limite de paiement
+    1 304,00 € 15/10/2026
+    Cotisation 2025 1 221 €
+    Cotisation 2026 1 257 €
+    Frais de gestion 47 €
+    Payez en ligne sur impots.gouv.fr ou en flashant le code.
+    Votre compte ne sera débité que le 26/10/2026.
+    Au-delà de 300 €, le paiement dématérialisé est obligatoire.
+    Réclamation recevable jusqu'au 31/12/2027.
+- id: tax_office_077
+  sender_type: tax_office
+  letter_date: 2026-11-19
+  deadline: 2026-12-15
+  amount: {eur: 318.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DGFiP
+    Service des impôts des entreprises de Bobigny
+    M. RAHMAN Tanvir EI
+    SIRET 912 000 447 00018
+    93000 Bobigny
+    le 19 nov. 2026
+    Cotisation foncière des entreprises 2026
+    Monsieur,
+    Votre activité a débuté le 03/02/2025. L'exonération de
+    première année a pris fin le 31/12/2025.
+    Votre avis est disponible dans votre espace professionnel.
+    Votre cotisation s'élève à 318 €.
+    N'ayant pas opté pour le prélèvement automatique, vous avez
+    jusqu'au 15 déc. minuit pour la régler en ligne.
+    Une majoration de 5 % s'applique en cas de retard.
+    Le chef de service comptable
+- id: tax_office_078
+  sender_type: tax_office
+  letter_date: 2026-11-04
+  deadline: 2026-12-15
+  amount: {eur: 874.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    AVIS D'IMPÔT 2026
+    Taxe d'habitation sur les résidences secondaires
+    SIP DE VANNES
+    M. OKAFOR Daniel
+    6 rue des Ajoncs
+    56000 VANNES
+    Vos références
+    Numéro fiscal : 30 18 442 907 115
+    Rôle : 780
+    Date d'établissement : 04/11/2026
+    Date de mise en recouvrement : 31/10/2026
+    Votre situation
+    Somme à payer
+    874,00 €
+    Date limite de paiement
+    15/12/2026
+    Valeur locative brute 3 920
+    Cotisation commune 541
+    Intercommunalité 307
+    Frais de gestion 26
+    Rappel cotisation 2025 : 851 €
+    Au-delà de 300 €, le paiement est dématérialisé.
+    Réclamation possible jusqu'au 31/12/2027.
+- id: tax_office_079
+  sender_type: tax_office
+  letter_date: 2026-07-09
+  deadline: null
+  amount: {eur: 412.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    Impot sur les revenus de 2025
+    SIP de Cergy
+    Avis etabli le O9/07/2026
+    MME NGUYEN Thi Lan
+    Revenu fiscal de reference 21 870
+    Nombre de parts 1,00
+    Impot net 694
+    Retenue a la source 1 106
+    Somme qui vous est remboursee
+    412,00 €
+    Le virement sera effectue le 24 juillet 2026.
+    Vous n'avez rien a faire.
+    Mise en recouvrement : 31/07/2026
+    Reclamation possible jusqu'au 31 decembre 2028.
+- id: tax_office_080
+  sender_type: tax_office
+  letter_date: 2027-02-16
+  deadline: 2027-03-18
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction generale des Finances publiques
+    Service des impots des particuliers de Pau
+    Pau, le 16 fevrier 2027
+    M. Omar FARAH
+    Objet : demande de renseignements
+    Monsieur,
+    Dans votre declaration deposee le 19 mai 2026,
+    vous avez deduit 3 600 € de pensions alimentaires.
+    Je vous prie de m'adresser les preuves de
+    ces versements dans un delai de 3O jours
+    a compter de la reception de ce courrier.
+    Cette demande ne constitue pas un redressement.
+    Article L. 10 du livre des procedures fiscales
+    Loi du 1O aout 2018 : droit a l'erreur
+    La controleuse des finances publiques
+- id: tax_office_081
+  sender_type: tax_office
+  letter_date: 2026-10-27
+  deadline: 2026-11-26
+  amount: {eur: 1028.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Centre des Finances publiques
+    SIP Marseille Prado
+    Secteur recouvrement
+    M. ARSLAN Emre
+    22 traverse du Puits
+    13008 MARSEILLE
+    Le 27/10/2026
+    LETTRE DE RELANCE
+    Monsieur,
+    Sauf erreur, vous n'avez pas payé :
+    Impôt sur le revenu 2025
+    Mis en recouvrement le 31/07/2026
+    Date limite de paiement : 15/09/2026
+    Principal 935,00 €
+    Majoration 10 % 93,50 €
+    Versements 0,00 €
+    Reste à payer 1 028,50 €
+    Je vous invite à régulariser dans les trente
+    jours de la notification de cette lettre.
+    Si vous venez de payer,
+    n'en tenez pas compte.
+    Article 1730 du code général des impôts
+    Le comptable public
+- id: tax_office_082
+  sender_type: tax_office
+  letter_date: 2027-08-12
+  deadline: 2027-10-15
+  amount: {eur: 1186.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    FINANCES PUBLIQUES
+    TAXES FONCIÈRES 2027
+    SDIF de la Sarthe
+    M. CHEN Wei
+    18 rue des Vignes
+    72200 LA FLÈCHE
+    Référence de l'avis : 27 72 4410882 19
+    Établi le 12/08/2027
+    Mise en recouvrement 31/08/2027
+    Montant de vos taxes foncières
+    1 186,00 €
+    Au plus tard le 15/10/2027
+    Commune Interco Ordures
+    Taux 38,20 % 4,10 % 9,50 %
+    Base 2 200 2 200 2 200
+    Cotisation 840 90 209
+    Frais de gestion 47
+    Total de l'an dernier 1 149 €
+    Si vous payez en ligne, votre compte
+    sera débité le 25/10/2027.
+    Tout retard entraîne une majoration de 10 %.
+    Réclamation : jusqu'au 31 décembre 2028
+    impots.gouv.fr
+- id: tax_office_083
+  sender_type: tax_office
+  letter_date: 2026-12-10
+  deadline: null
+  amount: {eur: 356.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    SIP de Chartres
+    Le 10 décembre 2026
+    Mme Elif DEMIR
+    AVIS DE DÉGRÈVEMENT
+    Madame,
+    Votre réclamation du 6 octobre 2026
+    est admise en totalité.
+    Impôt initial, déjà payé : 1 020 €
+    Impôt recalculé : 664 €
+    La somme de 356 € vous sera remboursée
+    par virement sous trois semaines.
+    Cette décision peut être portée devant le
+    tribunal administratif dans les deux mois.
+    L'inspecteur des finances publiques
+- id: tax_office_084
+  sender_type: tax_office
+  letter_date: 2027-04-09
+  deadline: 2027-05-20
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Finances publiques
+    Service des impots des particuliers de Creil
+    Creil, le 9 avril 2O27
+    M. Bilal KHAN
+    Objet : premiere declaration de revenus
+    Monsieur,
+    Suite a votre visite du ler avril,
+    un numero fiscal vous a ete attribue.
+    Vos revenus de 2026 sont a declarer sur le
+    formulaire 2042 joint, a nous retourner au plus
+    tard le jeudi 2O mai
+    2027 a minuit.
+    Salaires connus de nos services : 9 874 €.
+    Votre avis sera disponible a partir du 26 juillet.
+    L'agent des finances publiques
+- id: tax_office_085
+  sender_type: tax_office
+  letter_date: 2026-10-06
+  deadline: 2026-10-30
+  amount: {eur: 1560.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GENERALE
+    DES FINANCES PUBLIQUES
+    SIP de Nanterre
+    Cellule recouvrement
+    Mme OLIVEIRA Marta
+    2 rue des Suisses
+    92000 NANTERRE
+    Nanterre, le 6 oct. 2O26
+    Octroi de delais de paiement
+    Madame,
+    En reponse a votre demande du 21/09/2026,
+    je vous accorde un plan de reglement
+    pour votre impot sur le revenu,
+    mis en recouvrement le 31/07/2026.
+    Montant total : 1 56O,00 €
+    Versements a effectuer par virement :
+    30/10/2026 390,00 €
+    30/11/2026 390,00 €
+    30/12/2026 390,00 €
+    30/01/2027 390,00 €
+    Le non-respect d'une echeance rend
+    le solde immediatement exigible.
+    Reference a rappeler : PL 26 4471
+    Le comptable public
+- id: tax_office_086
+  sender_type: tax_office
+  letter_date: 2027-07-22
+  deadline: null
+  amount: {eur: 1248.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GÉNÉRALE DES FINANCES PUBLIQUES
+    Avis d'impôt établi en 2027
+    Impôt sur les revenus de 2026
+    SIP Rennes Est
+    M. HADDOU Yassine
+    4 rue du Verger
+    35700 RENNES
+    Numéro fiscal 30 22 871 004 319
+    Date d'établissement 22/07/2027
+    Date de mise en recouvrement 31/07/2027
+    Revenu fiscal de référence 34 610
+    Impôt net 3 402
+    Retenue à la source 2 154
+    Somme qu'il vous reste à payer
+    1 248,00 €
+    Elle sera prélevée automatiquement
+    selon cet échéancier :
+    27 septembre 2027 312,00 €
+    25 octobre 2027 312,00 €
+    25 novembre 2027 312,00 €
+    27 décembre 2027 312,00 €
+    Compte débité : FR76 XXXX XXXX 4410
+    Vous n'avez rien à faire.
+    Réclamation possible jusqu'au 31/12/2029.
+- id: tax_office_087
+  sender_type: tax_office
+  letter_date: 2026-05-18
+  deadline: 2026-06-17
+  amount: {eur: 742.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    N° 2120-SD
+    Pôle de contrôle des revenus de Caen
+    Le 18/05/2026
+    M. Marek ZIELINSKI
+    PROPOSITION DE RECTIFICATION
+    Monsieur,
+    Des salaires de 6 480 € perçus en 2024 ont été omis.
+    Droits 713 €
+    Intérêts arrêtés au 31/05/2026 29 €
+    Total mis à votre charge 742 €
+    Vous disposez d'un délai de trente jours pour
+    m'adresser votre acceptation ou vos observations.
+    Article L. 57 du livre des procédures fiscales
+    L'inspectrice des finances publiques
+- id: tax_office_088
+  sender_type: tax_office
+  letter_date: 2026-07-28
+  deadline: null
+  amount: {eur: 8412.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLlQUES
+    SIP de Roubaix
+    Attestation de revenu fiscal
+    Etablie le 28/O7/2026
+    Mme BAH Kadiatou
+    Revenus de l'annee 2025
+    Declaration deposee le 12/05/2026
+    Nombre de parts : 1,5
+    Votre revenu fiscal de reference
+    est de 8 412 €.
+    Vous n'etes pas imposable.
+    Ce document justifie de vos revenus
+    aupres des organismes sociaux.
+    Verification possible sur impots.gouv.fr
+    Le responsable du service
+- id: tax_office_089
+  sender_type: tax_office
+  letter_date: 2027-01-08
+  deadline: 2027-03-08
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Direction generale des finances publiques
+    SIP de Bayonne
+    Le 8 janvier 2O27
+    Mme Emily CLARKE
+    Objet : rejet de votre reclamation
+    Madame,
+    Le 17 novembre 2026, vous avez demande la deduction
+    de 2 350 € de frais de trajet.
+    Faute de justificatif, votre demande est rejetee.
+    L'impot mis en recouvrement le 3l juillet 2026,
+    deja acquitte, est maintenu.
+    Vous pouvez saisir le tribunal administratif de Pau
+    dans les deux mois de la reception de cette lettre.
+    Article R. 199-1 du livre des procedures fiscales
+    Le controleur principal
+- id: tax_office_090
+  sender_type: tax_office
+  letter_date: 2027-03-05
+  deadline: 2027-03-31
+  amount: {eur: 467.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DGFiP
+    Service des impôts des entreprises de Nîmes
+    Le 5 mars 2027
+    M. Anouar RIFI
+    Cotisation foncière des entreprises 2026
+    Monsieur,
+    La date limite du 15 décembre 2026 est dépassée.
+    Cotisation : 445 €
+    Majoration de 5 % : 22 €
+    Somme exigible : 467 €
+    À titre exceptionnel, je vous laisse jusqu'à
+    la fin du mois, soit le 31 mars 2027, pour payer
+    dans votre espace professionnel impots.gouv.fr.
+    Une saisie à tiers détenteur pourrait suivre.
+    Le comptable des finances publiques
+- id: tax_office_091
+  sender_type: tax_office
+  letter_date: 2026-12-22
+  deadline: null
+  amount: {eur: 540.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    FINANCES PUBLIQUES
+    Le 22 decembre 2O26
+    M. et Mme NASSER
+    Avance de reductions et credits d'impot
+    Madame, Monsieur,
+    Vos frais de garde de 2025 vous ont ouvert
+    un credit d'impot de 900 €.
+    Une avance de 54O €, soit 60 %, vous sera
+    versee le 15 janvier 2027.
+    Libelle : AVANCE CREDIMPOT
+    Elle sera regularisee a l'ete 2027.
+    Aucune demarche n'est necessaire.
+    L'administration fiscale ne demande jamais
+    de numero de carte pour un remboursement.
+    La direction generale des Finances publiques
+- id: tax_office_092
+  sender_type: tax_office
+  letter_date: 2027-02-23
+  deadline: 2027-03-03
+  amount: {eur: 913.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    RÉPUBLIQUE FRANÇAISE
+    Direction générale des Finances publiques
+    SIP de Toulon Ouest
+    M. BEN SALEM Hatem
+    28 avenue des Pins
+    83200 TOULON
+    Toulon, le 23/02/2027
+    MISE EN DEMEURE DE PAYER
+    Monsieur,
+    Ma relance du 18/11/2026
+    est restée sans effet.
+    Taxe foncière 2026
+    Rôle 221
+    Mise en recouvrement 31/08/2026
+    Majoration appliquée le 15/10/2026
+    Montant Majoration Versé
+    1 030,00 103,00 220,00
+    TOTAL DÛ : 913,00 €
+    À défaut de paiement dans les huit jours
+    suivant la notification, je ferai saisir
+    vos biens par un huissier
+    des finances publiques.
+    Art. L. 257-0 B du livre des procédures fiscales
+    Le comptable public
+- id: tax_office_093
+  sender_type: tax_office
+  letter_date: 2026-09-16
+  deadline: 2026-10-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Centre des finances publiques de Lens
+    Accueil des particuliers
+    Le 16/09/2026
+    Mme Halyna TKACH
+    Confirmation de rendez-vous
+    Madame,
+    Vous avez demandé à nous rencontrer au sujet
+    de l'avis établi le 24/07/2026, qui retient
+    une pension étrangère de 2 160 €.
+    Nous vous recevrons le jeudi 1er octobre 2026
+    à 9 h 15, box 3.
+    Apportez une pièce d'identité et
+    les relevés de votre caisse de retraite.
+    En cas d'empêchement, annulez sur impots.gouv.fr.
+    Le service des impôts des particuliers
+- id: tax_office_094
+  sender_type: tax_office
+  letter_date: 2026-08-03
+  deadline: 2026-09-15
+  amount: {eur: 264.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    DIRECTION GENERALE DES FlNANCES PUBLIQUES
+    AVIS D'IMPOT 2O26
+    Prelevements sociaux sur les revenus 2025
+    SIP d'Annemasse
+    MME ROSSI Giulia
+    7 rue du Saleve
+    74240 GAILLARD
+    Numero fiscal 30 41 118 226 904
+    Date d'etablissement
+    Date de mise en recouvrement
+    Date limite de paiement
+    O3/08/2026
+    31/07/2026
+    15/09/2026
+    Revenus fonciers nets 1 535
+    CSG-CRDS 149
+    Prelevement de solidarite 115
+    MONTANT A PAYER 264,OO €
+    Aucun compte bancaire n'est connu
+    de nos services : cette somme
+    ne sera pas prelevee.
+    Payez en ligne ou chez un buraliste agree.
+    Majoration de 10 % en cas de retard.
+    Reclamation jusqu'au 31 decembre 2028

@@ -120,7 +120,7 @@
   sender_type: town_hall
   letter_date: 2027-05-11
   deadline: 2027-05-28
-  amount: {eur: 286.00, direction: info}
+  amount: null
   is_scam: false
   is_serious: false
   text: |
@@ -781,3 +781,612 @@
     Cette visite est gratuite.
     Pour le Maire,
     la directrice du service
+- id: town_hall_041
+  sender_type: town_hall
+  letter_date: 2027-01-04
+  deadline: 2027-03-12
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE MONTREUIL
+    Direction de l'éducation
+    Famille SIDIBE
+    22 rue des Pêchers
+    93100 Montreuil
+    Montreuil, le 4 janvier 2027
+    Objet : première inscription à l'école
+    Madame, Monsieur,
+    Votre fille Fanta, née le 16 mai 2024, entrera en
+    maternelle le 2 septembre 2027.
+    Vous devez l'inscrire à l'hôtel de ville. Les inscriptions
+    sont reçues du lundi 18 janvier au vendredi 12 mars 2027.
+    Pièces : acte de naissance, carnet de santé, justificatif
+    de domicile de moins de 3 mois, attestation Caf.
+    L'affectation vous sera communiquée avant le 11 juin 2027.
+    L'adjointe au maire
+- id: town_hall_042
+  sender_type: town_hall
+  letter_date: 2026-12-04
+  deadline: 2026-12-31
+  amount: {eur: 74.70, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    MAlRIE DE REZE
+    Regie periscolaire
+    FACTURE N° 2026-11-O4418
+    Date de facture : O4/12/2026
+    M. et Mme ALIYEV
+    44400 REZE
+    Periode du 02/11/2026 au 30/11/2026
+    Quotient familial : 710
+    Prestation Qte PU Montant
+    Restauration 16 2,85 45,60
+    Accueil du soir 9 1,90 17,1O
+    Solde anterieur 12,00
+    NET A PAYER 74,7O €
+    Echeance : 3l/12/2026
+    Reglement sur le portail famille, par cheque ou en especes.
+    Les impayes sont transmis au Tresor public.
+- id: town_hall_043
+  sender_type: town_hall
+  letter_date: 2027-03-22
+  deadline: 2027-04-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie du 18e arrondissement
+    Service de l'état civil
+    Mme Lucie GARNIER et M. Tarek MANSOUR
+    75018 Paris
+    Paris, le 22 mars 2027
+    Objet : audition préalable au mariage
+    Madame, Monsieur,
+    Vous avez déposé votre dossier le 10 mars 2027, pour une
+    cérémonie souhaitée le samedi 26 juin 2027.
+    Avant la publication des bans, je vous prie de bien vouloir
+    vous rendre ensemble au bureau 104 le quatorze avril
+    2027 à quinze heures.
+    Vous pouvez être accompagnés d'un interprète.
+    Les bans seront ensuite affichés pendant dix jours.
+    L'officier de l'état civil
+    Article 63 du code civil
+- id: town_hall_044
+  sender_type: town_hall
+  letter_date: 2026-11-20
+  deadline: null
+  amount: {eur: 150.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Niort
+    Centre communal d'action sociale
+    Madame Halima WARSAME
+    79000 Niort
+    Niort, le 20 novembre 2026
+    Objet : aide au chauffage
+    Madame,
+    La commission du 17 novembre 2026 a étudié votre
+    demande concernant une facture de gaz de 386,12 €.
+    J'ai le plaisir de vous annoncer qu'un secours
+    de 150 € vous est attribué.
+    Il sera versé sur votre compte avant le 15 décembre 2026.
+    Cette aide n'est pas à rembourser.
+    Veuillez agréer, Madame, mes salutations distinguées.
+    Pour le maire, la vice-présidente du CCAS
+- id: town_hall_045
+  sender_type: town_hall
+  letter_date: 2027-06-08
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    COMMUNE DE SAINT-FONS
+    Services techniques
+    Aux habitants de la rue des Verriers
+    Saint-Fons, le 8 juin 2027
+    INFORMATION RIVERAINS
+    Madame, Monsieur,
+    Par délibération du 25 mars 2027, le conseil municipal a
+    voté 240 000 € pour rénover l'éclairage de votre quartier.
+    Les travaux débuteront le 28 juin 2027 et seront achevés
+    au plus tard le 30 juillet 2027.
+    L'accès aux immeubles et la collecte seront maintenus.
+    Aucun agent n'est autorisé à entrer chez vous ni à
+    vous demander de l'argent.
+    Merci de votre compréhension.
+    Le Maire
+- id: town_hall_046
+  sender_type: town_hall
+  letter_date: 2027-04-26
+  deadline: 2027-05-11
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE D'ANG0ULEME
+    Hotel de ville - Service petite enfance
+    Mme REYES Daniela
+    16OOO ANGOULEME
+    Angouleme, le 26 avril 2O27
+    Objet : attribution d'une place en creche
+    Madame,
+    Une place est reservee a Mateo, ne le ler decembre 2026,
+    a la creche Les Lucioles a partir du 30 aout 2027.
+    Sans confirmation de votre part sous quinzaine,
+    elle sera proposee a une autre famille.
+    Retournez le coupon ci-dessous signe.
+    Votre tarif sera calcule d'apres le bareme de la Caf.
+    L'adjoint au maire
+    - - - - - - - - - - - - - - -
+    [ ] J'accepte la place [ ] Je la refuse
+    Date : ../../.... Signature :
+- id: town_hall_047
+  sender_type: town_hall
+  letter_date: 2027-01-21
+  deadline: 2027-01-26
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Vierzon
+    Recensement de la population 2027
+    Vierzon, le jeudi 21 janvier 2027
+    Madame, Monsieur,
+    Votre logement est recensé cette année.
+    Votre réponse est obligatoire et gratuite.
+    Connectez-vous à www.le-recensement-et-moi.fr
+    Code d'accès : 18279 0412
+    Mot de passe : voir la notice jointe
+    Merci de répondre d'ici le mardi 26 janvier.
+    Sinon, l'agent recenseur repassera à votre domicile.
+    Aucune coordonnée bancaire ne vous sera demandée.
+    Vos réponses ne sont transmises ni aux impôts ni
+    à la préfecture.
+    La maire
+    Loi n° 51-711 du 7 juin 1951 sur le secret statistique
+- id: town_hall_048
+  sender_type: town_hall
+  letter_date: 2026-07-09
+  deadline: 2026-09-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    DÉPARTEMENT DU GARD
+    MAIRIE D'ALÈS
+    Affaires générales
+    M. Youssef OUALI
+    30100 Alès
+    Alès, le 9 juillet 2026
+    Objet : refus de validation d'une attestation d'accueil
+    Monsieur,
+    Vous souhaitez héberger trois personnes du 1er octobre
+    au 20 décembre 2026.
+    La visite du 2 juillet a montré que votre studio de 19 m²
+    ne permet pas de les loger dans des conditions normales.
+    Je refuse en conséquence de valider l'attestation.
+    Il vous est possible de former un recours auprès du préfet
+    dans un délai de deux mois à compter de ce refus.
+    Le maire
+- id: town_hall_049
+  sender_type: town_hall
+  letter_date: null
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Cholet
+    Cabinet du maire
+    BIENVENUE AUX N0UVEAUX HABITANTS
+    Madame, Monsieur,
+    Vous venez de vous installer dans notre commune et
+    je suis heureux de vous y accueillir.
+    Vous trouverez ci-joint le guide pratique 2O27.
+    Depuis le ler septembre 2026, la mediatheque est
+    gratuite pour tous les residents.
+    Des ateliers de francais ont lieu chaque mardi
+    au centre social, sans inscription.
+    L'hotel de ville vous recoit du lundi au vendredi
+    de 8h3O a 17h30.
+    Bien cordialement,
+    Le Maire
+- id: town_hall_050
+  sender_type: town_hall
+  letter_date: 2026-12-03
+  deadline: 2026-12-31
+  amount: {eur: 86.40, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE BRON
+    Régie périscolaire
+    Facture n° 26-11-0882 du 03/12/2026
+    Famille RAHMANI
+    69500 BRON
+    Période du 02/11/2026 au 30/11/2026
+    Quotient familial CAF : 742 €
+    Enfant : Sami, CE1
+    Restauration 16 x 3,90 62,40
+    Garderie 12 x 2,00 24,00
+    Net à payer 86,40 €
+    À régler pour le 31/12/26
+    sur le portail famille ou en mairie.
+    Passé ce délai, la facture est transmise
+    au Trésor public.
+- id: town_hall_051
+  sender_type: town_hall
+  letter_date: 2027-02-01
+  deadline: 2027-04-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE DE SAINT-HERBLAIN
+    Service education
+    Le ler fevrier 2027
+    M. et Mme YILMAZ
+    Objet : entree en maternelle
+    Madame, Monsieur,
+    Votre fille Ela, nee le 14 mai 2024,
+    fera sa rentree le 2 septembre 2027.
+    Vous devez l'inscrire entre le ler mars
+    et le 2 avril 2O27 a l'hotel de ville.
+    Pieces : livret de famille, justificatif
+    de domicile de moins de 3 mois.
+    A titre indicatif, un repas coute de 1 € a 5,80 €.
+    Les affectations seront envoyees avant le 4 juin.
+    L'adjointe au maire
+- id: town_hall_052
+  sender_type: town_hall
+  letter_date: 2026-10-16
+  deadline: null
+  amount: {eur: 150.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Limoges
+    Centre communal d'action sociale
+    Limoges, le 16 octobre 2026
+    Mme Mariam KEITA
+    87000 LIMOGES
+    Objet : aide exceptionnelle
+    Madame,
+    La commission réunie le 13 octobre a examiné
+    votre demande concernant une facture
+    de chauffage de 412,70 €.
+    Une aide de 150 € vous est accordée.
+    Elle sera virée sur votre compte sous 15 jours.
+    Nos services restent à votre écoute.
+    Pour le maire,
+    la vice-présidente
+- id: town_hall_053
+  sender_type: town_hall
+  letter_date: 2027-05-25
+  deadline: 2027-06-15
+  amount: {eur: 204.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    COMMUNE DE LUNEL
+    Droits de place et marches
+    Lunel, le 25 mai 2O27
+    M. Hassan EL AMRI
+    Emplacement n° 44
+    Monsieur,
+    Par deliberation du 15 decembre 2026, le conseil
+    municipal a fixe le tarif a 34 € le metre.
+    Pour 6 metres, votre redevance du
+    troisieme trimestre est de 2O4 euros,
+    payable au regisseur jusqu'au 15 juin 2027 inclus.
+    L'autorisation court du ler juillet
+    au 30 septembre 2027.
+    Le Maire
+    Hotel de ville, ouvert de 8h a 17h
+- id: town_hall_054
+  sender_type: town_hall
+  letter_date: 2026-06-22
+  deadline: 2026-07-22
+  amount: {eur: 118.73, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    COMMUNE DE DIE
+    Régie municipale de l'eau
+    FACTURE - 1er semestre
+    Date d'émission : 22/06/2026
+    M. Peter VAN DIJK
+    Compteur 18A4471, relevé le 09/06/2026
+    Consommation : 24 m3
+    Distribution 58,20
+    Assainissement 47,33
+    Redevances 13,20
+    Montant TTC à payer : 118,73 €
+    Payable sous 30 jours à compter de l'émission,
+    en mairie ou sur payfip.gouv.fr
+    Tarifs votés le 11 décembre 2025.
+    Le régisseur
+- id: town_hall_055
+  sender_type: town_hall
+  letter_date: 2027-03-22
+  deadline: 2027-04-14
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE PERPIGNAN
+    Direction de la population
+    Service de l'état civil
+    Affaire suivie par Mme Puig
+    M. Rachid AMRANI
+    Mme Julie SOLER
+    2 rue des Orangers
+    66000 PERPIGNAN
+    Perpignan, le lundi 22 mars 2027
+    Objet : audition préalable au mariage
+    Madame, Monsieur,
+    Vous avez déposé le 10 mars un dossier
+    pour une célébration le 19 juin 2027.
+    Conformément à l'article 63 du code civil,
+    l'officier de l'état civil souhaite
+    vous entendre.
+    Nous vous attendons tous les deux
+    le mercredi 14 avril 2027 à 11 h,
+    à l'hôtel de ville, bureau 6.
+    Apportez vos pièces d'identité.
+    Les bans seront ensuite affichés
+    pendant dix jours.
+    Pour le Maire,
+    l'adjoint délégué
+- id: town_hall_056
+  sender_type: town_hall
+  letter_date: 2027-01-28
+  deadline: 2027-02-12
+  amount: {eur: 231.50, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE DE VITRY-SUR-SEINE
+    Direction de la petite enfance
+    Régie des crèches
+    M. et Mme TRAORÉ
+    9 voie des Peupliers
+    94400 VITRY-SUR-SEINE
+    Vitry, le 28 janvier 2027
+    N/Réf. : PE/27/0114
+    Objet : deuxième rappel
+    Madame, Monsieur,
+    Malgré notre lettre du 7 janvier, deux
+    factures pour l'accueil d'Aïcha
+    restent en souffrance.
+    Mois Échéance Montant
+    Octobre 30/11/2026 124,00 €
+    Novembre 31/12/2026 107,50 €
+    Total restant dû : 231,50 €
+    Je vous remercie de vous en acquitter
+    dans la quinzaine.
+    À défaut, un titre de recette sera émis.
+    Le CCAS peut vous recevoir
+    en cas de difficulté.
+    Pour le Maire,
+    la régisseuse
+- id: town_hall_057
+  sender_type: town_hall
+  letter_date: 2026-04-20
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Cholet
+    Service voirie
+    Le 2O avril 2026
+    Aux habitants de la rue des Tisserands
+    Madame, Monsieur,
+    La Ville renovera la chaussee
+    du 11 mai au 5 juin 2026.
+    Ce chantier de 184 000 € a ete vote
+    le 9 fevrier par le conseil municipal.
+    L'acces aux habitations et la collecte
+    des dechets seront maintenus.
+    Le marquage sera termine avant le l2 juin.
+    Aucune demarche n'est attendue de votre part.
+    Merci de votre comprehension.
+    Le Maire
+- id: town_hall_058
+  sender_type: town_hall
+  letter_date: 2026-09-10
+  deadline: 2026-09-24
+  amount: {eur: 30.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Montauban
+    Accueil citoyens
+    Le 10 septembre 2026
+    M. Driss LAHLOU
+    Objet : attestation d'accueil
+    Monsieur,
+    Vous souhaitez héberger votre mère
+    du 15 décembre 2026 au 20 janvier 2027.
+    Votre rendez-vous en mairie est confirmé
+    pour le 24 sept. 2026 à 10 h 45.
+    Vous devrez acquitter 30 € en timbre fiscal.
+    Votre invitée devra être assurée
+    à hauteur de 30 000 € au moins.
+    Apportez votre bail et votre avis d'impôt.
+    Pour le maire, l'agent délégué
+- id: town_hall_059
+  sender_type: town_hall
+  letter_date: 2027-06-02
+  deadline: 2027-06-20
+  amount: {eur: 270.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE D'ALENCON
+    Service enfance jeunesse
+    Le 2 juin 2O27
+    Mme Farzana AHMADI
+    Objet : sejour d'ete de Zahir
+    Madame,
+    Votre fils est inscrit du 12 au 23 juillet 2027.
+    Votre participation totale est de 27O €,
+    a regler au guichet en trois fois :
+    - 90 € avant le 20 juin
+    - 90 € avant le 5 juillet
+    - 90 € avant le 5 aout
+    L'aide de la Caf (120 €) est deja deduite.
+    Pour le Maire,
+    le regisseur
+- id: town_hall_060
+  sender_type: town_hall
+  letter_date: 2027-01-19
+  deadline: 2027-01-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE TARBES
+    Bureau du recensement
+    Tarbes, le 19 janvier 2027
+    Madame, Monsieur,
+    Votre logement fait partie de l'enquête
+    de recensement de cette année.
+    Notre agent est passé le 18 janvier.
+    Merci de répondre au questionnaire
+    d'ici le samedi 30 janvier sur
+    www.le-recensement-et-moi.fr
+    Code d'accès : 4KX-27B
+    La réponse est obligatoire (loi du 7 juin 1951,
+    amende de 38 € en cas de refus).
+    Le recensement est gratuit : ne payez aucun site.
+    Le Maire
+- id: town_hall_061
+  sender_type: town_hall
+  letter_date: 2026-11-06
+  deadline: null
+  amount: {eur: 42.90, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    COMMUNE DE LORMONT
+    Régie de la restauration scolaire
+    Le 6 novembre 2026
+    M. Hakan ÖZTÜRK
+    Monsieur,
+    Vous nous avez signalé le 19 octobre une
+    erreur sur la facture de septembre (70,20 €).
+    Onze repas à 3,90 € ont en effet été
+    comptés pendant l'absence de votre fille.
+    Le trop-perçu de 42,90 € vous sera reversé
+    par la mairie d'ici le 15 décembre 2026.
+    Nous avons déjà votre RIB.
+    Avec nos excuses,
+    Pour le Maire,
+    la régisseuse
+- id: town_hall_062
+  sender_type: town_hall
+  letter_date: 2026-05-29
+  deadline: 2026-06-19
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Mairie de Saint-Junien
+    Police municipale
+    Le 29 mai 2026
+    M. John WHITAKER
+    Objet : haie sur la voie publique
+    Monsieur,
+    Nos agents ont constaté le 26 mai que
+    votre haie empêche le passage des piétons.
+    Je vous demande de la tailler dans un délai
+    de trois semaines à compter de ce jour.
+    À défaut, la commune pourrait faire réaliser
+    les travaux à vos frais (environ 350 €).
+    Arrêté municipal du 14 mars 2019
+    Salutations distinguées.
+    Le Maire
+- id: town_hall_063
+  sender_type: town_hall
+  letter_date: 2027-04-29
+  deadline: 2027-05-29
+  amount: {eur: 135.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    VILLE DE SAINT-DENIS
+    Direction de la propreté
+    Brigade verte
+    M. Jamal UDDIN
+    17 rue des Ursulines
+    93200 SAINT-DENIS
+    Le 29 avril 2027
+    Constat n° 27-0912
+    Objet : frais d'enlèvement
+    Monsieur,
+    Le 6 avril 2027, des cartons à votre nom
+    ont été ramassés sur le trottoir.
+    Vous aviez dix jours pour répondre
+    à notre lettre du 9 avril.
+    En application de la délibération
+    du 17 décembre 2026, il vous est facturé :
+    Déplacement 85,00 €
+    Traitement 50,00 €
+    Total 135,00 €
+    Cette somme est payable à la régie
+    municipale dans le délai d'un mois.
+    La collecte des encombrants est gratuite
+    sur rendez-vous.
+    Pour le Maire, l'adjoint à la propreté
+- id: town_hall_064
+  sender_type: town_hall
+  letter_date: 2026-08-25
+  deadline: 2026-09-12
+  amount: {eur: 78.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Ville de Vénissieux
+    École municipale de musique
+    Le 25 août 2026
+    Mme Lucia FERNANDES
+    Madame,
+    Une place en éveil musical est proposée à Tiago.
+    Les cours reprennent le 16 septembre.
+    Pour un quotient de 610 €, le tarif annuel
+    à régler est de 78 € au lieu de 240 €.
+    Les paiements sont reçus en mairie
+    du 1er au 12 septembre 2026.
+    Au-delà, la place sera proposée
+    à un autre enfant.
+    Pour le Maire,
+    l'adjointe à la culture
+- id: town_hall_065
+  sender_type: town_hall
+  letter_date: 2027-02-18
+  deadline: 2027-03-01
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    MAIRIE DE CREIL
+    CCAS - Service domiciliation
+    Creil, le 18 fevrier 2O27
+    M. Habib RAHIMI
+    Monsieur,
+    Vous etes domicilie chez nous depuis
+    le 6 juillet 2026, pour un an.
+    Votre dernier passage remonte au ler decembre.
+    Quatre lettres vous attendent, dont une de la CPAM.
+    Sans visite ni appel de votre part avant le
+    ler mars 2027, nous mettrons fin
+    a votre domiciliation.
+    Accueil du lundi au vendredi, de 9h a 12h.
+    Pour le maire, president du CCAS,
+    la directrice

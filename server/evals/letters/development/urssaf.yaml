@@ -920,3 +920,681 @@
     Nous ne vous demanderons jamais votre mot de passe.
     Cordialement,
     Votre conseiller
+- id: urssaf_046
+  sender_type: urssaf
+  letter_date: 2027-04-05
+  deadline: 2027-04-30
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf
+    Au service de notre protection sociale
+    URSSAF ILE DE FRANCE
+    93518 MONTREUIL CEDEX
+    Nous contacter : 3698
+    Références
+    N° Siret 918 204 557 00012
+    N° compte 117 1566 204 889
+    MR COULIBALY DRISSA
+    12 RUE DES FONDEURS
+    93300 AUBERVILLIERS
+    A MONTREUIL, le 5 avril 2027
+    Monsieur,
+    La déclaration de votre chiffre d'affaires pour la période
+    du 1er janvier au 31 mars 2027 est ouverte.
+    Elle est à effectuer au plus tard le 30 avril 2027 sur
+    autoentrepreneur.urssaf.fr, même si vous n'avez rien encaissé.
+    Pour mémoire, vous aviez déclaré 4 310 € de recettes
+    au trimestre précédent.
+    Cordialement,
+    Le directeur
+- id: urssaf_047
+  sender_type: urssaf
+  letter_date: 2027-01-29
+  deadline: 2027-02-28
+  amount: {eur: 1905.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF RH0NE-ALPES
+    TSA 61021
+    MISE EN DEMEURE
+    Recommande avec AR
+    MME PETROVA DARIA
+    73000 CHAMBERY
+    A VENISSIEUX, le 29 janvier 2O27
+    Motif de mise en recouvrement : absence de versement
+    Periode Cotisations Majorations Versements
+    2E TRIM 26 1 12O,00 56,00 300,00
+    3E TRIM 26 980,00 49,00 0,00
+    TOTAL A PAYER 1 9O5,00 €
+    Compte tenu des versements enregistres jusqu'au 26/01/2027.
+    La presente constitue la mise en demeure obligatoire
+    en vertu de l'article L244-2 du code de la securite sociale.
+    A compter de sa reception, vous disposez d'un delai d'un
+    mois pour regulariser votre situation.
+    A defaut, nous serons fondes a engager des poursuites
+    sans nouvel avis.
+    Vous pouvez saisir la commission de recours amiable
+    dans un delai de deux mois, a peine de forclusion.
+    Le directeur (ou son delegataire)
+- id: urssaf_048
+  sender_type: urssaf
+  letter_date: 2027-02-12
+  deadline: null
+  amount: {eur: 168.62, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf service Cesu
+    42961 Saint-Étienne Cedex 9
+    Madame Margaret O'DONNELL
+    24200 Sarlat-la-Canéda
+    Le 12 février 2027
+    AVIS DE PRÉLÈVEMENT
+    N° Cesu : Z 4418 2290 70005
+    Salariée : Mme LOPES Ana
+    Période d'emploi : du 01/01/2027 au 31/01/2027
+    Salaire net déclaré 240,00 €
+    Cotisations salariales 67,18 €
+    Cotisations patronales 101,44 €
+    Total des cotisations 168,62 €
+    Ce montant sera prélevé sur votre compte le 26/02/2027.
+    Vous n'avez aucun règlement à nous adresser.
+    www.cesu.urssaf.fr
+- id: urssaf_049
+  sender_type: urssaf
+  letter_date: 2026-06-23
+  deadline: null
+  amount: {eur: 617.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Aquitaine
+    Travailleurs indépendants
+    M. Matteo BRUNELLI
+    64100 Bayonne
+    À Bruges, le 23 juin 2026
+    Régularisation des cotisations 2025
+    Monsieur,
+    Les Finances publiques nous ont transmis votre revenu
+    professionnel de 2025, soit 14 220 €.
+    Cotisations provisionnelles payées 6 904 €
+    Cotisations définitives 6 287 €
+    Votre compte présente un excédent de 617 €.
+    Il vous sera remboursé dans un délai d'un mois
+    sur le compte bancaire que nous connaissons.
+    Le détail du calcul figure en annexe 1.
+    La directrice régionale
+- id: urssaf_050
+  sender_type: urssaf
+  letter_date: 2027-03-16
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF PAYS DE LA LOIRE
+    Notification d'affiliation
+    Madame Sofia MENDOZA
+    53000 Laval
+    Nantes, le 16 mars 2027
+    Madame,
+    Vous êtes auto-entrepreneuse depuis le 1er mars 2027.
+    Votre Siret : 931 007 226 00015
+    Activité : traduction et interprétation
+    Votre calendrier de déclarations vous sera envoyé séparément.
+    MISE EN GARDE
+    Vous allez sans doute recevoir des courriers d'apparence
+    officielle proposant l'inscription à un registre ou à un
+    annuaire contre 198 € ou plus. Ces offres facultatives
+    émanent de sociétés privées sans lien avec l'Urssaf.
+    Ne les payez pas : votre immatriculation est gratuite.
+    Votre conseiller Urssaf
+- id: urssaf_051
+  sender_type: urssaf
+  letter_date: 2026-09-03
+  deadline: 2026-09-21
+  amount: {eur: 1451.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Provence-Alpes-Cote d'Azur
+    M. GHARBI Anis
+    84OOO AVIGNON
+    A Marseille, le 3 septembre 2026
+    Notification suite a demande de delais
+    Monsieur,
+    Nous acceptons votre proposition du 27 aout 2O26.
+    Echeancier
+    Date d'echeance | Montant | Mode de paiement
+    2l/09/2026 | 362,00 | virement
+    21/1O/2026 | 362,00 | virement
+    23/11/2026 | 362,00 | virement
+    21/12/2026 | 365,00 | virement
+    Montant total de la dette : 1 451,00 euros
+    Rappelez votre numero de compte sur chaque virement.
+    Le non-respect d'une seule echeance entrainera la
+    transmission du dossier a un commissaire de justice.
+    Le gestionnaire du recouvrement
+- id: urssaf_052
+  sender_type: urssaf
+  letter_date: 2027-04-13
+  deadline: 2027-05-05
+  amount: {eur: 1174.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Lorraine
+    APPEL DE COTISATIONS
+    2e trimestre 2027
+    Dr Elena IONESCU
+    88000 Épinal
+    Édité le 13/04/2027
+    Base de calcul : revenus 2025, 31 600 €
+    Maladie-maternité 214 €
+    Allocations familiales 0 €
+    CSG-CRDS 802 €
+    Contribution aux unions professionnelles 158 €
+    Montant à payer
+    1 174 €
+    Date d'exigibilité
+    05/05/2027
+    Pensez à valider votre télépaiement sur urssaf.fr.
+    L'échéance suivante est fixée au 05/08/2027.
+- id: urssaf_053
+  sender_type: urssaf
+  letter_date: 2026-10-09
+  deadline: 2026-11-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF NORMANDIE
+    Département contrôle
+    M. Hasan DEMIRCI
+    Restauration rapide
+    27000 Évreux
+    Rouen, le 9 octobre 2026
+    Objet : avis de contrôle
+    Monsieur,
+    Je me présenterai dans votre établissement le mardi
+    17 novembre 2026 vers 9 h 30, afin de vérifier l'application
+    de la législation sociale à compter du 1er janvier 2024.
+    Je vous remercie d'être présent ce jour-là et de tenir
+    à ma disposition le livre des recettes et vos factures.
+    Vous pouvez vous faire assister du conseil de votre choix.
+    La charte du cotisant contrôlé est sur urssaf.fr.
+    L'inspectrice du recouvrement
+    Article R. 243-59 du code de la sécurité sociale
+- id: urssaf_054
+  sender_type: urssaf
+  letter_date: 2027-05-19
+  deadline: 2027-05-29
+  amount: {eur: 186.30, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf service PajempIoi
+    43013 Le Puy-en-Velay Cedex
+    Mme ADEYEMI Folake
+    45140 ST JEAN DE LA RUELLE
+    Le l9 mai 2O27
+    N° employeur Y 7720 114 56 0003
+    Madame,
+    Le prelevement presente le 11 mai 2027 a ete rejete
+    par votre banque pour provision insuffisante.
+    Il concernait la garde de votre enfant en avril 2027.
+    Salaire declare 612,00 €
+    Aide de la Caf deduite 425,70 €
+    Reste du l86,30 €
+    Merci de nous regler ce solde par virement sous lO jours.
+    Le service Pajemploi+ est suspendu dans l'attente.
+    Le directeur
+- id: urssaf_055
+  sender_type: urssaf
+  letter_date: 2027-02-11
+  deadline: 2027-03-15
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Bretagne
+    Gestion des comptes
+    Monsieur Van Minh PHAM
+    35300 Fougères
+    Rennes, le 11 février 2027
+    Objet : information avant radiation
+    Monsieur,
+    Vous n'avez déclaré aucun chiffre d'affaires entre le
+    1er janvier 2025 et le 31 décembre 2026.
+    Votre compte va donc être radié avec effet au 31/12/2026.
+    Vous poursuivez votre activité ? Faites-le-nous savoir
+    par votre messagerie en ligne. Aucune opposition ne sera
+    prise en compte après le 15 mars 2027.
+    Cordialement,
+    Le responsable du service
+    Article L. 613-4 du code de la sécurité sociale
+- id: urssaf_056
+  sender_type: urssaf
+  letter_date: 2026-08-31
+  deadline: 2026-09-30
+  amount: {eur: 1323.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Aquitaine
+    TSA 40017
+    Recommandé avec AR
+    Bruges, le 31 août 2026
+    MME KOVAL OLENA
+    3 ALLÉE DES PINS
+    33600 PESSAC
+    Compte 727 000006 5512
+    MISE EN DEMEURE
+    Motif : absence de versement
+    Période Cotisations Majorations
+    1er trim. 2026 700,00 35,00
+    2e trim. 2026 560,00 28,00
+    Sous-total 1 260,00 63,00
+    TOTAL À PAYER 1 323,00 €
+    Versements enregistrés jusqu'au 26/08/2026.
+    Vous disposez d'un délai d'un mois à compter
+    de la réception de la présente pour
+    vous acquitter de votre dette.
+    À défaut, une contrainte sera signifiée
+    par commissaire de justice.
+    Recours amiable possible dans les deux mois.
+    Art. L. 244-2 du code de la sécurité sociale
+    Le directeur
+- id: urssaf_057
+  sender_type: urssaf
+  letter_date: 2027-03-10
+  deadline: 2027-04-05
+  amount: {eur: 960.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Bretagne
+    Rennes, le 1O mars 2027
+    M. Joao MENDES
+    SIRET 901 224 518 00017
+    Objet : accord de delai de paiement
+    Monsieur,
+    Suite a votre demande du 2 mars, nous acceptons
+    d'echelonner votre dette de 960,00 €.
+    N° Date Montant
+    1 O5/04/2027 320,00 €
+    2 05/05/2027 320,00 €
+    3 05/06/2027 320,00 €
+    Effectuez chaque versement par carte en ligne.
+    Tout retard annule le present accord.
+    Votre gestionnaire
+- id: urssaf_058
+  sender_type: urssaf
+  letter_date: 2027-02-04
+  deadline: null
+  amount: {eur: 18420.00, direction: info}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf
+    Service auto-entrepreneur
+    Le 4 février 2027
+    Mme Camila ROJAS
+    SIRET 889 410 332 00021
+    ATTESTATION FISCALE 2026
+    Nous attestons que le chiffre d'affaires déclaré
+    du 1er janvier au 31 décembre 2026
+    s'élève à 18 420 €.
+    dont prestations de services 15 100 €
+    dont ventes 3 320 €
+    Vous n'avez pas opté pour le versement libératoire.
+    Ce document est à conserver.
+    Code de sécurité : K7PL22QX
+    Le directeur
+- id: urssaf_059
+  sender_type: urssaf
+  letter_date: 2026-12-09
+  deadline: null
+  amount: {eur: 187.44, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf service Cesu
+    Saint-Étienne, le 9 décembre 2026
+    Mme Helen BROOKS
+    N° employeur Z4418820
+    AVIS DE PRÉLÈVEMENT
+    Salariée : Mme Costa
+    Période d'emploi : novembre 2026
+    Heures : 20
+    Salaire net déclaré : 260,00 €
+    Cotisations salariales 73,10 €
+    Cotisations patronales 114,34 €
+    Montant total prélevé : 187,44 €
+    Date de prélèvement : 31 décembre 2026
+    Compte se terminant par 4471
+    Aucune action n'est nécessaire.
+- id: urssaf_060
+  sender_type: urssaf
+  letter_date: 2026-10-02
+  deadline: 2026-11-02
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Provence-Alpes-Côte d'Azur
+    Marseille, le 2 octobre 2026
+    M. Diego VARGAS
+    Auto-entrepreneur depuis le 06/04/2026
+    Objet : votre première déclaration
+    Monsieur,
+    Votre déclaration de chiffre d'affaires
+    est ouverte depuis le 1er octobre.
+    Période : du 06/04/2026 au 30/09/2026
+    Date limite de déclaration : 2 novembre 2026
+    Elle est obligatoire même pour 0 €.
+    Chaque déclaration manquante expose
+    à une pénalité de 60,10 €.
+    Seul site officiel : autoentrepreneur.urssaf.fr
+    Votre conseiller
+- id: urssaf_061
+  sender_type: urssaf
+  letter_date: 2027-06-21
+  deadline: null
+  amount: {eur: 642.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF RHÔNE-ALPES
+    Travailleurs indépendants
+    TSA 61021
+    Mme Yuki TANAKA
+    Traductrice
+    8 montée des Soeurs
+    69004 LYON
+    Vénissieux, le 21 juin 2027
+    Régularisation des cotisations 2026
+    Madame,
+    Vos revenus nous ont été transmis
+    par l'administration fiscale le 02/06/2027.
+    Revenu professionnel 19 300 €
+    Cotisations provisionnelles 7 410 €
+    Cotisations définitives 6 768 €
+    Différence -642 €
+    Votre compte est créditeur de 642 €.
+    Nous vous rembourserons ce montant
+    au plus tard le 21 juillet 2027.
+    Votre nouvel échéancier fera l'objet
+    d'un envoi séparé.
+    Art. L. 131-6-2 du code de la sécurité sociale
+    Cordialement,
+    Le directeur régional
+- id: urssaf_062
+  sender_type: urssaf
+  letter_date: 2027-01-20
+  deadline: 2027-02-05
+  amount: {eur: 1094.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Île-de-France
+    93518 MONTREUIL CEDEX
+    Le 20 janvier 2027
+    M. Tariq MAHMOOD
+    Artisan peintre
+    31 rue des Prés
+    77500 CHELLES
+    N° de compte 117 000155 8820
+    APPEL DE COTISATIONS
+    1er trimestre 2027
+    Base provisoire : 11 200 €
+    Maladie 42 €
+    Retraite de base 497 €
+    Retraite complémentaire 227 €
+    Invalidité-décès 36 €
+    CSG-CRDS 292 €
+    Montant à payer Date limite
+    1 094 € 05/02/2027
+    Vous n'avez pas opté pour le prélèvement.
+    Réglez par télépaiement sur urssaf.fr.
+    Échéances suivantes :
+    5 mai, 5 août et 5 novembre 2027
+    Tout retard entraîne une majoration de 5 %.
+    Le directeur
+- id: urssaf_063
+  sender_type: urssaf
+  letter_date: 2026-05-05
+  deadline: 2026-05-28
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF LORRAINE
+    Departement controle
+    Metz, le 5 mai 2O26
+    M. Kemal AYDIN
+    Restauration rapide
+    AVIS DE CONTROLE
+    Monsieur,
+    Je me presenterai dans votre etablissement
+    le jeudi 28 mai 2026 vers 9h3O
+    pour verifier la periode ouverte le ler janvier 2024.
+    Merci d'etre present avec vos livres de recettes
+    et toute facture superieure a 150 €.
+    Vous pouvez vous faire assister d'un conseil.
+    Art. R. 243-59 du code de la securite sociale
+    L'inspectrice du recouvrement
+- id: urssaf_064
+  sender_type: urssaf
+  letter_date: 2026-11-16
+  deadline: null
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Centre-Val de Loire
+    Le 16 novembre 2026
+    Mme Sofia MARINO
+    Notification d'affiliation
+    Madame,
+    Votre activité de coiffure à domicile est
+    enregistrée depuis le 2 novembre 2026.
+    Votre inscription est gratuite.
+    Des sociétés privées envoient des factures
+    d'environ 200 € pour un « registre » ou un
+    affichage, à payer sous 8 jours.
+    Ces offres ne viennent pas de nous : ignorez-les.
+    Nous vous enverrons votre calendrier
+    avant le 15 décembre.
+    Le directeur
+- id: urssaf_065
+  sender_type: urssaf
+  letter_date: 2027-04-14
+  deadline: 2027-04-24
+  amount: {eur: 318.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF Midi-Pyrénées
+    Service recouvrement amiable
+    31061 TOULOUSE CEDEX 9
+    M. Ousmane NDIAYE
+    Coursier
+    5 rue des Violettes
+    31200 TOULOUSE
+    SIRET 912 004 771 00013
+    Labège, le 14 avril 2027
+    Dernier avis avant poursuites
+    Monsieur,
+    Votre télépaiement du 1er février 2027
+    a été refusé par votre banque.
+    Période : 4e trimestre 2026
+    Chiffre d'affaires déclaré 2 900 €
+    Cotisations 618 €
+    Acompte du 10/03/2027 300 €
+    Solde débiteur 318 €
+    Nous vous invitons à solder votre compte
+    sous dix jours.
+    À défaut, des frais de commissaire
+    de justice s'y ajouteront.
+    Contact : 3698
+    Votre gestionnaire
+- id: urssaf_066
+  sender_type: urssaf
+  letter_date: 2026-09-09
+  deadline: 2026-10-09
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Poitou-Charentes
+    Poitiers, le 9 septembre 2026
+    Mme Gloria NZE
+    Objet : votre demande d'Acre
+    Madame,
+    Votre demande d'exonération du 25 août 2026
+    ne comporte pas l'attestation d'inscription
+    à France Travail.
+    Vous avez un mois à compter de la date de ce
+    courrier pour nous l'envoyer par messagerie.
+    Chiffre d'affaires prévu indiqué : 14 000 €.
+    Une fois le dossier complet, nous vous
+    répondrons sous 30 jours.
+    Cordialement,
+    Votre conseillère Urssaf
+- id: urssaf_067
+  sender_type: urssaf
+  letter_date: 2026-03-13
+  deadline: 2026-03-31
+  amount: {eur: 96.30, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf service Pajemploi
+    Le Puy-en-Velay, le l3 mars 2026
+    Mme Alina STAN
+    N° employeur Y5510288
+    Objet : prelevement impaye
+    Madame,
+    Le prelevement du 6 mars 2026 a ete rejete.
+    Garde de fevrier, salaire declare : 540,00 €
+    Cotisations totales 421,80 €
+    Prise en charge Caf 325,50 €
+    Reste a votre charge 96,3O €
+    Il ne sera pas represente.
+    Faites un virement avant le 31/03/26.
+    Aucune majoration n'est appliquee.
+    Le directeur
+- id: urssaf_068
+  sender_type: urssaf
+  letter_date: 2027-05-17
+  deadline: 2027-07-17
+  amount: null
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF PICARDIE
+    Gestion des comptes
+    TSA 30044
+    M. Sohail AKHTAR
+    4 rue du Beffroi
+    02100 SAINT-QUENTIN
+    Amiens, le l7 mai 2027
+    SIREN 940 118 662
+    Objet : refus de l'Acre
+    Monsieur,
+    Vous avez demande le 26 avril 2O27 l'aide
+    a la creation d'entreprise pour
+    l'activite debutee le ler avril.
+    Vous en avez deja beneficie
+    jusqu'au 30 juin 2025,
+    pour 1 104 € d'exoneration.
+    Le delai de trois ans n'etant pas ecoule,
+    votre demande est rejetee.
+    Vous pouvez saisir la commission de
+    recours amiable, a peine de forclusion,
+    dans un delai de deux mois
+    a compter de cette notification.
+    Art. L. 131-6-4 du code de la securite sociale
+    Le responsable du service
+- id: urssaf_069
+  sender_type: urssaf
+  letter_date: 2026-07-01
+  deadline: 2026-07-31
+  amount: {eur: 508.80, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf - Auto-entrepreneur
+    Accusé de déclaration
+    Enregistré le 01/07/2026 à 19:42
+    Mme Dilnoza KARIMOVA
+    SIRET 922 410 087 00019
+    Période : 2e trimestre 2026
+    Chiffre d'affaires 2 400 €
+    Taux 21,20 %
+    Cotisations dues 508,80 €
+    Paiement enregistré : aucun
+    Date d'exigibilité : 31/07/2026
+    Validez votre paiement au plus tard à cette date.
+    Prochaine déclaration à partir du 01/10/2026.
+    Conservez ce justificatif.
+    autoentrepreneur.urssaf.fr
+- id: urssaf_070
+  sender_type: urssaf
+  letter_date: 2027-03-01
+  deadline: null
+  amount: {eur: 87.00, direction: refund}
+  is_scam: false
+  is_serious: false
+  text: |
+    Urssaf Alsace
+    Strasbourg, le ler mars 2027
+    M. Murat CELIK
+    Objet : remise de majorations
+    Monsieur,
+    Votre demande du 8 fevrier 2O27 est acceptee.
+    Vos cotisations de 1 740 € etant soldees,
+    les majorations sont annulees en totalite.
+    Comme vous les aviez deja payees,
+    nous vous remboursons 87,00 €.
+    Le virement sera fait dans les 15 jours.
+    Votre compte est a jour.
+    Recours possible devant le tribunal judiciaire
+    dans les deux mois.
+    Le directeur
+- id: urssaf_071
+  sender_type: urssaf
+  letter_date: 2026-12-14
+  deadline: 2027-01-15
+  amount: {eur: 2148.00, direction: due}
+  is_scam: false
+  is_serious: false
+  text: |
+    URSSAF NORMANDIE
+    Travailleurs independants
+    TSA 50100
+    M. Ricardo SOUSA
+    Macon
+    2 route de la Mer
+    14150 OUISTREHAM
+    Caen, le l4 decembre 2026
+    Compte 287 000004 1187
+    Notification suite a radiation
+    Monsieur,
+    Votre activite a cesse le 3O septembre 2026.
+    Nous avons calcule vos cotisations
+    sur le revenu declare le 02/12/2026.
+    Revenu 2026 21 400 €
+    Cotisations definitives 8 988 €
+    Deja regle 6 840 €
+    Complement a payer 2 l48 €
+    Ce complement est a regler d'ici le
+    15 janv.
+    2027.
+    Votre mandat de prelevement est clos.
+    Un echeancier peut etre demande sur urssaf.fr.
+    Le directeur

@@ -20,12 +20,13 @@ _SCORES = {
     "balance": 4,
     "remainder": 4,
     "total": 3,
-    "beside_main_date": 2,
+    "beside_main_date": 3,
     "own_direction": 2,
     "current": 2,
     "result": 2,
     "sum": 1,
     "restated": 1,
+    "closing_balance": 1,
     "monthly_income": -1,
     "component": -3,
     "addend": -4,
@@ -34,7 +35,7 @@ _SCORES = {
     "instalment": -4,
     "former": -5,
     "refund_beside_debt": -5,
-    "conditional": -7,
+    "conditional": -9,
 }
 
 
@@ -46,6 +47,7 @@ def rank_amounts(
     # A statement deducts nothing, so its total may also precede its addends.
     addends = _list_addends(amounts) + (_list_addends(amounts[::-1]) if topics.is_statement else [])
     addend_starts = {addend.mention.span.start for addend in addends}
+    balances = [amount for amount in amounts if _CUES["balance"].occurs_in(amount.mention.label)]
     main_dates = (
         [deadline] if deadline else [other for other in dates if other.role in (DateRole.DEBIT, DateRole.PAYOUT)]
     )
@@ -59,6 +61,8 @@ def rank_amounts(
         score = _score_wording(amount) + _score_arithmetic(values, index)
         if amount.mention.span.sentence == main_sentence:
             score += _SCORES["beside_main_date"]
+        if amount in balances[-1:] and topics.is_statement:
+            score += _SCORES["closing_balance"]
         if amount.mention.span.start in addend_starts:
             score += _SCORES["addend"]
         if amount.direction == PaymentDirection.REFUND:

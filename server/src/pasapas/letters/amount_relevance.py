@@ -21,10 +21,14 @@ def is_relevant(letter: LetterText, mention: AmountMention) -> bool:
 
 def is_calculation_base(span: Span) -> bool:
     """Return whether the amount at `span` is an income or another figure that a calculation starts from."""
-    return _CUES["calculation_base"].is_suffix_of(span.before)
+    return _CUES["calculation_base"].is_suffix_of(span.before) or _CUES["base_suffix"].is_prefix_of(span.after)
 
 
 def is_conditional(span: Span) -> bool:
     """Return whether the amount at `span` applies only if something happens, such as a late reply."""
     has_condition = _CUES["condition"].occurs_in(span.before) and not _CUES["unpaid_sum"].is_suffix_of(span.before)
     return has_condition or _CUES["condition_suffix"].is_prefix_of(span.after)
+
+
+def is_aside(span: Span) -> bool:
+    return _CUES["aside"].is_suffix_of(span.before)

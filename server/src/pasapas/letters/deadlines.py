@@ -84,7 +84,7 @@ def filter_applicable(letter: LetterText, candidates: list[DateCandidate], topic
         excluded_roles.add(DateRole.APPEAL)
     if not topics.mentions_debt:
         excluded_roles.add(DateRole.INSTALMENT)
-    if topics.is_paid_by_debit:
+    if topics.is_paid_by_debit and not any(map(_is_separate_payment, candidates)):
         excluded_roles |= PAYMENT_ROLES
     if topics.requires_no_action:
         excluded_roles |= RESPONSE_ROLES | {DateRole.INSTALMENT}
@@ -108,6 +108,11 @@ def _is_upcoming(mention: DateMention, letter_date: date | None) -> bool:
         return letter_date < mention.date <= letter_date + MAX_STATED_DATE_DISTANCE
     is_request = find_action(mention.span.before, "").agent == Agent.READER
     return is_request or not _CUES["past_event"].occurs_in(mention.span.sentence)
+
+
+def _is_separate_payment(candidate: DateCandidate) -> bool:
+    """Return whether the reader is asked to pay a stated sum, which a direct debit elsewhere does not cover."""
+    return candidate.role == DateRole.PAYMENT and _CUES["personal_payment"].occurs_in(candidate.span.sentence)
 
 
 def _is_insert(letter: LetterText, candidate: DateCandidate) -> bool:

@@ -3,8 +3,10 @@
 from datetime import date, timedelta
 from enum import IntEnum
 
+from pasapas.letters.actions import ACTION_CUES
 from pasapas.letters.cues import load_cues
 from pasapas.letters.date_mentions import DateMention
+from pasapas.letters.facts import DateRole
 from pasapas.letters.letter_text import LetterText
 from pasapas.letters.normalization import compile_pattern
 
@@ -22,9 +24,10 @@ class Confidence(IntEnum):
 
     EXCLUDED = 0
     UNLABELLED = 1
-    AMBIGUOUS_LABEL = 2
-    DATED_DOCUMENT = 3
-    DATELINE = 4
+    DOCUMENT_IN_BODY = 2
+    AMBIGUOUS_LABEL = 3
+    DATED_DOCUMENT = 4
+    DATELINE = 5
 
 
 def find_letter_date(letter: LetterText, mentions: list[DateMention], today: date) -> date | None:
@@ -37,7 +40,7 @@ def find_letter_date(letter: LetterText, mentions: list[DateMention], today: dat
         return None
     best_score, latest_date = max(scored_dates)
     # Of several dated documents, the latest is this letter. Of several datelines, the first is its own.
-    if best_score == Confidence.DATED_DOCUMENT:
+    if best_score in (Confidence.DATED_DOCUMENT, Confidence.DOCUMENT_IN_BODY):
         return latest_date
     return next(candidate for score, candidate in scored_dates if score == best_score)
 
@@ -57,12 +60,13 @@ def _score_mention(letter: LetterText, mention: DateMention) -> Confidence:
     is_dateline = _DATELINE_PATTERN.fullmatch(prefix) and (
         is_outside_body or (starts_sentence and (has_time or not suffix))
     )
-    is_in_narrative = suffix.startswith(")") or (has_time and "," not in prefix)
+    may_be_appointment = not is_outside_body or ACTION_CUES[DateRole.APPOINTMENT].occurs_in(span.lead_in)
+    is_in_narrative = suffix.startswith(")") or (has_time and "," not in prefix and may_be_appointment)
     if is_dateline and not is_other_event and not is_in_narrative:
         return Confidence.AMBIGUOUS_LABEL if has_time else Confidence.DATELINE
     is_recalled = _CUES["earlier_document"].occurs_in(span.before) or _CUES["predicate"].is_prefix_of(span.after)
     if _CUES["issue_label"].is_suffix_of(span.before) and not is_recalled:
-        return Confidence.DATED_DOCUMENT
+        return Confidence.DATED_DOCUMENT if is_outside_body else Confidence.DOCUMENT_IN_BODY
     if is_other_event or has_time:
         return Confidence.EXCLUDED
     if _CUES["plain_label"].is_suffix_of(span.before):

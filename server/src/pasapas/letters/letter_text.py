@@ -66,11 +66,11 @@ class LetterText:
         sentence_end = min(self.get_bounds(self.sentence_starts, end - 1)[1], end + MAX_CONTEXT_LENGTH)
         cell_start = max(self.get_bounds(self.cell_starts, start)[0], sentence_start)
         heading = self._find_column_heading(start)[:MAX_CONTEXT_LENGTH]
-        date_heading = "" if heading else self._find_date_heading(start)
+        label = "" if heading else self._find_stacked_label(start) or self._find_date_heading(start)
         return Span(
             start=start,
             end=end,
-            before=self.text[sentence_start:cell_start] + heading + self.text[cell_start:start] + date_heading,
+            before=self.text[sentence_start:cell_start] + heading + self.text[cell_start:start] + label,
             after=self.text[end:sentence_end],
             sentence=self.text[sentence_start:sentence_end],
             lead_in=self.text[max(0, sentence_start - MAX_CONTEXT_LENGTH) : sentence_start],
@@ -124,6 +124,29 @@ class LetterText:
             if not any(_CUES["table_value"].occurs_in(cell) for cell in upper_cells):
                 return upper_cells[column_index]
         return ""
+
+    def _find_stacked_label(self, offset: int) -> str:
+        """Return a value's label where n rows of labels precede n rows of values."""
+        row_index = bisect_right(self.row_starts, offset) - 1
+        if not self._is_value_row(row_index):
+            return ""
+        first_index, end_index = row_index, row_index + 1
+        while self._is_value_row(first_index - 1) and end_index - first_index < MAX_TABLE_ROW_COUNT:
+            first_index -= 1
+        while self._is_value_row(end_index) and end_index - first_index < MAX_TABLE_ROW_COUNT:
+            end_index += 1
+        row_count = end_index - first_index
+        labels = [self._get_row(index - row_count) for index in range(first_index, end_index)]
+        is_table = row_count > 1 and all(_CUES["stacked_label"].pattern.fullmatch(label) for label in labels)
+        return f"{labels[row_index - first_index]} " if is_table else ""
+
+    def _is_value_row(self, row_index: int) -> bool:
+        return _CUES["stacked_value"].pattern.fullmatch(self._get_row(row_index)) is not None
+
+    def _get_row(self, row_index: int) -> str:
+        if not 0 <= row_index < len(self.row_starts):
+            return ""
+        return self.text[slice(*self.get_bounds(self.row_starts, self.row_starts[row_index]))].strip(" :")
 
     def _find_date_heading(self, offset: int) -> str:
         """Return a date's heading in a table without column gaps: the nth date has the nth date heading."""

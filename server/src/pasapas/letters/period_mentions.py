@@ -106,7 +106,8 @@ def _find_origin(span: Span, dates: list[DateMention]) -> tuple[PeriodOrigin, da
         gap_length = mention.span.start - origin_start
         if 0 <= gap_length < len(origin_text) and not _CUES["end_date_link"].occurs_in(origin_text[:gap_length]):
             return PeriodOrigin.OTHER_EVENT, mention.date
-    if _CUES["receipt_origin"].is_prefix_of(origin_text) and not _CUES["future_document"].occurs_in(origin_text):
+    origin_clause = _ROLE_CUES["purpose"].pattern.split(origin_text)[0].partition(",")[0]
+    if _CUES["receipt_origin"].is_prefix_of(origin_text) and not _CUES["future_document"].occurs_in(origin_clause):
         return PeriodOrigin.RECEIPT, None
     if _CUES["letter_origin"].is_prefix_of(origin_text) or not origin_text.strip(" .,"):
         return PeriodOrigin.LETTER, None

@@ -2,13 +2,10 @@
 
 # The reader pays.
 payment:
-  - payer
-  - payez
+  - (pay|regl)(er|ez|ant)
   - payables?
   - paiement
   - telepaiement
-  - regler
-  - reglez
   - reglement
   - acquitt*
   - solder
@@ -25,7 +22,7 @@ payment:
   - (re)?crediter
   - couvrir
   - constituer la provision
-  - (un|votre) (virement|cheque|versement)
+  - (un|votre|sans) (virement|cheque|versement)
   - amende
   - minoree?
   - forfaitaire
@@ -50,35 +47,10 @@ reply:
   - actualisation
   - declarations?
   - cloture de l'instruction
-  - r?envoy(er|ez)
-  - retourn(er|ez)
-  - adress(er|ez)
-  - communiqu(er|ez)
-  - complet(er|ez)
-  - depos(er|ez)
-  - declar(er|ez)
-  - sign(er|ez)
-  - confirm(er|ez)
-  - valid(er|ez)
-  - justifi(er|ez)
-  - contact(er|ez)
-  - actualis(er|ez)
-  - regularis(er|ez)
-  - design(er|ez)
-  - retir(er|ez)
-  - recuper(er|ez)
-  - renouvel(er|ez)
-  - demand(er|ez)
-  - effectu(er|ez)
-  - televers(er|ez)
-  - renseign(er|ez)
-  - inform(er|ez)
-  - signal(er|ez)
-  - indiqu(er|ez)
-  - rappel(er|ez)
-  - liber(er|ez)
-  - quitt(er|ez)
-  - restitu(er|ez)
+  - (r?envoy|retourn|adress|communiqu|depos|televers)(er|ez|ant)
+  - (complet|declar|sign|confirm|valid|justifi|actualis|regularis|renouvel|effectu)(er|ez)
+  - (contact|demand|design|renseign|inform|signal|indiqu|rappel)(er|ez)
+  - (retir|recuper|liber|quitt|restitu)(er|ez)
   - transmett(re|ez)
   - fourni(r|ssez)
   - produi(re|sez)
@@ -183,7 +155,8 @@ debit:
   - debitee?s?
   - debiterons
   - retiendrons
-  - <not_after vitesse|base|date|ressources|revenus|taux>retenue?s?<not_before a la source>
+  - (sera|seront|une|la|les|des|par|premiere|derniere) retenue?s?<not_before a la source>
+  - retenues? (de|sur|mensuelles?)
 
 # The sender pays the reader.
 payout:

@@ -41,7 +41,7 @@ reader:
   - attend(s|ons|rons) (votre|vos|le|la|les|ce|ces)
   - dans l'attente (de|du) (votre|vos|ce|ces|reglement|paiement)
   - nous (l'|les )attendons
-  - nous devons (les? |la |l')?(recevoir|avoir recu|disposer|etre en possession)
+  - nous dev(ons|rons) (les? |la |l')?(recevoir|avoir recu|disposer|etre en possession)
   - compt(e|ons) sur
   - besoin (de|du|des|d')
   - en (avons|ai) besoin
@@ -55,6 +55,7 @@ reader:
   - vous (est|sont) (<word> )?(imparti|laisse)s?
   - vous est (<word> )?(possible|loisible)
   - date (limite|butoir)
+  - delai (de (paiement|reglement|regularisation)|pour|qui vous est) ... (prend(ra)? fin|(expir|termin|achev)e(ra)?)
   # An imperative.
   - <not_after vous|vous ne|vous n'|vous le|vous la|vous les|vous l'|vous nous|vous en|vous y><imperative>
   - dites
@@ -84,6 +85,7 @@ reader:
   - seule?s? (le|la|les) <word> <done>
   - (nous|me) parvien(t|nent|ne)
   - (nous|me) (est|sont) (parvenu|retourne|transmis)e?s?
+  - en (le |la |les |nous )?(pay|regl|r?envoy|retourn|repond)ant
 
 # Someone else acts, or nobody does.
 other:
@@ -156,6 +158,7 @@ unless_reader_acts:
   - (sans|sauf|faute de|a defaut de) (paiement|reglement|regularisation)
   - (si|s'il|s'ils)<not_before vous n'avez (pas|rien) recu> <failure_clause>
   - (s'il|s'ils|si elles?) (reste|restent|demeure|est toujours) (incomplete?|impayee?)s?
+  - si (rien|aucune? <word>) ne nous
 
 # Before the date: an appeal is open, and only the reader can lodge it.
 right_to_appeal:

@@ -2,11 +2,12 @@
 
 # The reader owes the amount.
 due:
-  - (pay|regl)(er|ez|ant|able)
+  - (pay|regl)(er|ez|iez|ables?)
+  - en (pay|regl|vers)ant
   - reglement
   - acquitt(er|ez|erez|ant|ement)
   - etre acquittee?s?
-  - <not_after nous>vous (nous )?devez
+  - <not_after nous>vous (nous )?devez<not_before (nous |vous )?(?!encore)<stem>(er|ir|re)\b>
   - redevable
   - dette
   - creance
@@ -32,9 +33,8 @@ due:
   - preleverons
   - prelevement<not_before a la source>
   - debitee?s?
-  - factur(ee|ees|ons|erons)
-  - (est|sont|sera|seront) factures?
-  - participation (mensuelle |annuelle )?de
+  - factur(ons|erons)
+  - vous (est|sont|sera|seront) facturee?s?
   - (paierez|reglerez|verserez)
   - retenues? de
   - retiendrons
@@ -43,27 +43,34 @@ due:
   - timbres?
   - post-stationnement
   - condamn*
-  - supplementaires?
   - rappel d'impot
   - en notre faveur
-  - versant
   - virer
   - condamner au paiement
   - (nous|devez|a) (reverser|restituer la somme)
+  - nous restituer<not_before votre|vos|le|la>
   - retard de
-  - nous (adresser|envoyer|faire parvenir)
+  - (<send_verb>|adress(er|ez)|parvenir|joi(ndre|gnez))(-nous)? (un cheque|la somme|un acompte)
+  - (adress(er|ez)|envoy(er|ez)|parvenir)(-nous)?<end>
+  - (avec |accompagnee?s? d')un (cheque|acompte|virement)
   - pas (encore )?recu (votre|le) (paiement|reglement|versement|loyer)
   - n'avez pas (paye|regle|verse|acquitte)
   - solde [\w ']{0,20}(?= [-]$)
   - du nous parvenir
-  - pas (ete )?(<paid>|parvenue?s?|honoree?s?)
+  - pas (ete )?(<paid>|(parvenu|honore|solde)e?s?)
   - echeancier
   - rectification
   - redressement
   - saisie-attribution
   - contrainte
-  - participation (demandee|familiale|financiere)
+  - participation (demandee|familiale|financiere|(mensuelle |annuelle )?de)
+  - votre (participation|contribution|quote-part)
   - (somme|montant) demandee?
+  - il manque<end>
+  - pas (encore )?recu les<end>
+  - supplement d'impot
+  - paiement (d'une?|de la|des|du) (taxe|droits?|timbre)
+  - a regulariser
 
 # The reader receives the amount.
 refund:
@@ -82,7 +89,6 @@ refund:
   - un avoir
   - excedent
   - a (percevoir|recevoir|restituer)
-  - restitution
   - degrevement
   - (montant|total|somme|net|solde) (rembourse|verse|restitue)e?
   - un rappel
@@ -110,11 +116,13 @@ refund:
   - (re)?credit(ons|erons) votre compte
   - attestation de paiement
   - (apparaitre|apparaitra|arrivera) sur votre compte
+  - (recevoir|percevoir) (votre|le|ce) remboursement
+  - net a payer (au salarie|avant impot)
 
 # Money that goes back: from the reader if the letter claims a debt, to the reader otherwise.
 repayment:
   - remboursements?
-  - virement
+  - virement<not_before au guichet|en agence|international|permanent|instantane|hors>
   - versement<not_before liberatoire>
 
 # The amount is already paid, or is given for reference.
@@ -144,9 +152,16 @@ benefit:
   - (la|cette) (prime|allocation|aide)<not_before d'assurance|annuelle>
   - (votre|vos|une|l'|d') ?(allocation|aide|indemnite|pension|bourse|droit|prestation)s?
   - (votre|une|l'|d') ?(prime d'activite|apl|rsa)
+  - restitution
+  - cheque energie
 
 # A noun for money that the reader owes. Unlike a verb, it may name the amount only in passing.
 charge:
-  - factures?
+  - (<start>|(la|une|votre|vos|notre|nos|cette|des|les|total|montant) )factures?
+  - (impot|imposition|droit|cotisation)s? supplementaires?
+  - (droits|frais) (d'inscription|de scolarite|s'elevent)
   - (amende|majoration|penalites?)
-  - taxe
+  - taxes?
+  - (votre|vos) (impots?|redevance)
+  - vos cotisations
+  - cout<colon>

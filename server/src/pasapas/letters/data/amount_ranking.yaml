@@ -76,8 +76,8 @@ component:
 # In the label: an earlier or later figure, given for comparison.
 former:
   - deja
-  - initiale?
-  - initialement
+  - initiale?(ment)?
+  - (an|annee|mois|trimestre) (derniere?|passee?)(?! ?,)
   - precedente?
   - au lieu de
   - contre

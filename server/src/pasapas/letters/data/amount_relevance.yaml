@@ -10,7 +10,7 @@ unrelated_notice:
   - gagne(z|r)
   - decouvrez
   - le saviez-vous
-  - par exemple
+  - exemple
   - emprisonnement
   - fausses? declarations?
   - punie?s?
@@ -46,20 +46,20 @@ excluded_prefix:
   - au (moins|plus|maximum|minimum)
   - jusqu'a
   - des que
-  - (exced|depass|atteind)*( pas)?
+  - <not_after un|l'|d'>(exced|depass)(e|ent|er|ant|ez)( pas)?
+  - atteind*( pas)?
   - (plafond|seuil)s?( <token>){0,8}
   - capital( social)?
   - (mentionn|indiqu|justifi|attest|prouv)ant( <token>){0,5}
   - (solde bancaire )?insaisissable( <token>){0,4}
   - caractere alimentaire( <token>){0,6}
   - votre (pret|emprunt) (personnel |immobilier )?(d'un montant )?de
-  - decouvert autorise de
-  - autorisation( de decouvert)? de
-  - facilite de caisse de
+  - (decouvert autorise|autorisation( de decouvert)?|facilite de caisse)( de)?
   - franchise de
   - (superieure?|inferieure?|ou egale?|limitee?|plafonnee?)s? a
   - (mairie|commune|ville|etat|departement|region) (finance|investit|prend en charge)( <token>){0,4}
   - (justificatif|preuve|copie|original|origine)s? (de|du|des)( <clause_token>){1,4} de
+  - (<ne>(payez|reglez|achetez) (pas|plus)|ne (pas|plus) (payer|regler)|inutile de (payer|regler))( <clause_token>){0,5}
 
 # After the amount: unit prices, ceilings and costs that someone else bears.
 excluded_suffix:
@@ -75,6 +75,9 @@ excluded_suffix:
   - (depass|exced)(e|ent|ant) (le|ce) (plafond|seuil)
   - (<non_amount> ){0,4}(financee?s?|supportee?s?|prise?s? en charge) par (la region|l'etat|la (ville|commune))
   - (<non_amount> ){0,4}a (notre|sa|la) charge<not_before du locataire|des familles>
+  - (/ ?|par |l'|de l'|la |le )(heure|page|nuit|seance|trajet)
+  - (<non_amount> ){0,4}<ne>(est|sont|sera|seront) pas (prise?s? en charge|rembours*)
+  - (<non_amount> ){0,4}(est|a ete) (donc )?(annulee?|effacee?)
 
 # In the label: an amount that counts even below the signature.
 payment_slip:
@@ -93,6 +96,7 @@ calculation_base:
   - pour memoire ... declare
   - (<income>|base)( <name_token>){0,2} (brute?s?|global|nets?)( <token>){0,3}
   - (compte tenu|au vu|en fonction|%) (de|du|des|d'une?)( <label_token>){1,4} de
+  - capital restant( du)?
 
 # Before the amount: it applies only if the reader fails to act, or if something else happens.
 condition:
@@ -104,7 +108,7 @@ condition:
   - (sans|en l'absence de) (reglement|paiement|reponse|regularisation|retour|justificatifs?|declaration)
   - pourr(a|ait|ont|aient|iez|ions)
   - peu(t|vent)<not_before etre <paid>>
-  - serions
+  - (serions|serai(t|ent))
   - eventuel*
   - (expos|encour|risqu)*
   - tardi(f|ve)
@@ -113,6 +117,7 @@ condition:
   - sera facturee? ... absence
   - eviter( <clause_token>){1,8}<end>
   - si <not_before vous (payez|reglez)|ce n'est|le paiement|paiement><word>
+  - entraine(ra)? (une?|des|l'application)
 
 # After the amount: it applies only if something happens, or it may stop.
 condition_suffix:
@@ -122,7 +127,18 @@ condition_suffix:
   - (<non_amount> ){0,6}en cas d(e retard|e non|e rejet|'absence|'oubli|'impaye)
   - (<non_amount> ){0,4}serai(t|ent)
   - (<non_amount> ){0,4}(sera|pourrait etre|pourra etre) (suspendu|interrompu|supprime)e?
+  - (<non_amount> ){0,6}(ulterieurement|le moment venu|(sur|pour|a) chaque <not_before echeance|paiement|versement><word>)
 
 # Before the amount: it is the debt itself, although its sentence is a threat.
 unpaid_sum:
   - (reglement|paiement|versement|regularisation)( integral)? (de|des)( (la|cette) somme de)?
+
+# After the amount: it is a figure that a calculation starts from.
+base_suffix:
+  - (de|d') ?<income>
+
+# Before the amount: it is in brackets or recalls the past, so a letter that claims no debt is not about it.
+aside:
+  - <word>,? \(<word>[^)]{0,60}
+  - (initiale?|pour memoire|(vous|nous) av(iez|ions))( <clause_token>){0,6}
+  - (vous (demandez|sollicitez|avez (demande|sollicite|estime))|bien recu)( <not_before mais|nous|vous><clause_token>){0,10}

@@ -151,8 +151,7 @@ general_rule:
   - une fois (votre|le|la|que)
   - prevoyez un delai
   - vous recevrez ... (faudra|devrez)
-  - considerer ... (rejetee?|refusee?)
-  - reputee? rejetee?
+  - (consider|reput)* ... (rejetee?|refusee?)
   - reponse aux
   - (sont|est) detruite?s?
   - toute absence
@@ -182,11 +181,14 @@ scam_topic:
   - usurp*
   - se (faisant|font) passer
   - circulent
-  - ne provien(t|nent) pas
+  - ne (pro)?vien(t|nent) pas
+  - n'emane(nt)? pas
   - ne (les |leur )?(payez|reglez) (pas|rien)
   - mefiez*
   - trompeu*
   - n'y (repondez|donnez) pas
+  - ignorez
+  - (des|ces|certaine?s) (societes|sites|officines|entreprises|organismes) (prive|commercia)*
 
 # In the clause: the period is the one after which silence counts as a decision.
 implicit_decision:
@@ -194,6 +196,7 @@ implicit_decision:
   - implicite de rejet
   - silence (garde|de l'<word>|du)
   - (absence de|sans) reponse ... vau(t|dra) (decision de )?(rejet|refus)
+  - (absence de|sans) reponse de (notre part|nos services)
 
 # Before the date: outweighs unrelated_notice, since this reader in particular is addressed.
 personal_request:

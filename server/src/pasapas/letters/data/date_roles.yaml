@@ -16,12 +16,12 @@ limit_prefix:
   - cloture de l'instruction( est| a ete)?( fixee)?( le| au)?
   - (payer|regler|acquitter|verser) (pour|a) l'echeance du
   - (date limite|delai|echeance) ... <rescheduled> (au|jusqu'au)
+  - terme( du delai)?( est)? fixe( au)?
   - (reponse|retour|reglement|paiement|pieces|documents) (attendu|souhaite|exige|demande)e?s?( le| pour le)?
   - date de (retour|reponse)( <long_word>)?
   - (a retourner|a fournir|a transmettre) (le|pour le)
   - (ultime|dernier|nouveau) delai (au|jusqu'au)
   - (cotisations?|loyer|facture|impot) ... (arriv*|vien*) a echeance le
-  - date de majoration
 
 # After the date: it is a time limit, whoever must act.
 limit_suffix:
@@ -98,6 +98,8 @@ back_reference:
   - (passee?|apres|au-dela de) cette date
   - a cette date
   - (dans|pendant|durant|passe|apres|au-dela de|avant la fin de|avant l'expiration de) ce (meme )?delai
+  - (au-dela|ensuite)(?=,)
+  - apres quoi
 
 # A year, which shows that another date stands in between.
 year:
@@ -123,12 +125,10 @@ time_allowed:
 
 # The whole text before a date that names neither an agent nor an action.
 bare_limit:
-  - (quand \? )?avant le
-  - (quand \? )?au plus tard( le)?
-  - (quand \? )?d'ici le
-  - (quand \? )?sous
-  - (quand \? )?dans les
-  - (quand \? )?dans (le|un) delai (de|d')
+  - (quand \? )?(avant le|au plus tard( le)?|d'ici le)
+  - (quand \? )?(sous|dans les|dans (le|un) delai (de|d'))
+  - (l'|votre )echeance ... <rescheduled> au
+  - terme fixe
   - (le |ce )?delai( <words>)?
   - .{0,400}(date limite|date butoir|dernier delai).{0,70}
   - (terme|fin|expiration) du delai
@@ -138,7 +138,7 @@ last_day_prefix:
   - (a votre disposition|conservee?|tenue?s?|disponible|vous attend) ... <pickup_point>( ... | )jusqu'au
   - (inscription|campagne|depot|candidature|actualisation|declaration)s?( <token>){0,12} <closes> le
   - (peut|pourra) etre (retiree?|recuperee?)( ... | )jusqu'au
-  - (dossiers|demandes|pieces|documents|inscriptions) ... (recu|accepte|depose|remis)e?s( ... | )jusqu'au
+  - (dossiers|demandes|pieces|documents|inscriptions|paiements) ... (recu|accepte|depose|remis)e?s( ... | )<until>
   - inscriptions ... (lieu|deroul*|ouvertes|font|feront) ... au
   - (est|reste) (<word> )?reservee? jusqu'au
 
@@ -170,7 +170,8 @@ payout_schedule:
 late_prefix:
   - (apres|au-dela|posterieurement) (le|du|au)
   - (passe|a l'expiration d'|au-dela d') ?(le|un) delai (de|d')
-  - (<start>|(<word>,|<done>|reponse|paiement|reglement|votre part) )(au-dela d(e|es)?|apres|passee?s?( les)?)
+  - (<start>|<word>, |reponse )au-dela d(e|es)?
+  - (<done>|paiement|reglement|votre part) (au-dela d(e|es)?|apres|passee?s?)
 
 # What a reader who acts late incurs.
 loss:
@@ -195,6 +196,7 @@ loss:
   - clos(e|es)?
   - contentieux
   - (retourne|renvoye|reattribue)e?s?
+  - (faudra|devrez) (refaire|recommencer|deposer une nouvelle)
 
 # Before the date: a marker that is rarely used for anything but a request.
 strict_prefix:
@@ -240,6 +242,7 @@ late_reference:
   - passee?
   - apres
   - au-dela
+  - ensuite
 
 # Around an instalment: the reader is paying off a debt.
 repayment_plan:

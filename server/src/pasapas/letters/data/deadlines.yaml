@@ -63,6 +63,7 @@ own_request:
   - vous devez
   - imperativement
   - imperati(f|ve)
+  - cloture de l'instruction
 
 # Before a colon: a title that belongs to the letter's own request.
 own_title:
@@ -103,3 +104,7 @@ date_marker:
 period_reference:
   - dans ce (meme )?delai
   - dans les? delais? (imparti|indique|prevu|prescrit|fixe|requis|legal|legaux|reglementaire)s?
+
+# In the sentence: the reader is asked for a sum, unlike in the standard labels of an invoice.
+personal_payment:
+  - (vous|veuillez|merci) ... <pay_verb> ... <amount>

@@ -142,3 +142,12 @@ not_a_heading:
   - (vous|nous|je)
   - objet
   - avis d'echeance
+
+# A whole row that holds only a value.
+stacked_value:
+  - <date_like>
+  - <amount>
+
+# A whole row that holds only a label.
+stacked_label:
+  - (date|mise?|echeance|montant|somme|total|solde|reste|net|a payer|a regler)( <name_token>){0,6}

@@ -57,6 +57,8 @@ earlier_document:
   - modele
   - version
   - imprime <number_sign>
+  - (je|j'ai)
+  - <not_after de>(l'|le |la )<document_type>
 
 # A label that does not say what it dates.
 plain_label:
@@ -97,8 +99,7 @@ other_event:
   - payer
   - regler
   - exigible
-  - vous
-  - sera
+  - (vous|sera|ete|avez|avons|que|qui)
   - periode
   - delivree?
   - soins

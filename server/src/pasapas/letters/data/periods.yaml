@@ -51,7 +51,7 @@ excluded_suffix:
   - de plus
   - de (loyers?|retard|carence|preavis|salaire|formation)
   - d'(anciennete|activite|affiliation)
-  - derniers?
+  - (derniers?|consecutifs)
   - d'(indemnisation|allocations?|arret)
   - de (droits?|formation|conges?)
 

@@ -94,3 +94,8 @@ ne:
   - "ne "
   - n[' ]{1,2}
   - n(?=(a|avez|avons|ont|est|etes) )
+
+# Introduces the last day of a range.
+until:
+  - jusqu'au
+  - du( <token>){1,4} au

@@ -192,7 +192,7 @@ price:
 # A private sender redirects a payment, which makes a foreign IBAN suspect.
 changed_account:
   - changement (de |d')(coordonnees bancaires|rib|iban|compte|banque)
-  - (notre|nos) (nouveau|nouvel|nouvelles) (rib|iban|compte|coordonnees bancaires)
+  - <not_after votre|vos>(nouveau|nouvel|nouvelles) (rib|iban|compte|coordonnees bancaires)
 
 # In the sentence of a fee: it is one that an office really charges.
 statutory_fee:

@@ -78,16 +78,7 @@ town_hall:
   - centre communal
 
 bank:
-  - credit agricole
-  - credit mutuel
-  - credit lyonnais
-  - credit cooperatif
-  - credit du nord
-  - credit industriel
-  - credit municipal
-  - credit maritime
-  - credit regional
-  - credit populaire
+  - credit (agricole|mutuel|lyonnais|cooperatif|du nord|industriel|municipal|maritime|regional|populaire)
   - ^credit <word>
   - caisse d'epargne
   - societe generale
@@ -98,7 +89,7 @@ bank:
   - boursorama
   - revolut
   - etablissement de credit
-  - agence bancaire
+  - (agence|societe|groupe|etablissement|compagnie|union) bancaire
   - caisse (regionale )?de credit
   - <word>?bank
   - <stem>banque

@@ -94,7 +94,8 @@ withdrawal:
   - (recours|reclamation|contestation) ... (est|a ete) (acceptee?|admise?|accueillie?)
   - class(er|e|ement) ... sans suite ... (amende|contravention)
   - aucun point ne (vous )?sera retire
-  - (deduite?|imputee?) (<word> ){1,3}(loyer|facture|quittance)
+  - <credited_to_bill>
+  - trop-<word> ... vous <will_be> <paid_out>
 
 # The sender will take the money.
 automatic_debit:
@@ -236,7 +237,9 @@ nothing_to_pay:
   - (releve|recapitulatif) ... pas une facture
   - pas une demande de paiement
   - aucune? (paiement|reglement|somme) (n'est|ne vous est) (due?|(demande|attendu|reclame)e?|requis|necessaire|a)
-  - (dette|compte) est (desormais |donc )?(soldee?|annulee|eteinte)
+  - (dette|creance|compte|dossier) (est|etant|a ete) (<long_word> )?soldee?
+  - (dette|creance) est (<long_word> )?(annulee|eteinte)
+  - ne (payez|reglez) (pas|rien)(?= (l'|cette |votre )amende| pour| pendant| en attendant|\W{0,2}$)
 
 # Anywhere in the letter: the reader has something to pay, so a schedule lists the reader's payments.
 debt:
@@ -259,14 +262,13 @@ debt:
   - (reglerez|paierez|verserez|reglement)
   - rembours(er|ez|erez)
   - (facture|cotisations?|frais)
+  - (saisie|recouvrement|pour paiement|contrainte)
+  - chargee? (de|par)
 
 # The title of a letter that certifies, recaps or estimates a figure, so nothing is owed or paid.
 statement_title:
-  - quittance de loyer
-  - attestation (fiscale|annuelle|de (revenus|ressources|chiffre d'affaires|solde|quotient))
-  - (recapitulatif|releve) (annuel|de compte)
-  - recapitulatif des? frais
-  - (estimation|simulation) (de|indicative)
+  - (attestation|quittance|recapitulatif|estimation|simulation|devis)
+  - releve (annuel|de (compte|carriere|frais|livret)|d'epargne)
   - recu (fiscal|de paiement)
   - avis de situation declarative
   - revision (annuelle )?(du|de votre) loyer

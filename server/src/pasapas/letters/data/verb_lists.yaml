@@ -206,3 +206,7 @@ report_verb:
   - (exig|demand|reclam|invit|menac|press|annonc|propos)(e|ent)
   - promet(tent)?
   - pretend(ent)?
+
+# A sum comes off the reader's next bill.
+credited_to_bill:
+  - (deduite?s?|en deduction|imputee?s?) (<word> ){1,3}(loyer|facture|quittance|cotisation)s?

@@ -25,6 +25,8 @@ income:
   - base de (calcul|remboursement)
   - assiette
   - valeur locative
+  - recettes
+  - remunerations?
 
 # Anyone with time limits of their own, other than the reader.
 third_party:
