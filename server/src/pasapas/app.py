@@ -25,7 +25,8 @@ from pasapas.settings import Settings
 
 # A 10 MB photo with its multipart framing, or five pages of recognised text.
 MAX_BODY_BYTES = 12 * 1024 * 1024
-MAX_CONCURRENT_MESSAGE_TRANSACTIONS = 2
+# Messages are CPU-bound: a second one adds little throughput, and doubles the time of reads during a burst.
+MAX_CONCURRENT_MESSAGE_TRANSACTIONS = 1
 
 
 @cache
