@@ -18,6 +18,11 @@ from tests.letters.letter_builder import extract_from_body, extract_from_text
         "Conservez ce courrier et présentez-vous le 22 mars 2027 à 10 h.",
         "À défaut de paiement, j'engagerai des poursuites dans un délai de trois semaines.",
         "Votre paiement doit nous parvenir le 22 courant.",
+        "Ancien rendez-vous : 10/03/2027 à 9 h\nNouveau rendez-vous : 22/03/2027 à 9 h",
+        "Vous êtes convoquée le 22 mars à 9 h. Un SMS vous sera envoyé le 20 mars à 18 h.",
+        "Ouverture des inscriptions : 8 mars 2027\nClôture des inscriptions : 22 mars 2027",
+        "Nous garderons votre dossier jusqu'au 22 mars 2027. Au-delà, il sera classé.",
+        "Vous avez 21 jours à compter de la réception pour vous acquitter de votre dette.",
     ],
 )
 def test_selects_first_date_by_which_reader_must_act(body):
@@ -32,6 +37,8 @@ def test_selects_first_date_by_which_reader_must_act(body):
         "Il n'est pas nécessaire de renvoyer le formulaire avant le 31 mars 2027.",
         "Votre recours sera examiné lors de la séance du 31 mars 2027.",
         "Votre aide est accordée.\nPremier versement : 05/04/2027",
+        "Votre carte est prête. Vous la recevrez dans un délai de trois semaines.",
+        "Des courriels frauduleux promettent 80 € si vous répondez sous 48 heures.",
     ],
 )
 def test_ignores_time_limit_that_is_not_a_request(body):

@@ -100,10 +100,11 @@ other:
   # The future tense.
   - <not_after qui vous|qui>(sera|seront)<not_before due?s?|exigibles?|necessaires?|a >
   - serez <not_before tenu|redevable><word>
-  - (recevrez|percevrez|toucherez)
+  - (recevrez|percevrez|toucherez|obtiendrez|saurez|verrez)
+  - pourrez (le |la |les |l')?(telecharger|consulter|utiliser|suivre|acceder)
   - <not_after que nous|que nous vous><not_before devrons|esperons|considerons><stem>[edr]rons
   - <stem>[ed]rai
-  - <not_after qui vous><not_before <obligation_future>>\w{1,12}(er|ir|dr|ttr|err)(a|ont)
+  - <not_after qui vous><not_before <obligation_future>>\w{1,12}(er|ir|dr|ttr|err|ivr|cevr)(a|ont)
   - aura (lieu )?(?=avant|au plus|sous|dans|d'ici)
   - nous allons
   - je vais
@@ -117,11 +118,11 @@ other:
   - (decision|jugement|avis) (doit|devra) (etre (rendue?|prise|notifiee?)|intervenir)
   - (carte|titre|virement|remboursement) (<token> ){0,3}doit (arriver|apparaitre)
   - devrai(t|ent)
-  - devriez (le |la |les )?recevoir
-  - (doit|doivent|devra|devront) vous
+  - devriez (le |la |les |l')?(recevoir|avoir|obtenir|voir)
+  - (doit|doivent|devra|devront) (vous|s'achever|durer|etre (retabli|livre|remise? en service)*)
   - dispos(e|ent|ons) (de|d')
   - pourr(a|ait|ont) intervenir
-  - comptez
+  - (comptez|(faut|faudra) compter)
   - delibere
   - (est|sont) (generalement|habituellement|normalement|en general|en principe|en moyenne)
   - previsionnel(le)?
@@ -135,7 +136,7 @@ other:
   - <not_after si vous>(ne |n')\w<stem>ez (aucune?|rien)
   # A statement in the present tense.
   - vous (est|sont) (adresse|envoye|verse|notifie|delivre|rembourse)e?s?
-  - (recoit|repond|intervient)
+  - (recoit|repond|intervient|apparait|vous parvient)
   - <is_or_remains> (traite|instruit|examine|effectue|confirme|enregistre|accepte|pris)e?s?
   - <is_or_remains> (apporte|expedie|envoye|rendu|donne|livre|delivre)e?s?
   - <is_or_remains> (restitue|rembourse|credite|prevu|programme|assure)e?s?

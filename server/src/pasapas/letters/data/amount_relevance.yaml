@@ -97,6 +97,7 @@ calculation_base:
   - (<income>|base)( <name_token>){0,2} (brute?s?|global|nets?)( <token>){0,3}
   - (compte tenu|au vu|en fonction|%) (de|du|des|d'une?)( <label_token>){1,4} de
   - capital restant( du)?
+  - (vos|votre) <income>( <not_before vous|nous|donn|ouvr><label_token>){0,10} (s'elev(e|ent) a|(est|sont) de)
 
 # Before the amount: it applies only if the reader fails to act, or if something else happens.
 condition:
@@ -118,6 +119,7 @@ condition:
   - eviter( <clause_token>){1,8}<end>
   - si <not_before vous (payez|reglez)|ce n'est|le paiement|paiement><word>
   - entraine(ra)? (une?|des|l'application)
+  - (mettre fin|suspendre|supprimer|interrompre)( <clause_token>){1,8}<end>
 
 # After the amount: it applies only if something happens, or it may stop.
 condition_suffix:
@@ -126,7 +128,7 @@ condition_suffix:
   - (<non_amount> ){0,4}(peut|pourr(a|ait|ont)) (vous )?etre (appliqu|factur|reclam|prononc|inflig)*
   - (<non_amount> ){0,6}en cas d(e retard|e non|e rejet|'absence|'oubli|'impaye)
   - (<non_amount> ){0,4}serai(t|ent)
-  - (<non_amount> ){0,4}(sera|pourrait etre|pourra etre) (suspendu|interrompu|supprime)e?
+  - (<non_amount> ){0,4}(<will_be>|(pourr|peu|risque)* (d')?etre) (suspendu|interrompu|supprime)e?s?
   - (<non_amount> ){0,6}(ulterieurement|le moment venu|(sur|pour|a) chaque <not_before echeance|paiement|versement><word>)
 
 # Before the amount: it is the debt itself, although its sentence is a threat.
@@ -140,5 +142,5 @@ base_suffix:
 # Before the amount: it is in brackets or recalls the past, so a letter that claims no debt is not about it.
 aside:
   - <word>,? \(<word>[^)]{0,60}
-  - (initiale?|pour memoire|(vous|nous) av(iez|ions))( <clause_token>){0,6}
+  - (initiale?|pour memoire,?|(vous|nous) av(iez|ions))( <clause_token>){0,6}
   - (vous (demandez|sollicitez|avez (demande|sollicite|estime))|bien recu)( <not_before mais|nous|vous><clause_token>){0,10}

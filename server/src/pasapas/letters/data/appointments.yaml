@@ -6,6 +6,7 @@ not_appointment_prefix:
   - jusqu'au
   - des le
   - apres le
+  - (envoye|adresse|expedie|publie|notifie)e?s? le
 
 # After the date: its time.
 time_of_day:

@@ -13,12 +13,15 @@ excluded_prefix:
   - <not_after par>(celui|celle) (du|prevue? le)
   - remplace <not_before par><words> du
   - annul(er|ons|ation) ... du
-  - ancienne date
+  - ancien(ne)? (date|rendez-vous|creneau|convocation|echeance)( limite)?( du)?
+  - (rendez-vous|date|creneau|convocation) (annulee?|initiale?)( du)?
+  - (indisponible|absente?|empechee?|pas (disponible|libre))( le)?
+  - ne (venez|vous (presentez|deplacez)) (donc )?pas le
   - periode du( ... au)?
   - infraction( le| du)?
   - constatee le
   - et non( pas| plus)? (le|du|au)
-  - (d'abord|precedemment|a l'origine) <long_word> (le|au|pour le)
+  - (d'abord|precedemment|a l'origine|<not_after est|sont>normalement) <long_word> (le|au|pour le)
   - au plus tot( le)?
   - annul(er|ons|ation) ... (prevue?|fixee?) (le|au)
   - (loi|decret|arrete|ordonnance|circulaire|jugement)( <number_sign> ?<token>)? (en date )?du
@@ -39,6 +42,7 @@ excluded_suffix:
   - ((a|de) <time>,? )?n'aura pas lieu
   - (ne s'applique plus|n'est plus valable|est sans objet|est caduque)
   - a (bien |deja )?ete (recue?|<paid>)
+  - <same_clause>(est|etait) (erronee?|inexacte?|une erreur)
 
 # Before the date: a time limit of an earlier letter, or one before which the reader must not act.
 past_request:

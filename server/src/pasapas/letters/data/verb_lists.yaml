@@ -109,7 +109,7 @@ imperative:
 
 # A clause such as "les pièces ne sont pas reçues".
 failure_clause:
-  - (<elided_word> ){0,8}<ne>(<elided_word> ){1,3}(pas|aucune?|rien) (<word> ){0,2}<done>
+  - (<elided_word> ){0,8}<ne><not_before vous (est|sont|a |ont)>(<elided_word> ){1,3}(pas|aucune?|rien) (<word> ){0,2}<done>
 
 # Future verbs that state the reader's duty or interest, not the sender's plan.
 obligation_future:
