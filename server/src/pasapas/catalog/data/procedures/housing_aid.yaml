@@ -21,11 +21,14 @@ keywords:
 audience:
   en: >-
     Tenants, flatmates and people in a student residence or hostel, for their main home in France. If you
-    are not an EU, EEA or Swiss citizen, you need a valid residence permit. One claim covers the three aids
+    are not an EU, EEA or Swiss citizen, you need a valid residence permit. Since 1 July 2026, a study permit is
+    not enough: you also need a means-tested grant, a job or a work-study contract. One claim covers the three aids
     (APL, ALF and ALS). If you come under the farming scheme, claim from the MSA instead.
   fr: >-
     Les locataires, colocataires et résidents d’un foyer ou d’une résidence étudiante, pour leur résidence
-    principale en France. Hors UE, EEE et Suisse, il faut un titre de séjour valide. Une seule demande vaut
+    principale en France. Hors UE, EEE et Suisse, il faut un titre de séjour valide. Depuis le 1er juillet 2026,
+    un titre pour études ne suffit plus : il faut aussi une bourse sur critères sociaux, un emploi ou un contrat
+    en alternance. Une seule demande vaut
     pour les trois aides (APL, ALF et ALS). Au régime agricole, adressez-vous à la MSA.
 exclusions:
   en: >-
