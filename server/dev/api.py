@@ -8,7 +8,7 @@ from dev.settings import DevSettings
 from pasapas.app import create_app
 
 
-def run_api(settings: DevSettings) -> None:
+def run_api(settings: DevSettings, log_level: str = "info") -> None:
     # Only the browser preview needs CORS. Wrapping the app puts the headers on its 500 responses too.
     app = CORSMiddleware(
         create_app(settings, create_dev_services(settings)),
@@ -17,7 +17,7 @@ def run_api(settings: DevSettings) -> None:
         allow_headers=["*"],
         expose_headers=["Date", "ETag"],
     )
-    uvicorn.run(app, host=settings.api_host, port=settings.api_port, access_log=False)
+    uvicorn.run(app, host=settings.api_host, port=settings.api_port, access_log=False, log_level=log_level)
 
 
 if __name__ == "__main__":

@@ -44,7 +44,7 @@ def run_e2e_server() -> None:
         _run_process(Process(target=run_model_server, args=(model_port,))),
         _run_process(Process(target=run_worker, args=(settings,))),
     ):
-        run_api(settings)
+        run_api(settings, log_level="warning")
 
 
 if __name__ == "__main__":

@@ -46,6 +46,7 @@ test.describe("a suspected scam", () => {
     await expect(getText(page, /^This may be a scam$/)).toBeVisible();
     await expect(getText(page, "Its address imitates an official one")).toBeVisible();
     await expect(getText(page, "It charges for a free service")).toBeVisible();
+    await expect(getText(page, "It asks for your card details or codes")).toBeVisible();
     await expect(getText(page, "Deadline to pay")).toBeHidden();
     await expect(getText(page, "You owe this")).toBeHidden();
   });
