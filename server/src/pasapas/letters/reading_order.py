@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from statistics import median, quantiles
 
 from pasapas.recognized_text import RecognizedBlock, RecognizedPage, Rectangle
+from pasapas.text_orientation import estimate_text_angle, get_pixel_center
 
 MIN_PROSE_LINE_LENGTH = 45
 MIN_PROSE_LINE_COUNT = 4
@@ -31,28 +32,14 @@ class _UprightLine:
 
 def group_into_rows(page: RecognizedPage) -> list[Row]:
     """Return the rows of `page`, each from left to right. A left side column precedes the body."""
-    angle = _estimate_text_angle(page)
+    angle = estimate_text_angle(page)
     lines = [_rotate_upright(page, block, angle) for block in page.blocks if block.text.strip()]
     return [row for column in _split_columns(lines) if column for row in _group_column(column)]
 
 
-def _get_center(page: RecognizedPage, rectangle: Rectangle) -> tuple[float, float]:
-    return (rectangle.x + rectangle.w / 2) * page.width, (rectangle.y + rectangle.h / 2) * page.height
-
-
-def _estimate_text_angle(page: RecognizedPage) -> float:
-    """Return the mean direction from the first word of a line to its last, in radians. It is 0 without words."""
-    total_x = total_y = 0.0
-    for words in (block.words for block in page.blocks if block.words):
-        (first_x, first_y), (last_x, last_y) = _get_center(page, words[0]), _get_center(page, words[-1])
-        total_x += last_x - first_x
-        total_y += last_y - first_y
-    return math.atan2(total_y, total_x)
-
-
 def _rotate_upright(page: RecognizedPage, block: RecognizedBlock, angle: float) -> _UprightLine:
     cosine, sine = math.cos(angle), math.sin(angle)
-    x, y = _get_center(page, block)
+    x, y = get_pixel_center(page, block)
     center_x = x * cosine + y * sine
     width = abs(block.w * page.width * cosine) + abs(block.h * page.height * sine)
     # Skew inflates the box of a whole line far more than those of its words.

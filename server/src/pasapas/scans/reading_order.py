@@ -4,14 +4,12 @@ import math
 
 from pasapas.recognized_text import RecognizedPage, Rectangle
 from pasapas.scans.results import FormBox
+from pasapas.text_orientation import estimate_text_angle
 
 
 def estimate_quarter_turns(page: RecognizedPage) -> int:
     """Return how far the page is turned clockwise, 0 to 3, from the direction in which its words follow each other."""
-    line_ends = [(block.words[0], block.words[-1]) for block in page.blocks if block.words]
-    x_offset = sum(last.x + last.w / 2 - (first.x + first.w / 2) for first, last in line_ends) * page.width
-    y_offset = sum(last.y + last.h / 2 - (first.y + first.h / 2) for first, last in line_ends) * page.height
-    return round(math.atan2(y_offset, x_offset) / (math.pi / 2)) % 4
+    return round(estimate_text_angle(page) / (math.pi / 2)) % 4
 
 
 def rotate_upright(rectangle: Rectangle, quarter_turns: int) -> Rectangle:
