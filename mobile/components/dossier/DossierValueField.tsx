@@ -6,7 +6,7 @@ import { useDossier } from "@/lib/dossier/dossier";
 import { saveDossierValue } from "@/lib/dossier/dossierEdits";
 
 /** A field that saves to the dossier on every change. */
-export function DossierValueField({ definition, onChange }: { definition: DossierKey; onChange?: () => void }) {
+export function DossierValueField({ definition }: { definition: DossierKey }) {
   const dossier = useDossier();
   // Saved values are normalised, which must not rewrite the text under the cursor.
   const [typedText, setTypedText] = useState<string>();
@@ -15,7 +15,6 @@ export function DossierValueField({ definition, onChange }: { definition: Dossie
   function changeValue(text: string) {
     setTypedText(text);
     saveDossierValue(dossier, definition, text);
-    onChange?.();
   }
 
   return (
